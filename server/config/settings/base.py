@@ -1,0 +1,123 @@
+"""Settings shared by every environment. The importing module sets secrets and addresses."""
+
+from pathlib import Path
+from typing import Any
+
+import django_stubs_ext
+import environ
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+# Lowest layer first; import-linter enforces the same order (see pyproject.toml).
+PRUMO_APPS = [
+    "prumo.core",
+    "prumo.audit",
+    "prumo.notifications",
+    "prumo.accounts",
+    "prumo.announcements",
+    "prumo.locations",
+    "prumo.contracts",
+    "prumo.orders",
+    "prumo.scheduling",
+    "prumo.warehouse",
+    "prumo.timesheets",
+    "prumo.imports",
+    "prumo.finance",
+    "prumo.payouts",
+    "prumo.reports",
+    "prumo.assistant",
+    "prumo.privacy",
+]
+
+INSTALLED_APPS = [
+    *PRUMO_APPS,
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "django_filters",
+    "drf_spectacular",
+]
+
+MIDDLEWARE = ["django.middleware.locale.LocaleMiddleware"]
+ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# A NOLOGIN role that owns nothing, so row-level security binds it even under a superuser login.
+DATABASE_ROLE = "prumo_app"
+
+
+def build_database_settings(url: str) -> dict[str, Any]:
+    database: dict[str, Any] = env.db_url_config(url)
+    database["CONN_HEALTH_CHECKS"] = True
+    database["OPTIONS"] = {
+        **database.get("OPTIONS", {}),
+        "options": f"-c role={DATABASE_ROLE} -c jit=off",
+        "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 10), "timeout": 10},
+    }
+    return database
+
+
+AUTH_USER_MODEL = "core.User"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+
+LANGUAGE_CODE = "pt-br"
+LANGUAGES = [("pt-br", "Português"), ("en", "English")]
+TIME_ZONE = "UTC"
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["prumo.core.authentication.BearerTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["prumo.core.permissions.HasAllowedRole"],
+    "DEFAULT_PARSER_CLASSES": ["prumo.core.parsers.LimitedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
+    "DEFAULT_PAGINATION_CLASS": "prumo.core.pagination.KeysetPagination",
+    "DEFAULT_SCHEMA_CLASS": "prumo.core.openapi.PrumoAutoSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "prumo.core.errors.handle_api_exception",
+    "NUM_PROXIES": env.int("PROXY_COUNT", 0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "UNAUTHENTICATED_USER": None,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Prumo API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    # prumo.core.fields.EnumField names each enum component after its Python class.
+    "POSTPROCESSING_HOOKS": [],
+}
+
+CELERY_TASK_ACKS_LATE = True
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# Prefixes every Redis key and channel, so that several deployments can share one Redis.
+REDIS_PREFIX = env.str("REDIS_PREFIX", "prumo")
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_PREFIX}:",
+    "max_retries": 0,
+    "socket_connect_timeout": 1,
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+}

@@ -1,0 +1,21 @@
+from config.settings.base import *
+from config.settings.base import INSTALLED_APPS, MIDDLEWARE, build_database_settings, env
+
+SECRET_KEY = "development-only"  # noqa: S105
+ALLOWED_HOSTS = ["*"]
+
+DATABASES = {
+    "default": build_database_settings(
+        env.str("DATABASE_URL", "postgres://postgres@127.0.0.1:5432/prumo")
+    )
+}
+REDIS_URL = CELERY_BROKER_URL = env.str("REDIS_URL", "redis://127.0.0.1:6379/0")
+
+vars().update(env.email_url("EMAIL_URL", "consolemail://"))
+DEFAULT_FROM_EMAIL = "Prumo <prumo@example.com>"
+
+# The browser preview runs on another port than the API.
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_EXPOSE_HEADERS = ["Content-Disposition"]

@@ -1,0 +1,27 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from django.db import connection, transaction
+
+
+def set_transaction_tenant(tenant_id: UUID | str) -> str:
+    """Scope row-level security to `tenant_id` until commit. Return the previous setting."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT current_setting('app.tenant_id', true), set_config('app.tenant_id', %s, true)",
+            [str(tenant_id)],
+        )
+        previous_tenant_id: str | None = cursor.fetchone()[0]
+    return previous_tenant_id or ""
+
+
+@contextmanager
+def tenant_transaction(tenant_id: UUID) -> Iterator[None]:
+    """Open a transaction that sees only the rows of `tenant_id`, for code outside a tenant view."""
+    is_nested = connection.in_atomic_block
+    with transaction.atomic():
+        previous_tenant_id = set_transaction_tenant(tenant_id)
+        yield
+        if is_nested:
+            set_transaction_tenant(previous_tenant_id)
