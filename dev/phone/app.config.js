@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getConfig } = require('expo/config');
+
+const { name, slug, scheme, version, platforms, extra } = getConfig(
+  path.resolve(__dirname, '../..'),
+).exp;
+
+module.exports = { name, slug, scheme, version, platforms, extra };

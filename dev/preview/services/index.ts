@@ -1,0 +1,36 @@
+import type { Services } from '../../../src/services/types';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { files } from './files';
+import { location } from './location';
+import { createReportingServices } from './reporting';
+import { SchematicMapView } from './SchematicMapView';
+
+const TOKEN_KEY = 'preview.token';
+
+/** Browser stand-ins for the phone's functions. `?api=` overrides the server's address. */
+export function createPreviewServices(): Services {
+  const apiUrl =
+    new URLSearchParams(window.location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL;
+  return {
+    apiUrl: apiUrl ?? 'http://localhost:8000',
+    deviceName: 'Chromium',
+    tokenStore: {
+      getToken: async () => JSON.parse(localStorage.getItem(TOKEN_KEY) ?? 'null'),
+      setToken: async (token) => localStorage.setItem(TOKEN_KEY, JSON.stringify(token)),
+      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    network: {
+      subscribe: (listener) => {
+        window.addEventListener('online', () => listener(true));
+        window.addEventListener('offline', () => listener(false));
+        listener(navigator.onLine);
+      },
+    },
+    haptics: { play: (feedback) => console.debug(`Haptic feedback: ${feedback}`) },
+    files,
+    location,
+    DateTimePicker: BrowserDateTimePicker,
+    MapView: SchematicMapView,
+    ...createReportingServices(),
+  };
+}

@@ -1,0 +1,78 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FormState } from '../../hooks/useForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useFeedback } from '../feedback/FeedbackContext';
+import { Notice } from '../feedback/Notice';
+import { OfflineHint } from '../feedback/OfflineHint';
+import { Screen } from '../layout/Screen';
+import { ScrollBody } from '../layout/ScrollBody';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Stack';
+
+type Props = {
+  title: string;
+  form: FormState;
+  submitLabel?: string;
+  /** The outcome of saving, shown beside the button. */
+  summary?: ReactNode;
+  actions?: ReactNode;
+  /** For forms that save to the offline queue. */
+  worksOffline?: boolean;
+  children: ReactNode;
+};
+
+/** An editor: fields that scroll, the submit button at the bottom, and a question before leaving. */
+export function FormScreen({
+  title,
+  form,
+  submitLabel,
+  summary,
+  actions,
+  worksOffline,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+  const canSubmit = useIsOnline() || worksOffline;
+
+  usePreventRemove(form.isDirty && !form.isSubmitting, async ({ data }) => {
+    const shouldDiscard = await confirm({
+      title: t('common.discardChanges.title'),
+      message: t('common.discardChanges.message'),
+      confirmLabel: t('common.discard'),
+      destructive: true,
+    });
+    if (shouldDiscard) navigation.dispatch(data.action);
+  });
+
+  const footer = (
+    <>
+      {form.error && <Notice tone="danger" message={form.error} />}
+      <Row>
+        {summary ? (
+          <Column gap="none" grow>
+            {summary}
+          </Column>
+        ) : null}
+        <Column grow>
+          <Button
+            label={submitLabel ?? t('common.save')}
+            loading={form.isSubmitting}
+            disabled={!canSubmit}
+            onPress={form.submit}
+          />
+        </Column>
+      </Row>
+      {!canSubmit && <OfflineHint />}
+    </>
+  );
+  return (
+    <Screen title={title} isEditor actions={actions} footer={footer}>
+      <ScrollBody refreshable={false}>{children}</ScrollBody>
+    </Screen>
+  );
+}

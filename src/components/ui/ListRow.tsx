@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+};
+
+export function ListRow({ title, subtitle, leading, trailing, children, onPress }: Props) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing === undefined ? (
+        onPress && <Icon icon={ChevronRight} />
+      ) : (
+        <View style={styles.trailing}>{trailing}</View>
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: 1 },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,6 @@
+import { selectIsOnline } from '../state/connectionSlice';
+import { useAppSelector } from '../state/store';
+
+export function useIsOnline(): boolean {
+  return useAppSelector(selectIsOnline);
+}

@@ -1,0 +1,53 @@
+export const contracts = {
+  title: 'Contracts',
+  create: 'New contract',
+  edit: 'Edit contract',
+  saved: 'Contract saved',
+  searchLabel: 'Search by customer or code',
+  filters: {
+    open: 'Open',
+    closed: 'Closed',
+  },
+  status: {
+    open: 'Open',
+    closed: 'Closed',
+  },
+  empty: {
+    title: 'No contracts yet',
+    message: 'Add your contracts and follow how much of each budget is used.',
+  },
+  progress: '{{consumed}} of {{budget}}',
+  noBudget: '{{consumed}} · no budget',
+  consumed: 'Consumed (approved)',
+  value: 'Value',
+  hours: 'Hours',
+  since: 'Since {{date}}',
+  terms: 'Terms',
+  closedOn: 'Closed on',
+  fields: {
+    customer: 'Customer',
+    code: 'Code',
+    budgetHours: 'Budgeted hours',
+    budgetAmount: 'Budgeted amount',
+    pieceRate: 'Piece rate',
+    pieceRateHint: 'Used for piecework entries.',
+    markup: 'Invoice markup',
+    markupHint: 'Added to the value of the work when billing.',
+    startDate: 'Start',
+    endDate: 'End',
+  },
+  sections: {
+    budget: 'Budget (optional)',
+    pricing: 'Pricing (optional)',
+  },
+  close: {
+    action: 'Close contract',
+    title: 'Close this contract?',
+    message: 'It stops taking entries dated after today. You can reopen it.',
+    done: 'Contract closed',
+  },
+  reopen: {
+    action: 'Reopen contract',
+    done: 'Contract reopened',
+  },
+};

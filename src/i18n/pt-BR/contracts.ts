@@ -1,0 +1,53 @@
+export const contracts = {
+  title: 'Contratos',
+  create: 'Novo contrato',
+  edit: 'Editar contrato',
+  saved: 'Contrato salvo',
+  searchLabel: 'Buscar por cliente ou código',
+  filters: {
+    open: 'Abertos',
+    closed: 'Encerrados',
+  },
+  status: {
+    open: 'Aberto',
+    closed: 'Encerrado',
+  },
+  empty: {
+    title: 'Nenhum contrato ainda',
+    message: 'Cadastre os contratos e acompanhe quanto do orçamento já foi consumido.',
+  },
+  progress: '{{consumed}} de {{budget}}',
+  noBudget: '{{consumed}} · sem orçamento',
+  consumed: 'Consumido (aprovado)',
+  value: 'Valor',
+  hours: 'Horas',
+  since: 'Desde {{date}}',
+  terms: 'Condições',
+  closedOn: 'Encerrado em',
+  fields: {
+    customer: 'Cliente',
+    code: 'Código',
+    budgetHours: 'Horas orçadas',
+    budgetAmount: 'Valor orçado',
+    pieceRate: 'Valor por peça',
+    pieceRateHint: 'Usado nos apontamentos de empreitada.',
+    markup: 'Acréscimo na fatura',
+    markupHint: 'Somado ao valor do trabalho ao faturar.',
+    startDate: 'Início',
+    endDate: 'Término',
+  },
+  sections: {
+    budget: 'Orçamento (opcional)',
+    pricing: 'Preços (opcional)',
+  },
+  close: {
+    action: 'Encerrar contrato',
+    title: 'Encerrar este contrato?',
+    message: 'Ele deixa de aceitar apontamentos com data depois de hoje. Você pode reabri-lo.',
+    done: 'Contrato encerrado',
+  },
+  reopen: {
+    action: 'Reabrir contrato',
+    done: 'Contrato reaberto',
+  },
+};

@@ -1,0 +1,61 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType, ReactElement } from 'react';
+
+import { MeContext } from '../hooks/session/useMe';
+import { SignInScreen } from '../screens/session/SignInScreen';
+import { TenantEntryScreen } from '../screens/session/TenantEntryScreen';
+import { useAppSelector } from '../state/store';
+import { useTheme } from '../theme/ThemeProvider';
+import type { ScreenMap } from './domain';
+import { DOMAINS } from './domains';
+import { navigationRef } from './navigationRef';
+import { RoleTabs } from './RoleTabs';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function renderScreens(screens: ScreenMap = {}): ReactElement[] {
+  return Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name as keyof RootStackParamList}
+      component={component as ComponentType}
+    />
+  ));
+}
+
+export function RootNavigator() {
+  const { colors, scheme } = useTheme();
+  const me = useAppSelector((state) => state.session.me);
+  const hasTenant = useAppSelector((state) => state.tenant !== null);
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.brandText,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.textPrimary,
+      border: colors.border,
+      notification: colors.badge,
+    },
+  };
+  const signedOutScreens = hasTenant
+    ? { SignIn: SignInScreen }
+    : { TenantEntry: TenantEntryScreen };
+  return (
+    // The key drops every screen of the previous member or role at once.
+    <MeContext key={`${me?.member_id}:${me?.role}`} value={me}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {renderScreens(me ? { Tabs: RoleTabs } : signedOutScreens)}
+          {me && DOMAINS.flatMap((domain) => renderScreens(domain.screens))}
+          {DOMAINS.flatMap((domain) => renderScreens(domain.publicScreens))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </MeContext>
+  );
+}

@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  TenantEntry: undefined;
+  SignIn: undefined;
+  Profile: undefined;
+};

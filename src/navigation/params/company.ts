@@ -1,0 +1,9 @@
+export type CompanyRoutes = {
+  People: undefined;
+  PersonDetail: { id: string };
+  PersonEditor: { id: string } | undefined;
+  CompanySettings: undefined;
+  Contracts: undefined;
+  ContractDetail: { id: string };
+  ContractEditor: { id: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type ImportRoutes = {
+  Imports: undefined;
+  ImportDetail: { id: string };
+};

@@ -1,0 +1,11 @@
+export type LiveRoutes = {
+  Notifications: undefined;
+  NotificationSettings: undefined;
+  Announcements: undefined;
+  AnnouncementDetail: { id: string };
+  AnnouncementEditor: { id: string } | undefined;
+  AuditLog: undefined;
+  Privacy: undefined;
+  PersonalData: undefined;
+  DeletionRequests: undefined;
+};

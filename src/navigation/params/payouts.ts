@@ -1,0 +1,6 @@
+export type PayoutRoutes = {
+  Payouts: undefined;
+  PayoutDetail: { id: string };
+  PayoutEditor: { member_id: string } | undefined;
+  PixKey: undefined;
+};

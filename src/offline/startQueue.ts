@@ -1,0 +1,41 @@
+import { focusManager, type QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '../api/client';
+import { invalidateEntities } from '../api/queryClient';
+import { selectIsOnline } from '../state/connectionSlice';
+import { observeStore, type AppStore } from '../state/store';
+import { readJson, writeJson } from '../utils/storage';
+import { OfflineQueue } from './OfflineQueue';
+import type { QueueItem } from './queueItem';
+
+type Dependencies = { store: AppStore; api: ApiClient; queryClient: QueryClient };
+
+function getStorageKey(memberId: string): string {
+  return `@prumo/queue:v1:${memberId}`;
+}
+
+/** Creates the queue, and syncs it at start, on sign-in, on reconnect and on foregrounding. */
+export function startQueue({ store, api, queryClient }: Dependencies): OfflineQueue {
+  const queue = new OfflineQueue({
+    readItems: async (memberId) => (await readJson<QueueItem[]>(getStorageKey(memberId))) ?? [],
+    writeItems: (memberId, items) => writeJson(getStorageKey(memberId), items),
+    getSender: () => {
+      const state = store.getState();
+      const { token, me } = state.session;
+      if (!token || !me || !selectIsOnline(state)) return null;
+      return {
+        memberId: me.member_id,
+        send: async ({ path, body, clientId, entities }) => {
+          await api.request('post', path, { body: { ...body, client_id: clientId }, token });
+          void invalidateEntities(queryClient, entities);
+        },
+      };
+    },
+  });
+
+  const syncQueue = () => void queue.sync();
+  observeStore(store, (state) => selectIsOnline(state) && state.session.token, syncQueue);
+  focusManager.subscribe(syncQueue);
+  syncQueue();
+  return queue;
+}

@@ -1,0 +1,70 @@
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '../api/errors';
+import { useMe } from '../hooks/session/useMe';
+import { useRuntime } from '../runtime';
+import { ItemInFlightError } from './OfflineQueue';
+import type { QueueDraft, QueueItem, QueueItemKind } from './queueItem';
+
+const ANSWER_TIMEOUT_MS = 2_500;
+
+export function useMemberQueueItems(memberId: string): QueueItem[] {
+  const { queue } = useRuntime();
+  useEffect(() => {
+    void queue.load(memberId);
+  }, [queue, memberId]);
+  return useSyncExternalStore(queue.subscribe, () => queue.getItems(memberId));
+}
+
+/** The signed-in member's unsent items of `kind`, oldest first. */
+export function useQueueItems<Body extends object>(kind: QueueItemKind): QueueItem<Body>[] {
+  const items = useMemberQueueItems(useMe().member_id);
+  return useMemo(
+    () => items.filter((item) => item.kind === kind) as QueueItem<Body>[],
+    [items, kind],
+  );
+}
+
+type QueueActions = {
+  /**
+   * Stores `draft`, then waits briefly for the server. A refusal within that time is thrown as an
+   * ApiError for the form to show; a new item is then removed, because the form still holds it.
+   */
+  submitItem: (draft: QueueDraft) => Promise<'sent' | 'queued'>;
+  discardItem: (clientId: string) => Promise<void>;
+};
+
+export function useQueueActions(): QueueActions {
+  const { queue } = useRuntime();
+  const { member_id: memberId } = useMe();
+  const { t } = useTranslation();
+
+  const findItem = (clientId: string) =>
+    queue.getItems(memberId).find((item) => item.clientId === clientId);
+
+  function translateError(error: unknown): never {
+    if (!(error instanceof ItemInFlightError)) throw error;
+    throw new ApiError(0, {
+      code: 'item_in_flight',
+      message: t('common.errors.itemInFlight'),
+      fields: {},
+    });
+  }
+
+  return {
+    submitItem: async (draft) => {
+      const isNewItem = findItem(draft.clientId) === undefined;
+      await queue.save(memberId, draft).catch(translateError);
+      await Promise.race([
+        queue.sync(),
+        new Promise((resolve) => setTimeout(resolve, ANSWER_TIMEOUT_MS)),
+      ]);
+      const item = findItem(draft.clientId);
+      if (!item?.error) return item ? 'queued' : 'sent';
+      if (isNewItem) await queue.discard(memberId, draft.clientId);
+      throw new ApiError(422, item.error);
+    },
+    discardItem: (clientId) => queue.discard(memberId, clientId).catch(translateError),
+  };
+}

@@ -1,0 +1,40 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
+import { createApiClient, type ApiClient } from './api/client';
+import { createQueryClient } from './api/queryClient';
+import { bindLanguage } from './i18n';
+import { monitorConnection } from './offline/connection';
+import type { OfflineQueue } from './offline/OfflineQueue';
+import { startQueue } from './offline/startQueue';
+import type { Services } from './services/types';
+import { loadState, persistState } from './state/persistence';
+import { createStore, type AppStore } from './state/store';
+
+/** The objects that live as long as the app's process. */
+export type Runtime = {
+  services: Services;
+  store: AppStore;
+  queryClient: QueryClient;
+  api: ApiClient;
+  queue: OfflineQueue;
+};
+
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const store = createStore(await loadState(services.tokenStore));
+  persistState(store, services.tokenStore);
+  await bindLanguage(store);
+  const queryClient = createQueryClient(store);
+  const api = createApiClient({ services, store, queryClient });
+  monitorConnection({ services, store, api });
+  const queue = startQueue({ store, api, queryClient });
+  return { services, store, queryClient, api, queue };
+}
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext provider.');
+  return runtime;
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
+
+import type { MapViewProps } from '../location';
+
+const REGION_SPAN_DEGREES = 0.005;
+
+export function GoogleMapView({ pin, onPinChange, onLoad }: MapViewProps) {
+  const coordinate = { latitude: pin.lat, longitude: pin.lng };
+  const isEditable = onPinChange !== undefined;
+
+  function handleMove({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
+    onPinChange?.({ lat: nativeEvent.coordinate.latitude, lng: nativeEvent.coordinate.longitude });
+  }
+
+  return (
+    <MapView
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      region={{
+        ...coordinate,
+        latitudeDelta: REGION_SPAN_DEGREES,
+        longitudeDelta: REGION_SPAN_DEGREES,
+      }}
+      scrollEnabled={isEditable}
+      zoomEnabled={isEditable}
+      toolbarEnabled={false}
+      onPress={handleMove}
+      onMapLoaded={onLoad}
+    >
+      <Marker coordinate={coordinate} draggable={isEditable} onDragEnd={handleMove} />
+    </MapView>
+  );
+}

@@ -1,0 +1,27 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { Services } from '../types';
+import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { GoogleMapView } from './GoogleMapView';
+import { haptics } from './haptics';
+import { location } from './location';
+import { createNetworkMonitor } from './network';
+import { createReportingServices } from './reporting';
+import { tokenStore } from './tokenStore';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    deviceName: Platform.OS === 'android' ? Platform.constants.Model : (Constants.deviceName ?? ''),
+    tokenStore,
+    network: createNetworkMonitor(),
+    haptics,
+    files,
+    location,
+    DateTimePicker,
+    MapView: Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] ? GoogleMapView : null,
+    ...createReportingServices(),
+  };
+}

@@ -1,0 +1,33 @@
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the parts that have a value with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Ignores case and accents. */
+export function matchesSearch(text: string, search: string): boolean {
+  return normalizeForSearch(text).includes(normalizeForSearch(search.trim()));
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? '';
+}
+
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
+  return outerWords
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+}
