@@ -231,6 +231,255 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /customer-requests:
+    get:
+      operationId: customer_requests_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 879d4c9fc3170378
+          enum:
+          - closed
+          - converted
+          - new
+      tags:
+      - customer-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCustomerRequestList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: customer_requests_create
+      tags:
+      - customer-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerRequestCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customer-requests/{id}:
+    get:
+      operationId: customer_requests_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - customer-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: customer_requests_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - customer-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCustomerRequestUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customer-requests/{id}/close:
+    post:
+      operationId: customer_requests_close_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - customer-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerRequestCloseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customer-requests/{id}/convert:
+    post:
+      operationId: customer_requests_convert_create
+      description: Return the request's new order. A repeated `client_id` returns
+        the same order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - customer-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomerRequestConvertRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceOrder'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customer-requests/{id}/reopen:
+    post:
+      operationId: customer_requests_reopen_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - customer-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /customer-requests/summary:
+    get:
+      operationId: customer_requests_summary_retrieve
+      tags:
+      - customer-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomerRequestSummary'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -340,6 +589,821 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders:
+    get:
+      operationId: service_orders_list
+      parameters:
+      - in: query
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: location_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: open
+        schema:
+          type: boolean
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: dc3caca8415475bd
+          enum:
+          - cancelled
+          - done
+          - in_progress
+          - new
+          - scheduled
+      - in: query
+        name: unassigned
+        schema:
+          type: boolean
+      tags:
+      - service-orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedServiceOrderList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: service_orders_create
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceOrder'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceOrder'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}:
+    get:
+      operationId: service_orders_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceOrder'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: service_orders_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrderUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceOrder'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}/activity:
+    get:
+      operationId: service_orders_activity_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderActivity'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}/cancel:
+    post:
+      operationId: service_orders_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusCreateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderStatusChange'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}/comments:
+    post:
+      operationId: service_orders_comments_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCommentCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderComment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderComment'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}/complete:
+    post:
+      operationId: service_orders_complete_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusCreateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderStatusChange'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}/reopen:
+    post:
+      operationId: service_orders_reopen_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusCreateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderStatusChange'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}/start:
+    post:
+      operationId: service_orders_start_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusCreateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderStatusChange'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/summary:
+    get:
+      operationId: service_orders_summary_retrieve
+      tags:
+      - service-orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderSummary'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-items:
+    get:
+      operationId: stock_items_list
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: low
+        schema:
+          type: boolean
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - stock-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockItemList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: stock_items_create
+      tags:
+      - stock-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockItemCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-items/{id}:
+    get:
+      operationId: stock_items_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - stock-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: stock_items_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - stock-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStockItemUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-items/{id}/archive:
+    post:
+      operationId: stock_items_archive_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - stock-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-items/{id}/restore:
+    post:
+      operationId: stock_items_restore_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - stock-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockItem'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-items/summary:
+    get:
+      operationId: stock_items_summary_retrieve
+      tags:
+      - stock-items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockSummary'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-movements:
+    get:
+      operationId: stock_movements_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - stock-movements
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockMovementList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: stock_movements_create
+      tags:
+      - stock-movements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockMovementCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockMovement'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockMovement'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-requests:
+    get:
+      operationId: stock_requests_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 4f2c131435b0048f
+          enum:
+          - approved
+          - cancelled
+          - declined
+          - pending
+      tags:
+      - stock-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStockRequestList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: stock_requests_create
+      tags:
+      - stock-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockRequestCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-requests/{id}/approve:
+    post:
+      operationId: stock_requests_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - stock-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-requests/{id}/cancel:
+    post:
+      operationId: stock_requests_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - stock-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stock-requests/{id}/decline:
+    post:
+      operationId: stock_requests_decline_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - stock-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockRequestDeclineRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockRequest'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -531,6 +1595,129 @@ components:
       enum:
       - open
       - closed
+    CustomerRequest:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        customer:
+          type: string
+          readOnly: true
+          maxLength: 200
+        contact:
+          type: string
+          readOnly: true
+          maxLength: 200
+        description:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/RequestStatus'
+          readOnly: true
+        close_reason:
+          type: string
+          readOnly: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_number:
+          type: integer
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - close_reason
+      - contact
+      - created_at
+      - customer
+      - description
+      - id
+      - order_id
+      - order_number
+      - status
+    CustomerRequestCloseRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - reason
+    CustomerRequestConvertRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        customer:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contact:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        location_id:
+          type: string
+          format: uuid
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        technician_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+    CustomerRequestCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        customer:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contact:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - customer
+      - description
+    CustomerRequestSummary:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        new_count:
+          type: integer
+          readOnly: true
+      required:
+      - new_count
     Error:
       type: object
       description: A response body built from any object or mapping.
@@ -663,6 +1850,291 @@ components:
       - effective_from
       - hourly_rate
       - id
+    MovementType:
+      type: string
+      enum:
+      - in
+      - out
+      - adjust
+    OrderActivity:
+      type: object
+      description: For a provider, `logged_minutes` and `future_shift_count` cover
+        only their own records.
+      properties:
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderStatusChange'
+          readOnly: true
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderComment'
+          readOnly: true
+        materials:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderMaterial'
+          readOnly: true
+        logged_minutes:
+          type: integer
+          readOnly: true
+        future_shift_count:
+          type: integer
+          readOnly: true
+      required:
+      - comments
+      - future_shift_count
+      - logged_minutes
+      - materials
+      - timeline
+    OrderComment:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        client_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+      required:
+      - client_id
+      - created_at
+      - id
+      - member_id
+      - member_name
+      - order_id
+      - text
+    OrderCommentCreateRequest:
+      type: object
+      description: '`occurred_at` is when the member acted, for a request that waited
+        in the offline queue.'
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+        text:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - text
+    OrderCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        customer:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contact:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        location_id:
+          type: string
+          format: uuid
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        technician_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+      required:
+      - customer
+    OrderLocation:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 200
+        address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - address
+      - id
+      - lat
+      - lng
+      - name
+    OrderMaterial:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        item_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        unit:
+          type: string
+          readOnly: true
+        qty:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - item_id
+      - name
+      - qty
+      - unit
+    OrderStatus:
+      type: string
+      enum:
+      - new
+      - scheduled
+      - in_progress
+      - done
+      - cancelled
+    OrderStatusChange:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        client_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        previous_status:
+          allOf:
+          - $ref: '#/components/schemas/OrderStatus'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/OrderStatus'
+          readOnly: true
+      required:
+      - client_id
+      - created_at
+      - id
+      - member_id
+      - member_name
+      - order_id
+      - previous_status
+      - status
+    OrderStatusCreateRequest:
+      type: object
+      description: '`occurred_at` is when the member acted, for a request that waited
+        in the offline queue.'
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        occurred_at:
+          type: string
+          format: date-time
+    OrderSummary:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        open_count:
+          type: integer
+          readOnly: true
+        new_count:
+          type: integer
+          readOnly: true
+        scheduled_count:
+          type: integer
+          readOnly: true
+        in_progress_count:
+          type: integer
+          readOnly: true
+        unassigned_count:
+          type: integer
+          readOnly: true
+      required:
+      - in_progress_count
+      - new_count
+      - open_count
+      - scheduled_count
+      - unassigned_count
+    OrderTechnician:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
     PaginatedContractList:
       type: object
       required:
@@ -676,6 +2148,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedCustomerRequestList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomerRequest'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedMemberList:
       type: object
       required:
@@ -686,6 +2171,58 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedServiceOrderList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceOrder'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedStockItemList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockItem'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedStockMovementList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockMovement'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedStockRequestList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockRequest'
         next_cursor:
           type: string
           nullable: true
@@ -728,12 +2265,163 @@ components:
           type: string
           format: date
           nullable: true
+    PatchedCustomerRequestUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        customer:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contact:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          minLength: 1
+          maxLength: 5000
+    PatchedOrderUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        customer:
+          type: string
+          minLength: 1
+          maxLength: 200
+        contact:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        location_id:
+          type: string
+          format: uuid
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        technician_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+    PatchedStockItemUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        sku:
+          type: string
+          minLength: 1
+          maxLength: 200
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 20
+        min_level:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+    RequestStatus:
+      type: string
+      enum:
+      - new
+      - converted
+      - closed
     Role:
       type: string
       enum:
       - admin
       - staff
       - provider
+    ServiceOrder:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/OrderStatus'
+          readOnly: true
+        customer:
+          type: string
+          readOnly: true
+          maxLength: 200
+        contact:
+          type: string
+          readOnly: true
+          maxLength: 200
+        description:
+          type: string
+          readOnly: true
+        location_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        location:
+          allOf:
+          - $ref: '#/components/schemas/OrderLocation'
+          readOnly: true
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        contract_name:
+          type: string
+          readOnly: true
+          nullable: true
+        technicians:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderTechnician'
+          readOnly: true
+        created_by:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - contact
+      - contract_id
+      - contract_name
+      - created_at
+      - created_by
+      - customer
+      - description
+      - id
+      - location
+      - location_id
+      - number
+      - status
+      - technicians
+      - updated_at
     SignInRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -759,6 +2447,306 @@ components:
       - email
       - password
       - tenant
+    StockItem:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sku:
+          type: string
+          readOnly: true
+          maxLength: 200
+        name:
+          type: string
+          readOnly: true
+          maxLength: 200
+        unit:
+          type: string
+          readOnly: true
+          maxLength: 20
+        on_hand:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        min_level:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+        archived:
+          type: boolean
+          readOnly: true
+        is_low:
+          type: boolean
+          readOnly: true
+      required:
+      - archived
+      - id
+      - is_low
+      - min_level
+      - name
+      - on_hand
+      - sku
+      - unit
+    StockItemCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        sku:
+          type: string
+          minLength: 1
+          maxLength: 200
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 20
+        min_level:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      required:
+      - name
+      - sku
+      - unit
+    StockMovement:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        item_id:
+          type: string
+          format: uuid
+          readOnly: true
+        item_name:
+          type: string
+          readOnly: true
+        unit:
+          type: string
+          readOnly: true
+        qty:
+          type: string
+          format: decimal
+          readOnly: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_number:
+          type: integer
+          readOnly: true
+          nullable: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/MovementType'
+          readOnly: true
+        difference:
+          type: string
+          format: decimal
+          readOnly: true
+        on_hand_after:
+          type: string
+          format: decimal
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - at
+      - difference
+      - id
+      - item_id
+      - item_name
+      - member_id
+      - member_name
+      - notes
+      - on_hand_after
+      - order_id
+      - order_number
+      - qty
+      - type
+      - unit
+    StockMovementCreateRequest:
+      type: object
+      description: For `adjust`, `qty` is the counted quantity, and may be 0.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        item_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        type:
+          $ref: '#/components/schemas/MovementType'
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      required:
+      - item_id
+      - qty
+      - type
+    StockRequest:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        item_id:
+          type: string
+          format: uuid
+          readOnly: true
+        item_name:
+          type: string
+          readOnly: true
+        unit:
+          type: string
+          readOnly: true
+        qty:
+          type: string
+          format: decimal
+          readOnly: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_number:
+          type: integer
+          readOnly: true
+          nullable: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/StockRequestStatus'
+          readOnly: true
+        on_hand:
+          type: string
+          format: decimal
+          readOnly: true
+        decline_reason:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - decline_reason
+      - id
+      - item_id
+      - item_name
+      - member_id
+      - member_name
+      - notes
+      - on_hand
+      - order_id
+      - order_number
+      - qty
+      - status
+      - unit
+    StockRequestCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        item_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      required:
+      - item_id
+      - qty
+    StockRequestDeclineRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        reason:
+          type: string
+          maxLength: 5000
+    StockRequestStatus:
+      type: string
+      enum:
+      - pending
+      - approved
+      - declined
+      - cancelled
+    StockSummary:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        item_count:
+          type: integer
+          readOnly: true
+        low_count:
+          type: integer
+          readOnly: true
+        pending_request_count:
+          type: integer
+          readOnly: true
+      required:
+      - item_count
+      - low_count
+      - pending_request_count
     Tenant:
       type: object
       description: A response body built from a model instance.

@@ -25,6 +25,7 @@ class ServiceOrder(ClientRecord):
 
     number = models.PositiveIntegerField()
     customer = models.CharField(max_length=NAME_MAX_LENGTH)
+    contact = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
     description = models.TextField(blank=True)
     location = models.ForeignKey(Location, models.PROTECT, null=True, related_name="orders")
     contract = models.ForeignKey(Contract, models.PROTECT, null=True, related_name="orders")
@@ -45,6 +46,10 @@ class ServiceOrder(ClientRecord):
     def get_audience(self) -> Audience:
         return Audience(MANAGERS, frozenset(self.assignments.values_list("member_id", flat=True)))
 
+    @property
+    def is_open(self) -> bool:
+        return self.status in OPEN_ORDER_STATUSES
+
 
 class OrderAssignment(TenantRecord):
     order = models.ForeignKey(ServiceOrder, models.CASCADE, related_name="assignments")
@@ -54,6 +59,32 @@ class OrderAssignment(TenantRecord):
         constraints = [
             models.UniqueConstraint(fields=["tenant", "member", "order"], name="order_assignment")
         ]
+
+
+class OrderStatusChange(ClientRecord):
+    """A requested transition. One that found the order already in `status` is stored too, with
+    the same `previous_status`, so that its replay is recognised after later changes.
+    """
+
+    order = models.ForeignKey(ServiceOrder, models.CASCADE, related_name="status_changes")
+    member = models.ForeignKey(Membership, models.PROTECT, related_name="+", db_index=False)
+    previous_status = models.CharField(max_length=12, choices=OrderStatus)
+    status = models.CharField(max_length=12, choices=OrderStatus)
+
+
+class OrderComment(ClientRecord):
+    entity = Entity.ORDER_COMMENT
+    audit_excluded_fields = ("text",)
+
+    order = models.ForeignKey(ServiceOrder, models.CASCADE, related_name="comments")
+    member = models.ForeignKey(Membership, models.PROTECT, related_name="+")
+    text = models.TextField()
+
+    def __str__(self) -> str:
+        return str(self.order)
+
+    def get_audience(self) -> Audience:
+        return self.order.get_audience()
 
 
 class RequestStatus(models.TextChoices):
@@ -71,6 +102,12 @@ class CustomerRequest(ClientRecord):
     status = models.CharField(max_length=10, choices=RequestStatus, default=RequestStatus.NEW)
     close_reason = models.TextField(blank=True)
     order = models.OneToOneField(ServiceOrder, models.PROTECT, null=True, related_name="request")
+
+    class Meta(ClientRecord.Meta):
+        indexes = [
+            models.Index(fields=["tenant", "created_at", "id"], name="request_newest"),
+            models.Index(fields=["tenant", "status", "created_at", "id"], name="request_status"),
+        ]
 
     def __str__(self) -> str:
         return self.customer

@@ -1,1 +1,1 @@
-export const orders = {};
+export const orders = { order: 'Service order' };

@@ -1,1 +1,1 @@
-export const orders = {};
+export const orders = { order: 'Ordem de serviço' };

@@ -28,3 +28,9 @@ class CustomerRequestFactory(TenantRecordFactory):
 
     customer = "Clínica Vida"
     description = "Ar-condicionado sem gelar"
+
+
+def create_assigned_order(member, **values):
+    order = OrderFactory(tenant=member.tenant, **values)
+    AssignmentFactory(tenant=member.tenant, order=order, member=member)
+    return order

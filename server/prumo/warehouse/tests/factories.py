@@ -3,7 +3,7 @@ from decimal import Decimal
 import factory
 
 from prumo.core.tests.factories import MemberFactory, TenantRecordFactory, build_subfactory
-from prumo.warehouse.models import MovementType, StockItem, StockMovement
+from prumo.warehouse.models import MovementType, StockItem, StockMovement, StockRequest
 
 
 class StockItemFactory(TenantRecordFactory):
@@ -24,3 +24,12 @@ class StockMovementFactory(TenantRecordFactory):
     type = MovementType.IN
     qty = Decimal(1)
     difference = factory.SelfAttribute("qty")
+
+
+class StockRequestFactory(TenantRecordFactory):
+    class Meta:
+        model = StockRequest
+
+    item = build_subfactory(StockItemFactory, on_hand=Decimal(10))
+    member = build_subfactory(MemberFactory)
+    qty = Decimal(2)

@@ -1,0 +1,3 @@
+from prumo.orders.services.statuses import schedule_order
+
+__all__ = ["schedule_order"]
