@@ -3,6 +3,324 @@ info:
   title: Prumo API
   version: 1.0.0
 paths:
+  /announcements:
+    get:
+      operationId: announcements_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: read
+        schema:
+          type: boolean
+      tags:
+      - announcements
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnnouncementList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: announcements_create
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnouncementCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /announcements/{id}:
+    get:
+      operationId: announcements_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - announcements
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: announcements_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAnnouncementUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: announcements_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - announcements
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /announcements/{id}/read:
+    post:
+      operationId: announcements_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - announcements
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /announcements/{id}/receipts:
+    get:
+      operationId: announcements_receipts_list
+      description: Lists every active member, with the time at which they read the
+        announcement.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - announcements
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnnouncementReceiptList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /audit-logs:
+    get:
+      operationId: audit_logs_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: entity
+        schema:
+          type: string
+          x-spec-enum-id: 983d4005d0569dbe
+          enum:
+          - announcement
+          - contract
+          - customer_request
+          - deletion_request
+          - finance_settings
+          - invoice
+          - location
+          - member
+          - member_rate
+          - notification
+          - order_comment
+          - payout
+          - pix_key
+          - service_order
+          - shift
+          - stock_item
+          - stock_movement
+          - stock_request
+          - tenant
+          - time_entry
+          - time_entry_import
+          - transaction
+      - in: query
+        name: entity_id
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - audit-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditLogList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /audit-logs/{id}:
+    get:
+      operationId: audit_logs_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - audit-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditLog'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/login:
     post:
       operationId: auth_login_create
@@ -480,6 +798,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: events_retrieve
+      description: "Streams the type and ids of each change that the caller may see.\n\n
+        \       A comment line arrives once the stream is live, then every 20 seconds.
+        Nothing is replayed,\n        so refetch after the first one. A stream that
+        ends before it means: poll and try again.\n        "
+      tags:
+      - events
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/LiveEvent'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -512,6 +854,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/device-token:
+    put:
+      operationId: me_device_token_update
+      description: Stores the push address of this session's device.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/notification-settings:
+    get:
+      operationId: me_notification_settings_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_notification_settings_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationSettingsUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -589,6 +998,131 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: read
+        schema:
+          type: boolean
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}:
+    get:
+      operationId: notifications_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: notifications_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: notifications_read_all_create
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/summary:
+    get:
+      operationId: notifications_summary_retrieve
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSummary'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -1440,6 +1974,142 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Announcement:
+      type: object
+      description: '`read_count` and `recipient_count` are null except for admins.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+          maxLength: 200
+        body:
+          type: string
+          readOnly: true
+        author_name:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        read:
+          type: boolean
+          readOnly: true
+        read_count:
+          type: integer
+          readOnly: true
+          nullable: true
+        recipient_count:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - author_name
+      - body
+      - created_at
+      - id
+      - read
+      - read_count
+      - recipient_count
+      - title
+    AnnouncementCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - body
+      - title
+    AnnouncementReceipt:
+      type: object
+      description: '`id` is the member''s.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 200
+        read_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - name
+      - read_at
+    AuditLog:
+      type: object
+      description: '`member_id` and `member_name` are null for a change made by the
+        system.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        member_name:
+          type: string
+          readOnly: true
+          nullable: true
+        action:
+          type: string
+          readOnly: true
+          maxLength: 40
+        entity:
+          allOf:
+          - $ref: '#/components/schemas/Entity'
+          readOnly: true
+        entity_id:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        before:
+          readOnly: true
+          nullable: true
+        after:
+          readOnly: true
+          nullable: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - action
+      - after
+      - at
+      - before
+      - entity
+      - entity_id
+      - id
+      - label
+      - member_id
+      - member_name
     Contract:
       type: object
       description: Budgets and totals are null for providers; `markup_percent` is
@@ -1718,6 +2388,50 @@ components:
           readOnly: true
       required:
       - new_count
+    DevicePlatform:
+      type: string
+      enum:
+      - android
+      - ios
+    DeviceTokenRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+      required:
+      - platform
+      - token
+    Entity:
+      type: string
+      enum:
+      - announcement
+      - contract
+      - customer_request
+      - deletion_request
+      - finance_settings
+      - invoice
+      - location
+      - member
+      - member_rate
+      - notification
+      - order_comment
+      - payout
+      - pix_key
+      - service_order
+      - shift
+      - stock_item
+      - stock_movement
+      - stock_request
+      - tenant
+      - time_entry
+      - time_entry_import
+      - transaction
     Error:
       type: object
       description: A response body built from any object or mapping.
@@ -1748,6 +2462,23 @@ components:
           readOnly: true
       required:
       - status
+    LiveEvent:
+      type: object
+      description: The `data` of one server-sent event.
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/Entity'
+          readOnly: true
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+      required:
+      - ids
+      - type
     Me:
       type: object
       description: A response body built from a model instance.
@@ -1856,6 +2587,92 @@ components:
       - in
       - out
       - adjust
+    Notification:
+      type: object
+      description: '`title` and `body` are in the request''s language. A null `ref_id`
+        refers to a list.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/NotificationKind'
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        ref_type:
+          allOf:
+          - $ref: '#/components/schemas/Entity'
+          readOnly: true
+        ref_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        read:
+          type: boolean
+          readOnly: true
+        muted:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - created_at
+      - id
+      - kind
+      - muted
+      - read
+      - ref_id
+      - ref_type
+      - title
+    NotificationKind:
+      type: string
+      enum:
+      - event
+      - approval_pending
+      - order_update
+      - announcement
+    NotificationSettings:
+      type: object
+      description: Whether each kind counts in the badge and shows a push.
+      properties:
+        event:
+          type: boolean
+          readOnly: true
+        approval_pending:
+          type: boolean
+          readOnly: true
+        order_update:
+          type: boolean
+          readOnly: true
+        announcement:
+          type: boolean
+          readOnly: true
+      required:
+      - announcement
+      - approval_pending
+      - event
+      - order_update
+    NotificationSummary:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        unread_count:
+          type: integer
+          readOnly: true
+          description: Leaves out muted kinds, and stops at 100.
+      required:
+      - unread_count
     OrderActivity:
       type: object
       description: For a provider, `logged_minutes` and `future_shift_count` cover
@@ -2135,6 +2952,45 @@ components:
       required:
       - id
       - name
+    PaginatedAnnouncementList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Announcement'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedAnnouncementReceiptList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnnouncementReceipt'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedAuditLogList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditLog'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedContractList:
       type: object
       required:
@@ -2171,6 +3027,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next_cursor:
           type: string
           nullable: true
@@ -2226,6 +3095,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PatchedAnnouncementUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
     PatchedContractUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -2281,6 +3163,19 @@ components:
           type: string
           minLength: 1
           maxLength: 5000
+    PatchedNotificationSettingsUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        event:
+          type: boolean
+        approval_pending:
+          type: boolean
+        order_update:
+          type: boolean
+        announcement:
+          type: boolean
     PatchedOrderUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's

@@ -4,29 +4,7 @@ export type Schemas = components['schemas'];
 export type Me = Schemas['Me'];
 export type Role = Schemas['Role'];
 export type Tenant = Schemas['Tenant'];
-export type Entity =
-  | 'announcement'
-  | 'contract'
-  | 'customer_request'
-  | 'deletion_request'
-  | 'finance_settings'
-  | 'invoice'
-  | 'location'
-  | 'member'
-  | 'member_rate'
-  | 'notification'
-  | 'order_comment'
-  | 'payout'
-  | 'pix_key'
-  | 'service_order'
-  | 'shift'
-  | 'stock_item'
-  | 'stock_movement'
-  | 'stock_request'
-  | 'tenant'
-  | 'time_entry'
-  | 'time_entry_import'
-  | 'transaction';
+export type Entity = Schemas['Entity'];
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

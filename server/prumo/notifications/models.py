@@ -2,7 +2,9 @@ from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 
 from prumo.core.entities import Entity
-from prumo.core.models import Membership, TenantRecord
+from prumo.core.models import Membership, Record, SessionToken, TenantRecord
+
+DEVICE_TOKEN_MAX_LENGTH = 512
 
 
 class NotificationKind(models.TextChoices):
@@ -36,8 +38,34 @@ class Notification(TenantRecord):
                 fields=["tenant", "member", "created_at", "id"], name="notification_newest"
             ),
             models.Index(
-                fields=["tenant", "member"],
+                fields=["tenant", "member", "kind"],
                 condition=models.Q(read=False),
                 name="notification_unread",
             ),
+            models.Index(fields=["tenant", "ref_id"], name="notification_reference"),
         ]
+
+
+class MutedKind(TenantRecord):
+    """Notifications of `kind` stay in the member's list, without a badge or a push."""
+
+    member = models.ForeignKey(Membership, models.CASCADE, related_name="+", db_index=False)
+    kind = models.CharField(max_length=20, choices=NotificationKind)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["tenant", "member", "kind"], name="muted_kind_member")
+        ]
+
+
+class DevicePlatform(models.TextChoices):
+    ANDROID = "android"
+    IOS = "ios"
+
+
+class DeviceToken(Record):
+    """The APNs or FCM address of a signed-in device. It is deleted with its session."""
+
+    session = models.OneToOneField(SessionToken, models.CASCADE, related_name="+")
+    token = models.CharField(max_length=DEVICE_TOKEN_MAX_LENGTH, db_index=True)
+    platform = models.CharField(max_length=10, choices=DevicePlatform)

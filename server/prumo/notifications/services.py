@@ -5,9 +5,9 @@ from uuid import UUID
 
 from prumo.core.entities import Entity
 from prumo.core.events import publish_event
-from prumo.core.models import Membership
+from prumo.core.models import Membership, SessionToken
 from prumo.core.roles import Audience, Role
-from prumo.notifications.models import Notification
+from prumo.notifications.models import DeviceToken, MutedKind, Notification
 from prumo.notifications.registry import NotificationTemplate
 
 
@@ -64,3 +64,43 @@ def notify_roles(
         Delivery(member_id, ref_id, params) for member_id in members.values_list("id", flat=True)
     ]
     send_notifications(tenant_id=tenant_id, template=template, deliveries=deliveries, actor=actor)
+
+
+def publish_list_change(member: Membership) -> None:
+    """Refresh the member's other devices. The event names no id, so it shows no push."""
+    publish_event(
+        tenant_id=member.tenant_id,
+        entity=Entity.NOTIFICATION,
+        ids_by_audience={Audience(member_ids=frozenset({member.id})): []},
+    )
+
+
+def mark_notifications_read(*, actor: Membership, **filters: Any) -> None:
+    """Mark those of the actor's notifications that match `filters`."""
+    notifications = Notification.objects.filter(tenant_id=actor.tenant_id, member=actor, **filters)
+    if notifications.filter(read=False).update(read=True):
+        publish_list_change(actor)
+
+
+def update_notification_settings(*, actor: Membership, enabled_by_kind: Mapping[str, bool]) -> None:
+    enabled_kinds = [kind for kind, is_enabled in enabled_by_kind.items() if is_enabled]
+    MutedKind.objects.filter(
+        tenant_id=actor.tenant_id, member=actor, kind__in=enabled_kinds
+    ).delete()
+    MutedKind.objects.bulk_create(
+        [
+            MutedKind(tenant_id=actor.tenant_id, member=actor, kind=kind)
+            for kind in enabled_by_kind
+            if kind not in enabled_kinds
+        ],
+        ignore_conflicts=True,
+    )
+    publish_list_change(actor)
+
+
+def register_device_token(*, session: SessionToken, token: str, platform: str) -> None:
+    """Move `token` to `session`, so that a shared phone is addressed only for its current user."""
+    DeviceToken.objects.filter(token=token).exclude(session=session).delete()
+    DeviceToken.objects.update_or_create(
+        session=session, defaults={"token": token, "platform": platform}
+    )

@@ -1,0 +1,66 @@
+import { StackActions } from '@react-navigation/native';
+
+import type { Entity, Role } from '../api/types';
+import { navigationRef } from './navigationRef';
+import type { TabParamList } from './types';
+
+/** A null `id` refers to the list of `entity`. */
+export type RecordReference = { entity: Entity; id: string | null };
+
+type Opener = (id: string | null, role: Role) => void;
+
+const { navigate } = navigationRef;
+
+function openTab<Name extends keyof TabParamList>(screen: Name, params?: TabParamList[Name]): void {
+  navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params }));
+}
+
+function openOrders(role: Role): void {
+  if (role === 'admin') navigate('Orders');
+  else openTab('OrdersTab');
+}
+
+function openPayouts(role: Role): void {
+  if (role === 'admin') openTab('FinanceTab', { section: 'payouts' });
+  else navigate('Payouts');
+}
+
+function openMember(id: string | null, role: Role): void {
+  if (role === 'provider') navigate('Profile');
+  else if (id) navigate('PersonDetail', { id });
+  else navigate('People');
+}
+
+// A record without a screen of its own opens the list that holds it.
+const OPENERS: Record<Entity, Opener> = {
+  announcement: (id) => (id ? navigate('AnnouncementDetail', { id }) : navigate('Announcements')),
+  contract: (id) => (id ? navigate('ContractDetail', { id }) : navigate('Contracts')),
+  customer_request: (id) =>
+    id ? navigate('CustomerRequestDetail', { id }) : navigate('CustomerRequests'),
+  deletion_request: (_id, role) => navigate(role === 'admin' ? 'DeletionRequests' : 'PersonalData'),
+  finance_settings: () => openTab('FinanceTab', { section: 'ledger' }),
+  invoice: (id) =>
+    id ? navigate('InvoiceDetail', { id }) : openTab('FinanceTab', { section: 'invoices' }),
+  location: (id) => (id ? navigate('LocationDetail', { id }) : navigate('Locations')),
+  member: openMember,
+  member_rate: (_id, role) => openMember(null, role),
+  notification: () => navigate('Notifications'),
+  order_comment: (_id, role) => openOrders(role),
+  payout: (id, role) => (id ? navigate('PayoutDetail', { id }) : openPayouts(role)),
+  pix_key: () => navigate('PixKey'),
+  service_order: (id, role) => (id ? navigate('OrderDetail', { id }) : openOrders(role)),
+  shift: (id) => (id ? navigate('ShiftDetail', { id }) : openTab('CalendarTab')),
+  stock_item: (id) => (id ? navigate('StockItemDetail', { id }) : navigate('StockItems')),
+  stock_movement: () => navigate('StockItems'),
+  stock_request: () => navigate('StockRequests'),
+  tenant: () => navigate('CompanySettings'),
+  time_entry: (id) => (id ? navigate('TimeEntryDetail', { id }) : navigate('TimeEntries')),
+  time_entry_import: (id) => (id ? navigate('ImportDetail', { id }) : navigate('Imports')),
+  transaction: (id) =>
+    id ? navigate('TransactionDetail', { id }) : openTab('FinanceTab', { section: 'ledger' }),
+};
+
+/** Opens the screen that shows a record, or its list, to a member with `role`. */
+export function openRecord({ entity, id }: RecordReference, role: Role): void {
+  OPENERS[entity](id, role);
+}
