@@ -3,6 +3,7 @@ from config.settings.base import INSTALLED_APPS, MIDDLEWARE, build_database_sett
 
 SECRET_KEY = "development-only"  # noqa: S105
 ALLOWED_HOSTS = ["*"]
+PUBLIC_URL = env.str("PUBLIC_URL", f"http://localhost:{env.int('API_PORT', 8000)}")
 
 DATABASES = {
     "default": build_database_settings(
