@@ -495,6 +495,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /contracts/{id}/billable-work:
+    get:
+      operationId: contracts_billable_work_retrieve
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - contracts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillableWork'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /contracts/{id}/close:
     post:
       operationId: contracts_close_create
@@ -515,6 +554,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Contract'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /contracts/{id}/finance:
+    get:
+      operationId: contracts_finance_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - contracts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractFinance'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -822,6 +888,83 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /finance/balance:
+    get:
+      operationId: finance_balance_retrieve
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - finance
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BalanceHistory'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /finance/settings:
+    get:
+      operationId: finance_settings_retrieve
+      tags:
+      - finance
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSettings'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: finance_settings_partial_update
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFinanceSettingsUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSettings'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -834,6 +977,389 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices:
+    get:
+      operationId: invoices_list
+      parameters:
+      - in: query
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - cancelled
+          - draft
+          - issued
+          - overdue
+          - paid
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvoiceList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: invoices_create
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}:
+    get:
+      operationId: invoices_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: invoices_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedInvoiceUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: invoices_destroy
+      description: Deletes a draft. Its entries become billable again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}/cancel:
+    post:
+      operationId: invoices_cancel_create
+      description: Cancels an unpaid invoice. Its entries become billable again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}/issue:
+    post:
+      operationId: invoices_issue_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}/pay:
+    post:
+      operationId: invoices_pay_create
+      description: Creates the `in` transaction. Repeating the same payment changes
+        nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoicePaymentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}/pdf:
+    get:
+      operationId: invoices_pdf_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}/pix:
+    get:
+      operationId: invoices_pix_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePix'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}/undo-payment:
+    post:
+      operationId: invoices_undo_payment_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/from-work:
+    post:
+      operationId: invoices_from_work_create
+      description: Creates a draft that holds the contract's approved, unbilled entries
+        of the period.
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceFromWorkRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/totals:
+    get:
+      operationId: invoices_totals_retrieve
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceTotals'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -1972,6 +2498,280 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /transactions:
+    get:
+      operationId: transactions_list
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+      - in: query
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: paid
+        schema:
+          type: boolean
+      - in: query
+        name: type
+        schema:
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          enum:
+          - in
+          - out
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTransactionList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: transactions_create
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransactionCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/{id}:
+    get:
+      operationId: transactions_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: transactions_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTransactionUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: transactions_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/{id}/pay:
+    post:
+      operationId: transactions_pay_create
+      description: Marks the transaction as paid, and dates it today.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/categories:
+    get:
+      operationId: transactions_categories_retrieve
+      description: The categories of the latest transactions, the most used first.
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionCategories'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/totals:
+    get:
+      operationId: transactions_totals_retrieve
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+      - in: query
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: paid
+        schema:
+          type: boolean
+      - in: query
+        name: type
+        schema:
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+          enum:
+          - in
+          - out
+      tags:
+      - transactions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionTotals'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Announcement:
@@ -2110,6 +2910,90 @@ components:
       - label
       - member_id
       - member_name
+    BalanceDay:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date:
+          type: string
+          format: date
+          readOnly: true
+        balance:
+          type: string
+          format: decimal
+          readOnly: true
+        forecast:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+          description: The balance if all that is due by `date` is paid. Null before
+            today.
+      required:
+      - balance
+      - date
+      - forecast
+    BalanceHistory:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        today:
+          type: string
+          format: date
+          readOnly: true
+        starting_balance:
+          type: string
+          format: decimal
+          readOnly: true
+          description: The balance before `date_from`.
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/TransactionTotals'
+          readOnly: true
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/BalanceDay'
+          readOnly: true
+      required:
+      - days
+      - starting_balance
+      - today
+      - totals
+    BillableWork:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        entry_count:
+          type: integer
+          readOnly: true
+        minutes:
+          type: integer
+          readOnly: true
+        value:
+          type: string
+          format: decimal
+          readOnly: true
+        markup_percent:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        suggested_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        pending_count:
+          type: integer
+          readOnly: true
+          description: Entries that still await approval.
+      required:
+      - entry_count
+      - markup_percent
+      - minutes
+      - pending_count
+      - suggested_amount
+      - value
     Contract:
       type: object
       description: Budgets and totals are null for providers; `markup_percent` is
@@ -2260,6 +3144,64 @@ components:
       required:
       - customer
       - start_date
+    ContractFinance:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        invoiced:
+          type: string
+          format: decimal
+          readOnly: true
+        received:
+          type: string
+          format: decimal
+          readOnly: true
+        other_income:
+          type: string
+          format: decimal
+          readOnly: true
+        labor_cost:
+          type: string
+          format: decimal
+          readOnly: true
+        other_costs:
+          type: string
+          format: decimal
+          readOnly: true
+        margin:
+          type: string
+          format: decimal
+          readOnly: true
+        margin_percent:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        unbilled_value:
+          type: string
+          format: decimal
+          readOnly: true
+        unbilled_from:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        unbilled_to:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - invoiced
+      - labor_cost
+      - margin
+      - margin_percent
+      - other_costs
+      - other_income
+      - received
+      - unbilled_from
+      - unbilled_to
+      - unbilled_value
     ContractStatus:
       type: string
       enum:
@@ -2453,6 +3395,27 @@ components:
       - code
       - fields
       - message
+    FinanceSettings:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        opening_balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        pix_key:
+          type: string
+          readOnly: true
+          maxLength: 200
+        pix_city:
+          type: string
+          readOnly: true
+          maxLength: 200
+      required:
+      - opening_balance
+      - pix_city
+      - pix_key
     Health:
       type: object
       description: A response body built from any object or mapping.
@@ -2462,6 +3425,215 @@ components:
           readOnly: true
       required:
       - status
+    Invoice:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+          readOnly: true
+          maxLength: 20
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceStatus'
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+        customer:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        issued_on:
+          type: string
+          format: date
+          readOnly: true
+        due_on:
+          type: string
+          format: date
+          readOnly: true
+        paid_on:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        amount_received:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        work_from:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        work_to:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        entry_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+      required:
+      - amount
+      - amount_received
+      - contract_id
+      - customer
+      - description
+      - due_on
+      - entry_count
+      - id
+      - issued_on
+      - number
+      - paid_on
+      - status
+      - work_from
+      - work_to
+    InvoiceCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        issued_on:
+          type: string
+          format: date
+        due_on:
+          type: string
+          format: date
+        description:
+          type: string
+          maxLength: 5000
+        contract_id:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - contract_id
+      - due_on
+      - issued_on
+    InvoiceFromWorkRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          description: Defaults to the work's value plus the markup.
+        issued_on:
+          type: string
+          format: date
+        due_on:
+          type: string
+          format: date
+        description:
+          type: string
+          maxLength: 5000
+        contract_id:
+          type: string
+          format: uuid
+        date_from:
+          type: string
+          format: date
+        date_to:
+          type: string
+          format: date
+        expected_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: The work's value that the caller saw. The request fails if
+            it has changed.
+      required:
+      - contract_id
+      - date_from
+      - date_to
+      - due_on
+      - issued_on
+    InvoicePaymentRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        paid_on:
+          type: string
+          format: date
+          description: Defaults to today.
+        amount_received:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          description: Defaults to the invoice's amount.
+    InvoicePix:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        payload:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null unless the invoice awaits payment and the company has
+            a Pix key.
+      required:
+      - payload
+    InvoiceStatus:
+      type: string
+      enum:
+      - draft
+      - issued
+      - overdue
+      - paid
+      - cancelled
+    InvoiceTotals:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        receivable_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          description: Includes `overdue_amount`.
+        receivable_count:
+          type: integer
+          readOnly: true
+        overdue_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        overdue_count:
+          type: integer
+          readOnly: true
+      required:
+      - overdue_amount
+      - overdue_count
+      - receivable_amount
+      - receivable_count
     LiveEvent:
       type: object
       description: The `data` of one server-sent event.
@@ -3017,6 +4189,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedInvoiceList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedMemberList:
       type: object
       required:
@@ -3095,6 +4280,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedTransactionList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        next_cursor:
+          type: string
+          nullable: true
     PatchedAnnouncementUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -3163,6 +4361,39 @@ components:
           type: string
           minLength: 1
           maxLength: 5000
+    PatchedFinanceSettingsUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        opening_balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        pix_key:
+          type: string
+          maxLength: 200
+        pix_city:
+          type: string
+          maxLength: 200
+    PatchedInvoiceUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        issued_on:
+          type: string
+          format: date
+        due_on:
+          type: string
+          format: date
+        description:
+          type: string
+          maxLength: 5000
     PatchedNotificationSettingsUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -3226,6 +4457,33 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+    PatchedTransactionUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        type:
+          $ref: '#/components/schemas/TransactionType'
+        category:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        date:
+          type: string
+          format: date
+        paid:
+          type: boolean
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
     RequestStatus:
       type: string
       enum:
@@ -3688,6 +4946,173 @@ components:
           readOnly: true
       required:
       - token
+    Transaction:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/TransactionType'
+          readOnly: true
+        category:
+          type: string
+          readOnly: true
+          maxLength: 200
+        description:
+          type: string
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        date:
+          type: string
+          format: date
+          readOnly: true
+        paid:
+          type: boolean
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        customer:
+          type: string
+          readOnly: true
+          nullable: true
+        invoice_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        invoice_number:
+          type: string
+          readOnly: true
+          nullable: true
+        payout_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        payee_name:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - category
+      - contract_id
+      - customer
+      - date
+      - description
+      - id
+      - invoice_id
+      - invoice_number
+      - paid
+      - payee_name
+      - payout_id
+      - type
+    TransactionCategories:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransactionCategory'
+          readOnly: true
+      required:
+      - categories
+    TransactionCategory:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/TransactionType'
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+      required:
+      - name
+      - type
+    TransactionCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/TransactionType'
+        category:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        date:
+          type: string
+          format: date
+        paid:
+          type: boolean
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount
+      - category
+      - date
+      - type
+    TransactionTotals:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        paid_in:
+          type: string
+          format: decimal
+          readOnly: true
+        paid_out:
+          type: string
+          format: decimal
+          readOnly: true
+        paid_net:
+          type: string
+          format: decimal
+          readOnly: true
+        unpaid_in:
+          type: string
+          format: decimal
+          readOnly: true
+        unpaid_out:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - paid_in
+      - paid_net
+      - paid_out
+      - unpaid_in
+      - unpaid_out
+    TransactionType:
+      type: string
+      enum:
+      - in
+      - out
   securitySchemes:
     tokenAuth:
       type: http

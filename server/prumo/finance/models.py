@@ -1,9 +1,25 @@
+from decimal import Decimal
+
 from django.db import models
 
 from prumo.contracts.models import Contract
 from prumo.core.entities import Entity
 from prumo.core.limits import NAME_MAX_LENGTH
-from prumo.core.models import ClientRecord
+from prumo.core.models import ClientRecord, TenantRecord
+
+
+class FinanceSettings(TenantRecord):
+    entity = Entity.FINANCE_SETTINGS
+
+    opening_balance = models.DecimalField(max_digits=14, decimal_places=2, default=Decimal(0))
+    pix_key = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
+    pix_city = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["tenant"], name="finance_settings_tenant")]
+
+    def __str__(self) -> str:
+        return self.tenant.name
 
 
 class InvoiceStatus(models.TextChoices):
@@ -17,14 +33,34 @@ class InvoiceStatus(models.TextChoices):
 
 
 class Invoice(ClientRecord):
+    """`work_from`, `work_to` and `entry_count` describe the billed time entries, if any.
+
+    The date and the amount of a payment are those of `transaction`.
+    """
+
     entity = Entity.INVOICE
 
     contract = models.ForeignKey(Contract, models.PROTECT, related_name="invoices")
     number = models.CharField(max_length=20)
+    description = models.TextField(blank=True)
     amount = models.DecimalField(max_digits=14, decimal_places=2)
     issued_on = models.DateField()
     due_on = models.DateField()
     status = models.CharField(max_length=10, choices=InvoiceStatus, default=InvoiceStatus.DRAFT)
+    work_from = models.DateField(null=True)
+    work_to = models.DateField(null=True)
+    entry_count = models.PositiveIntegerField(default=0)
+    overdue_notified = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            *ClientRecord.Meta.constraints,
+            models.UniqueConstraint(fields=["tenant", "number"], name="invoice_number"),
+        ]
+        indexes = [
+            models.Index(fields=["tenant", "issued_on", "created_at", "id"], name="invoice_date"),
+            models.Index(fields=["tenant", "status", "due_on"], name="invoice_status"),
+        ]
 
     def __str__(self) -> str:
         return self.number
@@ -36,6 +72,8 @@ class TransactionType(models.TextChoices):
 
 
 class Transaction(ClientRecord):
+    """`date` is the day of payment, or the due date while `paid` is false."""
+
     entity = Entity.TRANSACTION
 
     type = models.CharField(max_length=3, choices=TransactionType)
@@ -52,7 +90,14 @@ class Transaction(ClientRecord):
 
     class Meta(ClientRecord.Meta):
         indexes = [
-            models.Index(fields=["tenant", "date", "created_at", "id"], name="transaction_date")
+            models.Index(
+                fields=["tenant", "date", "created_at", "id"],
+                include=["type", "paid", "amount"],
+                name="transaction_date",
+            ),
+            models.Index(
+                fields=["tenant", "date"], condition=models.Q(paid=False), name="transaction_unpaid"
+            ),
         ]
 
     def __str__(self) -> str:

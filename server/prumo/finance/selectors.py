@@ -1,7 +1,88 @@
-from django.db.models import QuerySet
+import datetime
+from collections import Counter
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
 
+from django.db.models import Case, Count, F, Max, Min, Q, QuerySet, Sum, Value, When
+
+from prumo.contracts.models import Contract
+from prumo.core.formatting import round_amount
 from prumo.core.models import Membership
-from prumo.finance.models import Invoice, Transaction
+from prumo.finance.models import (
+    FinanceSettings,
+    Invoice,
+    InvoiceStatus,
+    Transaction,
+    TransactionType,
+)
+from prumo.timesheets.models import EntryStatus, TimeEntry
+
+ZERO = Decimal("0.00")
+CATEGORY_SAMPLE_SIZE = 2_000
+
+
+@dataclass(frozen=True)
+class TransactionTotals:
+    paid_in: Decimal
+    paid_out: Decimal
+    unpaid_in: Decimal
+    unpaid_out: Decimal
+
+    @property
+    def paid_net(self) -> Decimal:
+        return self.paid_in - self.paid_out
+
+
+@dataclass(frozen=True)
+class InvoiceTotals:
+    """The receivable figures include the overdue ones."""
+
+    receivable_amount: Decimal
+    receivable_count: int
+    overdue_amount: Decimal
+    overdue_count: int
+
+
+@dataclass(frozen=True)
+class BillableWork:
+    entry_count: int
+    minutes: int
+    value: Decimal
+    markup_percent: Decimal | None
+    suggested_amount: Decimal
+    pending_count: int
+
+
+@dataclass(frozen=True)
+class ContractFinance:
+    invoiced: Decimal
+    received: Decimal
+    other_income: Decimal
+    labor_cost: Decimal
+    other_costs: Decimal
+    unbilled_value: Decimal
+    unbilled_from: datetime.date | None
+    unbilled_to: datetime.date | None
+
+    @property
+    def margin(self) -> Decimal:
+        return self.invoiced + self.other_income - self.labor_cost - self.other_costs
+
+    @property
+    def margin_percent(self) -> Decimal | None:
+        revenue = self.invoiced + self.other_income
+        return round_amount(self.margin * 100 / revenue) if revenue else None
+
+
+def sum_amounts(**conditions: object) -> Sum:
+    return Sum("amount", filter=Q(**conditions), default=ZERO)
+
+
+def get_finance_settings(tenant_id: UUID) -> FinanceSettings:
+    """Return unsaved defaults for a tenant that never changed them."""
+    stored_settings = FinanceSettings.objects.filter(tenant_id=tenant_id).first()
+    return stored_settings or FinanceSettings(tenant_id=tenant_id)
 
 
 def select_transactions(actor: Membership) -> QuerySet[Transaction]:
@@ -10,6 +91,126 @@ def select_transactions(actor: Membership) -> QuerySet[Transaction]:
     return visible_transactions.order_by("-date", "-created_at", "-id")
 
 
+def select_detailed_transactions(actor: Membership) -> QuerySet[Transaction]:
+    return select_transactions(actor).select_related("contract", "invoice", "payout__member")
+
+
+def calculate_totals(transactions: QuerySet[Transaction]) -> TransactionTotals:
+    return TransactionTotals(
+        **transactions.aggregate(
+            paid_in=sum_amounts(paid=True, type=TransactionType.IN),
+            paid_out=sum_amounts(paid=True, type=TransactionType.OUT),
+            unpaid_in=sum_amounts(paid=False, type=TransactionType.IN),
+            unpaid_out=sum_amounts(paid=False, type=TransactionType.OUT),
+        )
+    )
+
+
+def calculate_period_totals(
+    actor: Membership, date_from: datetime.date, date_to: datetime.date
+) -> TransactionTotals:
+    return calculate_totals(select_transactions(actor).filter(date__range=(date_from, date_to)))
+
+
+def calculate_balance(actor: Membership, date: datetime.date) -> Decimal:
+    """Return the opening balance plus the transactions paid up to the end of `date`."""
+    opening_balance = get_finance_settings(actor.tenant_id).opening_balance
+    totals = calculate_totals(select_transactions(actor).filter(date__lte=date))
+    return (opening_balance if actor.is_admin else ZERO) + totals.paid_net
+
+
+def list_categories(actor: Membership) -> list[dict[str, str]]:
+    """Return the categories of the latest transactions, the most used first."""
+    rows = select_transactions(actor).values_list("type", "category")[:CATEGORY_SAMPLE_SIZE]
+    return [{"type": type_, "name": name} for (type_, name), _count in Counter(rows).most_common()]
+
+
+def build_overdue_filter(today: datetime.date) -> Q:
+    return Q(status=InvoiceStatus.ISSUED, due_on__lt=today)
+
+
 def select_invoices(actor: Membership) -> QuerySet[Invoice]:
+    """Annotates `current_status`, which is OVERDUE for an issued invoice after `due_on`."""
     invoices = Invoice.objects.filter(tenant_id=actor.tenant_id)
-    return (invoices if actor.is_admin else invoices.none()).order_by("-issued_on", "-id")
+    visible_invoices = invoices if actor.is_admin else invoices.none()
+    current_status = Case(
+        When(build_overdue_filter(actor.tenant.get_today()), then=Value(InvoiceStatus.OVERDUE)),
+        default=F("status"),
+    )
+    return visible_invoices.annotate(current_status=current_status).order_by(
+        "-issued_on", "-created_at", "-id"
+    )
+
+
+def select_detailed_invoices(actor: Membership) -> QuerySet[Invoice]:
+    return select_invoices(actor).select_related("contract", "transaction")
+
+
+def select_open_invoices(actor: Membership) -> QuerySet[Invoice]:
+    """Issued and unpaid, overdue or not."""
+    return select_invoices(actor).filter(status=InvoiceStatus.ISSUED)
+
+
+def calculate_invoice_totals(actor: Membership) -> InvoiceTotals:
+    is_overdue = build_overdue_filter(actor.tenant.get_today())
+    return InvoiceTotals(
+        **select_open_invoices(actor).aggregate(
+            receivable_amount=Sum("amount", default=ZERO),
+            receivable_count=Count("id"),
+            overdue_amount=Sum("amount", filter=is_overdue, default=ZERO),
+            overdue_count=Count("id", filter=is_overdue),
+        )
+    )
+
+
+def select_contract_entries(contract: Contract) -> QuerySet[TimeEntry]:
+    return TimeEntry.objects.filter(tenant_id=contract.tenant_id, contract=contract)
+
+
+def select_billable_entries(contract: Contract) -> QuerySet[TimeEntry]:
+    return select_contract_entries(contract).filter(
+        status=EntryStatus.APPROVED, invoice=None, billed_externally=False
+    )
+
+
+def apply_markup(contract: Contract, value: Decimal) -> Decimal:
+    return round_amount(value * (100 + (contract.markup_percent or 0)) / 100)
+
+
+def calculate_billable_work(
+    *, contract: Contract, date_from: datetime.date, date_to: datetime.date
+) -> BillableWork:
+    is_in_period = Q(date__range=(date_from, date_to))
+    entries = select_billable_entries(contract).filter(is_in_period)
+    totals = entries.aggregate(
+        entry_count=Count("*"), minutes=Sum("minutes", default=0), value=Sum("value", default=ZERO)
+    )
+    pending_entries = select_contract_entries(contract).filter(status=EntryStatus.PENDING)
+    return BillableWork(
+        **totals,
+        markup_percent=contract.markup_percent,
+        suggested_amount=apply_markup(contract, totals["value"]),
+        pending_count=pending_entries.filter(is_in_period).count(),
+    )
+
+
+def calculate_contract_finance(actor: Membership, contract: Contract) -> ContractFinance:
+    """Labour is the value of the approved entries, so the payouts that pay them are left out."""
+    invoices = select_invoices(actor).filter(contract=contract)
+    transactions = select_transactions(actor).filter(contract=contract, payout=None)
+    return ContractFinance(
+        labor_cost=contract.consumed_value,
+        **invoices.aggregate(
+            invoiced=sum_amounts(status__in=(InvoiceStatus.ISSUED, InvoiceStatus.PAID))
+        ),
+        **transactions.aggregate(
+            received=sum_amounts(invoice__isnull=False),
+            other_income=sum_amounts(type=TransactionType.IN, invoice__isnull=True),
+            other_costs=sum_amounts(type=TransactionType.OUT),
+        ),
+        **select_billable_entries(contract).aggregate(
+            unbilled_value=Sum("value", default=ZERO),
+            unbilled_from=Min("date"),
+            unbilled_to=Max("date"),
+        ),
+    )
