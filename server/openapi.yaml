@@ -2498,6 +2498,421 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /time-entries:
+    get:
+      operationId: time_entries_list
+      parameters:
+      - in: query
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: reviewable
+        schema:
+          type: boolean
+        description: When true, only the entries that the caller may approve or reject
+          now.
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+          enum:
+          - approved
+          - pending
+          - rejected
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimeEntryListItemList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: time_entries_create
+      description: A `client_id` that the member already sent returns the stored entry,
+        unvalidated.
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeEntryCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/{id}:
+    get:
+      operationId: time_entries_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: time_entries_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTimeEntryUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: time_entries_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/{id}/history:
+    get:
+      operationId: time_entries_history_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEntryHistoryItemList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/{id}/reopen:
+    post:
+      operationId: time_entries_reopen_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/{id}/resubmit:
+    post:
+      operationId: time_entries_resubmit_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/approve:
+    post:
+      operationId: time_entries_approve_create
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewResult'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/reject:
+    post:
+      operationId: time_entries_reject_create
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewResult'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/summary:
+    get:
+      operationId: time_entries_summary_retrieve
+      parameters:
+      - in: query
+        name: contract_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: reviewable
+        schema:
+          type: boolean
+        description: When true, only the entries that the caller may approve or reject
+          now.
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+          enum:
+          - approved
+          - pending
+          - rejected
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EntrySummary'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/week-sheet:
+    get:
+      operationId: time_entries_week_sheet_retrieve
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any date of the week. Defaults to today.
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeekSheet'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /transactions:
     get:
       operationId: transactions_list
@@ -2856,6 +3271,19 @@ components:
       - id
       - name
       - read_at
+    ApprovalRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryVersionRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - entries
     AuditLog:
       type: object
       description: '`member_id` and `member_name` are null for a change made by the
@@ -3374,6 +3802,160 @@ components:
       - time_entry
       - time_entry_import
       - transaction
+    EntryAction:
+      type: string
+      enum:
+      - created
+      - updated
+      - repriced
+      - approved
+      - rejected
+      - resubmitted
+      - reopened
+    EntryFieldChange:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        field:
+          allOf:
+          - $ref: '#/components/schemas/EntryHistoryField'
+          readOnly: true
+        before:
+          type: string
+          readOnly: true
+          nullable: true
+        after:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - after
+      - before
+      - field
+    EntryHistoryField:
+      type: string
+      enum:
+      - date
+      - start
+      - end
+      - break_min
+      - kind
+      - quantity
+      - value
+      - contract_id
+      - order_id
+      - notes
+      - checkin_lat
+    EntryHistoryItem:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        action:
+          allOf:
+          - $ref: '#/components/schemas/EntryAction'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+          nullable: true
+        reject_reason:
+          type: string
+          readOnly: true
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryFieldChange'
+          readOnly: true
+      required:
+      - action
+      - changes
+      - created_at
+      - id
+      - member_name
+      - reject_reason
+    EntryKind:
+      type: string
+      enum:
+      - hourly
+      - daily
+      - piecework
+    EntrySource:
+      type: string
+      enum:
+      - app
+      - import
+    EntryStatus:
+      type: string
+      enum:
+      - pending
+      - approved
+      - rejected
+    EntrySummary:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        pending:
+          allOf:
+          - $ref: '#/components/schemas/EntryTotals'
+          readOnly: true
+        approved:
+          allOf:
+          - $ref: '#/components/schemas/EntryTotals'
+          readOnly: true
+        rejected:
+          allOf:
+          - $ref: '#/components/schemas/EntryTotals'
+          readOnly: true
+        paid_value:
+          type: string
+          format: decimal
+          readOnly: true
+          description: The part of the approved value that was already paid.
+      required:
+      - approved
+      - paid_value
+      - pending
+      - rejected
+    EntryTotals:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        count:
+          type: integer
+          readOnly: true
+        minutes:
+          type: integer
+          readOnly: true
+        value:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - count
+      - minutes
+      - value
+    EntryVersionRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          minimum: 1
+      required:
+      - id
+      - version
     Error:
       type: object
       description: A response body built from any object or mapping.
@@ -3416,6 +3998,19 @@ components:
       - opening_balance
       - pix_city
       - pix_key
+    FlagCode:
+      type: string
+      enum:
+      - far_checkin
+      - future_date
+      - short_daily
+      - daily_with_other_entries
+      - hourly_full_day
+      - zero_value
+      - over_budget
+      - long_day
+      - short_rest
+      - missing_break
     Health:
       type: object
       description: A response body built from any object or mapping.
@@ -4189,6 +4784,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedEntryHistoryItemList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryHistoryItem'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedInvoiceList:
       type: object
       required:
@@ -4277,6 +4885,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StockRequest'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedTimeEntryListItemList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntryListItem'
         next_cursor:
           type: string
           nullable: true
@@ -4457,6 +5078,63 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+    PatchedTimeEntryUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        date:
+          type: string
+          format: date
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        ends_next_day:
+          type: boolean
+        break_min:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        kind:
+          type: string
+          enum:
+          - hourly
+          - daily
+          - piecework
+          - null
+          nullable: true
+          description: Null selects the kind automatically.
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        order_id:
+          type: string
+          format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        checkin_lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        checkin_lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
     PatchedTransactionUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -4484,12 +5162,81 @@ components:
           type: string
           format: uuid
           nullable: true
+    RejectionRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryVersionRequest'
+          maxItems: 500
+          minItems: 1
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - entries
+      - reason
     RequestStatus:
       type: string
       enum:
       - new
       - converted
       - closed
+    ReviewFailure:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        message:
+          type: string
+          readOnly: true
+      required:
+      - code
+      - id
+      - message
+    ReviewFlag:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        code:
+          allOf:
+          - $ref: '#/components/schemas/FlagCode'
+          readOnly: true
+        distance_m:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - code
+      - distance_m
+    ReviewResult:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        updated_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        failures:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewFailure'
+          readOnly: true
+      required:
+      - failures
+      - updated_ids
     Role:
       type: string
       enum:
@@ -4937,6 +5684,391 @@ components:
       - name
       - primary_color
       - time_zone
+    TimeEntry:
+      type: object
+      description: '`flags` is empty for providers, and for an entry that is not pending.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        client_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        contract_name:
+          type: string
+          readOnly: true
+          nullable: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_number:
+          type: integer
+          readOnly: true
+          nullable: true
+        date:
+          type: string
+          format: date
+          readOnly: true
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+        ends_next_day:
+          type: boolean
+          readOnly: true
+        break_min:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        hours:
+          type: string
+          format: decimal
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/EntryKind'
+          readOnly: true
+        kind_is_automatic:
+          type: boolean
+          readOnly: true
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        checkin_lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        checkin_lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EntryStatus'
+          readOnly: true
+        reject_reason:
+          type: string
+          readOnly: true
+        source:
+          allOf:
+          - $ref: '#/components/schemas/EntrySource'
+          readOnly: true
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        is_settled:
+          type: boolean
+          readOnly: true
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewFlag'
+          readOnly: true
+      required:
+      - break_min
+      - checkin_lat
+      - checkin_lng
+      - client_id
+      - contract_id
+      - contract_name
+      - date
+      - end
+      - ends_next_day
+      - flags
+      - hours
+      - id
+      - is_settled
+      - kind
+      - kind_is_automatic
+      - member_id
+      - member_name
+      - minutes
+      - notes
+      - order_id
+      - order_number
+      - quantity
+      - rate
+      - reject_reason
+      - source
+      - start
+      - status
+      - value
+      - version
+    TimeEntryCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        member_id:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        ends_next_day:
+          type: boolean
+        break_min:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        kind:
+          type: string
+          enum:
+          - hourly
+          - daily
+          - piecework
+          - null
+          nullable: true
+          description: Null selects the kind automatically.
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          nullable: true
+        order_id:
+          type: string
+          format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        checkin_lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        checkin_lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+      required:
+      - date
+      - end
+      - start
+    TimeEntryListItem:
+      type: object
+      description: '`day_minutes` totals the entry''s date under the list''s filters,
+        across all pages.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        client_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        contract_name:
+          type: string
+          readOnly: true
+          nullable: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_number:
+          type: integer
+          readOnly: true
+          nullable: true
+        date:
+          type: string
+          format: date
+          readOnly: true
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+        ends_next_day:
+          type: boolean
+          readOnly: true
+        break_min:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        hours:
+          type: string
+          format: decimal
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/EntryKind'
+          readOnly: true
+        kind_is_automatic:
+          type: boolean
+          readOnly: true
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        checkin_lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        checkin_lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/EntryStatus'
+          readOnly: true
+        reject_reason:
+          type: string
+          readOnly: true
+        source:
+          allOf:
+          - $ref: '#/components/schemas/EntrySource'
+          readOnly: true
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        is_settled:
+          type: boolean
+          readOnly: true
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewFlag'
+          readOnly: true
+        day_minutes:
+          type: integer
+          readOnly: true
+      required:
+      - break_min
+      - checkin_lat
+      - checkin_lng
+      - client_id
+      - contract_id
+      - contract_name
+      - date
+      - day_minutes
+      - end
+      - ends_next_day
+      - flags
+      - hours
+      - id
+      - is_settled
+      - kind
+      - kind_is_automatic
+      - member_id
+      - member_name
+      - minutes
+      - notes
+      - order_id
+      - order_number
+      - quantity
+      - rate
+      - reject_reason
+      - source
+      - start
+      - status
+      - value
+      - version
     Token:
       type: object
       description: A response body built from any object or mapping.
@@ -5113,6 +6245,76 @@ components:
       enum:
       - in
       - out
+    WeekSheet:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekSheetRow'
+          readOnly: true
+      required:
+      - dates
+      - rows
+    WeekSheetCell:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date:
+          type: string
+          format: date
+          readOnly: true
+        minutes:
+          type: integer
+          readOnly: true
+        status:
+          type: string
+          enum:
+          - pending
+          - approved
+          - rejected
+          - null
+          readOnly: true
+          nullable: true
+        is_missing:
+          type: boolean
+          readOnly: true
+      required:
+      - date
+      - is_missing
+      - minutes
+      - status
+    WeekSheetRow:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        minutes:
+          type: integer
+          readOnly: true
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekSheetCell'
+          readOnly: true
+      required:
+      - days
+      - member_id
+      - member_name
+      - minutes
   securitySchemes:
     tokenAuth:
       type: http

@@ -34,6 +34,18 @@ class EntrySource(models.TextChoices):
     IMPORT = "import"
 
 
+class EntryAction(models.TextChoices):
+    """The audit actions that make up an entry's history."""
+
+    CREATED = "created"
+    UPDATED = "updated"
+    REPRICED = "repriced"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    RESUBMITTED = "resubmitted"
+    REOPENED = "reopened"
+
+
 class TimeEntry(TenantRecord):
     """`date`, `start` and `end` are plain local values. `minutes` is the worked time."""
 
@@ -106,6 +118,14 @@ class TimeEntry(TenantRecord):
                 condition=~models.Q(status=EntryStatus.APPROVED),
                 name="time_entry_unapproved",
             ),
+            models.Index(
+                fields=["tenant", "member", "date"],
+                include=["minutes", "value"],
+                condition=models.Q(
+                    status=EntryStatus.APPROVED, payout__isnull=True, paid_externally=False
+                ),
+                name="time_entry_unpaid",
+            ),
         ]
 
     def __str__(self) -> str:
@@ -113,6 +133,13 @@ class TimeEntry(TenantRecord):
 
     def get_audience(self) -> Audience:
         return Audience(MANAGERS, frozenset({self.member_id}))
+
+    @property
+    def is_settled(self) -> bool:
+        """Whether a payout or an invoice, in Prumo or before it, depends on `value`."""
+        return bool(
+            self.payout_id or self.invoice_id or self.paid_externally or self.billed_externally
+        )
 
     @property
     def hours(self) -> Decimal:

@@ -8,6 +8,8 @@ export type TimeEntryFilters = {
 };
 
 export type TimeEntryPrefill = {
+  /** The new entry's `client_id`. A timer with this id is cleared once the entry is saved. */
+  client_id?: string;
   date?: string;
   start?: string;
   end?: string;

@@ -1,0 +1,95 @@
+"""Applies a change of rates to the pending entries that it covers."""
+
+import datetime
+from dataclasses import dataclass
+
+from django.db.models import QuerySet
+
+from prumo.accounts.selectors import get_rate_histories
+from prumo.audit.services import log_changes, take_snapshot
+from prumo.contracts.models import Contract
+from prumo.contracts.services import lock_contract
+from prumo.core.locks import lock_members
+from prumo.core.models import Membership
+from prumo.timesheets.models import EntryAction, EntryKind, EntryStatus, TimeEntry
+from prumo.timesheets.periods import load_neighbour_index
+from prumo.timesheets.pricing import get_rates, price_entry
+from prumo.timesheets.services.entries import build_change
+
+
+@dataclass(frozen=True)
+class MemberRateScope:
+    """The dates on which the rates of `member` that start on `effective_from` are in force."""
+
+    member: Membership
+    effective_from: datetime.date
+
+    def lock_owner(self) -> None:
+        lock_members(tenant_id=self.member.tenant_id, member_ids=[self.member.id])
+
+    def select_entries(self) -> QuerySet[TimeEntry]:
+        entries = TimeEntry.objects.filter(
+            tenant_id=self.member.tenant_id, member=self.member, status=EntryStatus.PENDING
+        ).exclude(kind=EntryKind.PIECEWORK)
+        start_dates = list(self.member.rates.values_list("effective_from", flat=True))
+        if any(date < self.effective_from for date in start_dates):
+            entries = entries.filter(date__gte=self.effective_from)
+        if later_dates := [date for date in start_dates if date > self.effective_from]:
+            entries = entries.filter(date__lt=min(later_dates))
+        return entries
+
+
+@dataclass(frozen=True)
+class PieceRateScope:
+    contract: Contract
+
+    def lock_owner(self) -> None:
+        lock_contract(self.contract)
+
+    def select_entries(self) -> QuerySet[TimeEntry]:
+        return TimeEntry.objects.filter(
+            tenant_id=self.contract.tenant_id,
+            contract=self.contract,
+            status=EntryStatus.PENDING,
+            kind=EntryKind.PIECEWORK,
+        )
+
+
+def count_repriceable_entries(scope: MemberRateScope | PieceRateScope) -> int:
+    """The result is the same before and after the new rate is saved."""
+    return scope.select_entries().count()
+
+
+def reprice_pending_entries(*, actor: Membership, scope: MemberRateScope | PieceRateScope) -> int:
+    """Price the entries in `scope` with the stored rates, and return how many changed."""
+    scope.lock_owner()
+    entries = list(
+        scope.select_entries()
+        .select_related("contract")
+        .order_by("id")
+        .select_for_update(no_key=True, of=["self"])
+    )
+    member_ids = {entry.member_id for entry in entries}
+    rate_histories = get_rate_histories(tenant_id=actor.tenant_id, member_ids=member_ids)
+    periods = load_neighbour_index(entries, tenant_id=actor.tenant_id)
+    for entry in entries:
+        periods.add_period(entry)
+
+    changes, changed_entries = [], []
+    for entry in sorted(entries, key=lambda entry: entry.start):
+        before = take_snapshot(entry)
+        price_entry(entry, get_rates(entry, rate_histories), periods)
+        if (change := build_change(entry, before)).after:
+            entry.version += 1
+            changes.append(change)
+            changed_entries.append(entry)
+
+    # An upsert on the primary key: `bulk_update` builds one CASE branch per row and column.
+    TimeEntry.objects.bulk_create(
+        changed_entries,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["kind", "quantity", "rate", "value", "version"],
+    )
+    log_changes(actor=actor, action=EntryAction.REPRICED, changes=changes)
+    return len(changes)
