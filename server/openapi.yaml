@@ -1367,6 +1367,190 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /locations:
+    get:
+      operationId: locations_list
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - locations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLocationList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: locations_create
+      tags:
+      - locations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{id}:
+    get:
+      operationId: locations_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - locations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: locations_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - locations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLocationUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{id}/archive:
+    post:
+      operationId: locations_archive_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - locations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{id}/restore:
+    post:
+      operationId: locations_restore_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - locations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -2021,6 +2205,358 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OrderSummary'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts:
+    get:
+      operationId: shifts_list
+      parameters:
+      - in: query
+        name: around_today
+        schema:
+          type: boolean
+        description: Within 14 days of today
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: location_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: upcoming
+        schema:
+          type: boolean
+        description: Starts in the future
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedShiftList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: shifts_create
+      description: Book a shift or a series. The response is the first shift.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts/{id}:
+    get:
+      operationId: shifts_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: shifts_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShiftUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shift'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: shifts_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: scope
+        schema:
+          $ref: '#/components/schemas/ShiftScope'
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts/availability:
+    get:
+      operationId: shifts_availability_retrieve
+      description: List the active members, each with the shift that occupies them
+        in the interval.
+      parameters:
+      - in: query
+        name: ends_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: ignored_shift_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: starts_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailabilityList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts/cancel-future:
+    post:
+      operationId: shifts_cancel_future_create
+      description: Delete the shifts of a member or an order that have not started.
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FutureShiftsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CancelledShifts'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts/occurrences:
+    get:
+      operationId: shifts_occurrences_retrieve
+      description: Preview the dates of a series and their conflicts, without saving.
+      parameters:
+      - in: query
+        name: ends_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: repeat_until
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: repeat_weekdays
+        schema:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          maxItems: 7
+        description: 0 is Monday.
+      - in: query
+        name: starts_at
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OccurrenceList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shifts/totals:
+    get:
+      operationId: shifts_totals_retrieve
+      description: Count shifts and minutes per start date, and optionally per member
+        or location.
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: group_by
+        schema:
+          $ref: '#/components/schemas/ShiftGrouping'
+      - in: query
+        name: location_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - shifts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftTotalList'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -3338,6 +3874,42 @@ components:
       - label
       - member_id
       - member_name
+    Availability:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        conflict:
+          allOf:
+          - $ref: '#/components/schemas/Shift'
+          readOnly: true
+          nullable: true
+      required:
+      - conflict
+      - member_id
+      - name
+      - role
+    AvailabilityList:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Availability'
+          readOnly: true
+      required:
+      - members
     BalanceDay:
       type: object
       description: A response body built from any object or mapping.
@@ -3422,6 +3994,15 @@ components:
       - pending_count
       - suggested_amount
       - value
+    CancelledShifts:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        cancelled_count:
+          type: integer
+          readOnly: true
+      required:
+      - cancelled_count
     Contract:
       type: object
       description: Budgets and totals are null for providers; `markup_percent` is
@@ -4011,6 +4592,17 @@ components:
       - long_day
       - short_rest
       - missing_break
+    FutureShiftsRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
     Health:
       type: object
       description: A response body built from any object or mapping.
@@ -4246,6 +4838,72 @@ components:
       required:
       - ids
       - type
+    Location:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 200
+        address:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        lng:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        archived:
+          type: boolean
+          readOnly: true
+      required:
+      - address
+      - archived
+      - id
+      - lat
+      - lng
+      - name
+    LocationCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        address:
+          type: string
+          minLength: 1
+          maxLength: 5000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+      required:
+      - address
+      - name
     Me:
       type: object
       description: A response body built from a model instance.
@@ -4440,6 +5098,33 @@ components:
           description: Leaves out muted kinds, and stops at 100.
       required:
       - unread_count
+    Occurrence:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date:
+          type: string
+          format: date
+          readOnly: true
+        conflict:
+          allOf:
+          - $ref: '#/components/schemas/Shift'
+          readOnly: true
+          nullable: true
+      required:
+      - conflict
+      - date
+    OccurrenceList:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        occurrences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Occurrence'
+          readOnly: true
+      required:
+      - occurrences
     OrderActivity:
       type: object
       description: For a provider, `logged_minutes` and `future_shift_count` cover
@@ -4810,6 +5495,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedLocationList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Location'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedMemberList:
       type: object
       required:
@@ -4846,6 +5544,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ServiceOrder'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedShiftList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
         next_cursor:
           type: string
           nullable: true
@@ -5015,6 +5726,31 @@ components:
         description:
           type: string
           maxLength: 5000
+    PatchedLocationUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        address:
+          type: string
+          minLength: 1
+          maxLength: 5000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
     PatchedNotificationSettingsUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -5057,6 +5793,29 @@ components:
             type: string
             format: uuid
           maxItems: 50
+    PatchedShiftUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        member_id:
+          type: string
+          format: uuid
+        location_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+          nullable: true
+        scope:
+          $ref: '#/components/schemas/ShiftScope'
     PatchedStockItemUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -5322,6 +6081,203 @@ components:
       - status
       - technicians
       - updated_at
+    Shift:
+      type: object
+      description: '`date`, `start`, `end` and `ends_next_day` restate the instants
+        in the tenant''s zone.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        location_id:
+          type: string
+          format: uuid
+          readOnly: true
+        location:
+          allOf:
+          - $ref: '#/components/schemas/Location'
+          readOnly: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order:
+          allOf:
+          - $ref: '#/components/schemas/ShiftOrder'
+          readOnly: true
+          nullable: true
+        series_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        starts_at:
+          type: string
+          format: date-time
+          readOnly: true
+        ends_at:
+          type: string
+          format: date-time
+          readOnly: true
+        date:
+          type: string
+          format: date
+          readOnly: true
+        start:
+          type: string
+          readOnly: true
+        end:
+          type: string
+          readOnly: true
+        ends_next_day:
+          type: boolean
+          readOnly: true
+      required:
+      - date
+      - end
+      - ends_at
+      - ends_next_day
+      - id
+      - location
+      - location_id
+      - member_id
+      - member_name
+      - order
+      - order_id
+      - series_id
+      - start
+      - starts_at
+    ShiftCreateRequest:
+      type: object
+      description: '`location_id` defaults to the order''s location.'
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        member_id:
+          type: string
+          format: uuid
+        location_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+          nullable: true
+        repeat_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday.
+          maxItems: 7
+        repeat_until:
+          type: string
+          format: date
+        skip_conflicts:
+          type: boolean
+      required:
+      - ends_at
+      - member_id
+      - starts_at
+    ShiftGrouping:
+      type: string
+      enum:
+      - member
+      - location
+    ShiftOrder:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        customer:
+          type: string
+          readOnly: true
+          maxLength: 200
+        summary:
+          type: string
+          readOnly: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        location_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - contract_id
+      - customer
+      - id
+      - location_id
+      - number
+      - summary
+    ShiftScope:
+      type: string
+      enum:
+      - single
+      - following
+    ShiftTotal:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date:
+          type: string
+          format: date
+          readOnly: true
+        group_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        shift_count:
+          type: integer
+          readOnly: true
+        minutes:
+          type: integer
+          readOnly: true
+      required:
+      - date
+      - group_id
+      - minutes
+      - shift_count
+    ShiftTotalList:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftTotal'
+          readOnly: true
+      required:
+      - totals
     SignInRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's

@@ -1,4 +1,5 @@
 from django.db import models
+from django.utils import timezone
 
 from prumo.core.entities import Entity
 from prumo.core.limits import NAME_MAX_LENGTH
@@ -19,4 +20,5 @@ class Location(ClientRecord):
         return self.name
 
     def get_audience(self) -> Audience:
-        return Audience(MANAGERS)
+        shifts = self.shifts.filter(tenant_id=self.tenant_id, starts_at__gt=timezone.now())
+        return Audience(MANAGERS, frozenset(shifts.values_list("member_id", flat=True)))

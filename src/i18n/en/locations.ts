@@ -1,1 +1,46 @@
-export const locations = {};
+export const locations = {
+  title: 'Locations',
+  singular: 'Location',
+  create: 'New location',
+  edit: 'Edit location',
+  save: 'Save location',
+  saved: 'Location saved',
+  schedule: 'Book a shift here',
+  searchLabel: 'Search by name or address',
+  name: 'Location name',
+  address: 'Address',
+  filters: { active: 'Active', archived: 'Archived' },
+  empty: {
+    title: 'No locations yet',
+    message: 'Add the addresses where your team works, to use them in shifts and orders.',
+  },
+  noShifts: { title: 'No shifts booked', message: 'Upcoming shifts at this location appear here.' },
+  pin: {
+    label: 'Coordinates',
+    hint: 'Paste the coordinates or the full link from your map app.',
+    dragHint: 'Drag the pin or tap the map to adjust it.',
+    place: 'Pin on the map',
+    missing: 'no pin',
+    invalid: 'Use latitude and longitude, such as -23.5505, -46.6333.',
+  },
+  position: {
+    use: 'My position',
+    denied: 'Allow location access to use your position.',
+    blocked: "Allow location access in the phone's settings.",
+    unavailable: 'Your position is not available right now.',
+  },
+  map: {
+    label: 'Map of the location',
+    unavailable: 'The map did not load. Use the address or the coordinates.',
+    open: 'Open in the map app',
+    noApp: 'No map app was found on this phone.',
+  },
+  archive: {
+    title: 'Archive this location?',
+    message: 'It stops taking new shifts. Existing shifts and orders stay.',
+    action: 'Archive location',
+    done: 'Location archived',
+    notice: 'Archived location: it takes no new shifts.',
+  },
+  restore: { action: 'Restore location', done: 'Location restored' },
+};

@@ -1,1 +1,32 @@
-export const timer = {};
+export const timer = {
+  title: 'Timer',
+  start: 'Start',
+  startTimer: 'Start timer',
+  view: 'View timer',
+  pause: 'Break',
+  resume: 'Resume',
+  stop: 'Stop',
+  log: 'Log it',
+  logActivity: 'Log activity',
+  logOtherActivity: 'Log another activity',
+  since: 'since {{time}}',
+  storageError: 'The timer could not be stored on this phone.',
+  status: { running: 'Running', paused: 'On a break', stopped: 'Not logged yet' },
+  discard: {
+    action: 'Discard timer',
+    title: 'Discard the timer?',
+    message: 'The tracked time will be lost.',
+  },
+  realEnd: {
+    question: 'The timer ran past 16 hours. When did you finish?',
+    date: 'Day',
+    time: 'Time',
+    confirm: 'Stop at this time',
+    beforeStart: 'The end must be after the start.',
+    tooLong: 'An entry holds at most 16 hours of work.',
+  },
+  reminder: {
+    title: 'Your timer is still on',
+    body: 'If you have finished, stop it and log your hours.',
+  },
+};

@@ -1,1 +1,1 @@
-export const calendar = {};
+export const calendar = { phases: { current: 'Agora' } };

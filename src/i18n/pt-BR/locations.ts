@@ -1,1 +1,49 @@
-export const locations = {};
+export const locations = {
+  title: 'Locais',
+  singular: 'Local',
+  create: 'Novo local',
+  edit: 'Editar local',
+  save: 'Salvar local',
+  saved: 'Local salvo',
+  schedule: 'Agendar turno aqui',
+  searchLabel: 'Buscar por nome ou endereço',
+  name: 'Nome do local',
+  address: 'Endereço',
+  filters: { active: 'Ativos', archived: 'Arquivados' },
+  empty: {
+    title: 'Nenhum local ainda',
+    message: 'Cadastre os endereços onde a equipe trabalha para usar em turnos e ordens.',
+  },
+  noShifts: {
+    title: 'Nenhum turno marcado',
+    message: 'Os próximos turnos neste local aparecem aqui.',
+  },
+  pin: {
+    label: 'Coordenadas',
+    hint: 'Cole as coordenadas ou o link completo do seu app de mapas.',
+    dragHint: 'Arraste o marcador ou toque no mapa para ajustar.',
+    place: 'Marcar no mapa',
+    missing: 'sem marcador',
+    invalid: 'Use latitude e longitude, como -23.5505, -46.6333.',
+  },
+  position: {
+    use: 'Minha posição',
+    denied: 'Permita o acesso à localização para usar sua posição.',
+    blocked: 'Libere a localização nos ajustes do celular.',
+    unavailable: 'Não foi possível obter sua posição agora.',
+  },
+  map: {
+    label: 'Mapa do local',
+    unavailable: 'O mapa não carregou. Use o endereço ou as coordenadas.',
+    open: 'Abrir no app de mapas',
+    noApp: 'Nenhum app de mapas foi encontrado neste celular.',
+  },
+  archive: {
+    title: 'Arquivar este local?',
+    message: 'Ele deixa de aceitar novos turnos. Os turnos e as ordens que já existem continuam.',
+    action: 'Arquivar local',
+    done: 'Local arquivado',
+    notice: 'Local arquivado: não aceita novos turnos.',
+  },
+  restore: { action: 'Reativar local', done: 'Local reativado' },
+};

@@ -1,1 +1,32 @@
-export const timer = {};
+export const timer = {
+  title: 'Cronômetro',
+  start: 'Iniciar',
+  startTimer: 'Iniciar cronômetro',
+  view: 'Ver cronômetro',
+  pause: 'Pausa',
+  resume: 'Retomar',
+  stop: 'Encerrar',
+  log: 'Registrar',
+  logActivity: 'Registrar atividade',
+  logOtherActivity: 'Registrar outra atividade',
+  since: 'desde {{time}}',
+  storageError: 'Não foi possível guardar o cronômetro neste celular.',
+  status: { running: 'Em andamento', paused: 'Em pausa', stopped: 'Falta registrar' },
+  discard: {
+    action: 'Descartar cronômetro',
+    title: 'Descartar o cronômetro?',
+    message: 'O tempo marcado será perdido.',
+  },
+  realEnd: {
+    question: 'O cronômetro passou de 16 horas. Quando você terminou?',
+    date: 'Dia',
+    time: 'Hora',
+    confirm: 'Encerrar neste horário',
+    beforeStart: 'O fim deve ser depois do início.',
+    tooLong: 'Um apontamento tem no máximo 16 horas de trabalho.',
+  },
+  reminder: {
+    title: 'Seu cronômetro continua ligado',
+    body: 'Se você já terminou, encerre e registre as horas.',
+  },
+};

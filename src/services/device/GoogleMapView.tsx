@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 
@@ -6,8 +7,14 @@ import type { MapViewProps } from '../location';
 const REGION_SPAN_DEGREES = 0.005;
 
 export function GoogleMapView({ pin, onPinChange, onLoad }: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
   const coordinate = { latitude: pin.lat, longitude: pin.lng };
   const isEditable = onPinChange !== undefined;
+
+  // A controlled `region` would also reset the zoom each time the pin moves.
+  useEffect(() => {
+    mapRef.current?.animateCamera({ center: { latitude: pin.lat, longitude: pin.lng } });
+  }, [pin.lat, pin.lng]);
 
   function handleMove({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
     onPinChange?.({ lat: nativeEvent.coordinate.latitude, lng: nativeEvent.coordinate.longitude });
@@ -15,9 +22,10 @@ export function GoogleMapView({ pin, onPinChange, onLoad }: MapViewProps) {
 
   return (
     <MapView
+      ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      region={{
+      initialRegion={{
         ...coordinate,
         latitudeDelta: REGION_SPAN_DEGREES,
         longitudeDelta: REGION_SPAN_DEGREES,

@@ -1,0 +1,52 @@
+import { t } from 'i18next';
+
+import type { Schemas } from '../api/types';
+import { addDays, convertTimeToMinutes, convertToInstant } from './dates';
+
+export type Shift = Schemas['Shift'];
+
+/** A local date and times. An `end` at or before `start` falls on the next date. */
+export type LocalInterval = { date: string; start: string; end: string };
+
+export const MINUTES_PER_DAY = 24 * 60;
+
+export function getDurationMinutes({ start, end }: Omit<LocalInterval, 'date'>): number {
+  const minutes = convertTimeToMinutes(end) - convertTimeToMinutes(start);
+  return minutes > 0 ? minutes : minutes + MINUTES_PER_DAY;
+}
+
+/** The bounds of `interval` in minutes since the start of `originDate`. */
+export function getMinuteRange(interval: LocalInterval, originDate: string) {
+  const dateOffset = (Date.parse(interval.date) - Date.parse(originDate)) / 60_000;
+  const startMinute = dateOffset + convertTimeToMinutes(interval.start);
+  return { startMinute, endMinute: startMinute + getDurationMinutes(interval) };
+}
+
+export function intervalsOverlap(first: LocalInterval, second: LocalInterval): boolean {
+  const firstRange = getMinuteRange(first, first.date);
+  const secondRange = getMinuteRange(second, first.date);
+  return (
+    firstRange.startMinute < secondRange.endMinute && firstRange.endMinute > secondRange.startMinute
+  );
+}
+
+export function convertToInstants({ date, start, end }: LocalInterval, timeZone: string) {
+  const endDate = end <= start ? addDays(date, 1) : date;
+  return {
+    starts_at: convertToInstant({ date, time: start }, timeZone),
+    ends_at: convertToInstant({ date: endDate, time: end }, timeZone),
+  };
+}
+
+export function formatTimeRange({ start, end }: Omit<LocalInterval, 'date'>): string {
+  return `${start}–${end}`;
+}
+
+export function formatOrderNumber(order: { number: number } | null | undefined) {
+  return order ? t('common.orderNumber', { number: order.number }) : undefined;
+}
+
+export function getShiftPhase(shift: Shift, now: number): 'upcoming' | 'current' | 'past' {
+  if (now < Date.parse(shift.starts_at)) return 'upcoming';
+  return now < Date.parse(shift.ends_at) ? 'current' : 'past';
+}
