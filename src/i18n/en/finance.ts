@@ -1,1 +1,1 @@
-export const finance = {};
+export const finance = { axis: { thousands: '{{value}}k', millions: '{{value}}M' } };

@@ -1,1 +1,1 @@
-export const finance = {};
+export const finance = { axis: { thousands: '{{value}} mil', millions: '{{value}} mi' } };
