@@ -5,8 +5,11 @@ import { createApiClient, type ApiClient } from './api/client';
 import { createQueryClient } from './api/queryClient';
 import { bindLanguage } from './i18n';
 import { monitorConnection } from './offline/connection';
+import { startLiveUpdates } from './offline/liveUpdates';
 import type { OfflineQueue } from './offline/OfflineQueue';
+import { startPersistedCache } from './offline/persistedCache';
 import { startQueue } from './offline/startQueue';
+import type { PushGateway } from './services/notifications';
 import type { Services } from './services/types';
 import { loadState, persistState } from './state/persistence';
 import { createStore, type AppStore } from './state/store';
@@ -18,6 +21,7 @@ export type Runtime = {
   queryClient: QueryClient;
   api: ApiClient;
   queue: OfflineQueue;
+  pushGateway: PushGateway;
 };
 
 export async function createRuntime(services: Services): Promise<Runtime> {
@@ -25,10 +29,16 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   persistState(store, services.tokenStore);
   await bindLanguage(store);
   const queryClient = createQueryClient(store);
+  await startPersistedCache(store, queryClient);
   const api = createApiClient({ services, store, queryClient });
-  monitorConnection({ services, store, api });
+  const probeServer = monitorConnection({ services, store, api });
   const queue = startQueue({ store, api, queryClient });
-  return { services, store, queryClient, api, queue };
+  const pushGateway = services.createPushGateway({
+    subscribeToEvents: startLiveUpdates({ store, api, queryClient, onStreamLost: probeServer }),
+    fetchNotification: (id) => api.get('/notifications/{id}', { id }),
+    saveDeviceToken: (body) => api.put('/me/device-token', { body }),
+  });
+  return { services, store, queryClient, api, queue, pushGateway };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

@@ -1,6 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 
-import { observeStore, type AppStore } from '../state/store';
+import { observeStore, type AppStore, type RootState } from '../state/store';
 import type { ApiError } from './errors';
 import type { Entity } from './types';
 
@@ -12,7 +12,12 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 30_000;
-const CACHE_TIME_MS = 14 * 24 * 60 * 60 * 1000;
+export const CACHE_TIME_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Cached responses are valid only for the member and the role that fetched them. */
+export function selectCacheOwner({ session: { me } }: RootState): string | null {
+  return me && `${me.member_id}:${me.role}`;
+}
 
 export function createQueryClient(store: AppStore): QueryClient {
   const queryClient = new QueryClient({
@@ -26,12 +31,18 @@ export function createQueryClient(store: AppStore): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  observeStore(store, selectCacheOwner, () => queryClient.clear());
+  // The server words notifications and audit rows in the request's language.
   observeStore(
     store,
-    (state) => state.session.me?.member_id,
-    () => queryClient.clear(),
+    (state) => state.preferences.language,
+    () => void queryClient.invalidateQueries(),
   );
   return queryClient;
+}
+
+export function readsAnyEntity(query: Query, entities: readonly Entity[]): boolean {
+  return query.meta?.entities.some((entity) => entities.includes(entity)) ?? false;
 }
 
 /** Refetches the mounted queries that read any of `entities`, and marks the others stale. */
@@ -40,6 +51,6 @@ export function invalidateEntities(
   entities: readonly Entity[],
 ): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: (query) => query.meta?.entities.some((entity) => entities.includes(entity)) ?? false,
+    predicate: (query) => readsAnyEntity(query, entities),
   });
 }

@@ -5,6 +5,7 @@ export type Me = Schemas['Me'];
 export type Role = Schemas['Role'];
 export type Tenant = Schemas['Tenant'];
 export type Entity = Schemas['Entity'];
+export type LiveEvent = Schemas['LiveEvent'];
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

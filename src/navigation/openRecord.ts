@@ -5,7 +5,7 @@ import { navigationRef } from './navigationRef';
 import type { TabParamList } from './types';
 
 /** A null `id` refers to the list of `entity`. */
-export type RecordReference = { entity: Entity; id: string | null };
+type RecordReference = { entity: Entity; id: string | null };
 
 type Opener = (id: string | null, role: Role) => void;
 

@@ -1,13 +1,12 @@
 import { convertToApiError, type ApiError } from '../api/errors';
+import { getBackoffDelay } from './backoff';
 import type { QueueDraft, QueueItem } from './queueItem';
 
-const MIN_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 60_000;
 const NO_ITEMS: QueueItem[] = [];
 
 type Sender = { memberId: string; send: (item: QueueItem) => Promise<void> };
 
-export type QueueDependencies = {
+type QueueDependencies = {
   readItems: (memberId: string) => Promise<QueueItem[]>;
   writeItems: (memberId: string, items: QueueItem[]) => Promise<void>;
   /** The signed-in member and a function bound to their token; null when signed out or offline. */
@@ -22,6 +21,7 @@ function isItemRefusal(error: ApiError): boolean {
 export class OfflineQueue {
   private readonly itemsByMember = new Map<string, QueueItem[]>();
   private readonly listeners = new Set<() => void>();
+  private readonly confirmedClientIds = new Set<string>();
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private lastSync: Promise<void> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +51,7 @@ export class OfflineQueue {
       createdAt: new Date().toISOString(),
     };
     await this.update(memberId, (items) =>
-      findEditableItem(items, draft.clientId)
+      this.findEditableItem(items, draft.clientId)
         ? items.map((item) => (item.clientId === draft.clientId ? newItem : item))
         : [...items, newItem],
     );
@@ -59,7 +59,7 @@ export class OfflineQueue {
 
   async discard(memberId: string, clientId: string): Promise<void> {
     await this.update(memberId, (items) => {
-      const discardedItem = findEditableItem(items, clientId);
+      const discardedItem = this.findEditableItem(items, clientId);
       return items.filter((item) => item !== discardedItem);
     });
   }
@@ -68,6 +68,14 @@ export class OfflineQueue {
   sync(): Promise<void> {
     this.lastSync = this.lastSync.then(() => this.sendItems()).catch(() => this.scheduleRetry());
     return this.lastSync;
+  }
+
+  /** An editor can stay open while its item is sent, and the server keeps the sent version. */
+  private findEditableItem(items: QueueItem[], clientId: string): QueueItem | undefined {
+    if (this.confirmedClientIds.has(clientId)) throw new ItemLockedError(clientId, 'confirmed');
+    const item = items.find((candidate) => candidate.clientId === clientId);
+    if (item?.state === 'sending') throw new ItemLockedError(clientId, 'sending');
+    return item;
   }
 
   private async sendItems(): Promise<void> {
@@ -97,6 +105,7 @@ export class OfflineQueue {
     let replacement: QueueItem[] = [];
     try {
       await send(sentItem);
+      this.confirmedClientIds.add(sentItem.clientId);
     } catch (cause) {
       const error = convertToApiError(cause);
       if (!isItemRefusal(error)) throw error;
@@ -109,9 +118,8 @@ export class OfflineQueue {
   }
 
   private scheduleRetry(): void {
-    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    this.retryTimer = setTimeout(() => void this.sync(), getBackoffDelay(this.failureCount));
     this.failureCount += 1;
-    this.retryTimer = setTimeout(() => void this.sync(), delayMs);
   }
 
   /** Runs one change at a time, and publishes it only after storage accepted it. */
@@ -133,12 +141,11 @@ export class OfflineQueue {
   }
 }
 
-export class ItemInFlightError extends Error {}
-
-function findEditableItem(items: QueueItem[], clientId: string): QueueItem | undefined {
-  const item = items.find((candidate) => candidate.clientId === clientId);
-  if (item?.state === 'sending') {
-    throw new ItemInFlightError(`Queue item ${clientId} awaits the server's answer.`);
+export class ItemLockedError extends Error {
+  constructor(
+    clientId: string,
+    readonly reason: 'sending' | 'confirmed',
+  ) {
+    super(`Queue item ${clientId} cannot change, because it is ${reason}.`);
   }
-  return item;
 }

@@ -6,6 +6,7 @@ import { selectIsOnline } from '../state/connectionSlice';
 import { observeStore, type AppStore } from '../state/store';
 import { readJson, writeJson } from '../utils/storage';
 import { OfflineQueue } from './OfflineQueue';
+import { deleteStoredCache } from './persistedCache';
 import type { QueueItem } from './queueItem';
 
 type Dependencies = { store: AppStore; api: ApiClient; queryClient: QueryClient };
@@ -14,11 +15,21 @@ function getStorageKey(memberId: string): string {
   return `@prumo/queue:v1:${memberId}`;
 }
 
+/** When storage is full, the cache makes room: it can be fetched again, and the queue cannot. */
+async function writeItems(memberId: string, items: QueueItem[]): Promise<void> {
+  try {
+    await writeJson(getStorageKey(memberId), items);
+  } catch {
+    await deleteStoredCache();
+    await writeJson(getStorageKey(memberId), items);
+  }
+}
+
 /** Creates the queue, and syncs it at start, on sign-in, on reconnect and on foregrounding. */
 export function startQueue({ store, api, queryClient }: Dependencies): OfflineQueue {
   const queue = new OfflineQueue({
     readItems: async (memberId) => (await readJson<QueueItem[]>(getStorageKey(memberId))) ?? [],
-    writeItems: (memberId, items) => writeJson(getStorageKey(memberId), items),
+    writeItems,
     getSender: () => {
       const state = store.getState();
       const { token, me } = state.session;

@@ -1,10 +1,10 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../api/errors';
 import { useMe } from '../hooks/session/useMe';
 import { useRuntime } from '../runtime';
-import { ItemInFlightError } from './OfflineQueue';
+import { ItemLockedError } from './OfflineQueue';
 import type { QueueDraft, QueueItem, QueueItemKind } from './queueItem';
 
 const ANSWER_TIMEOUT_MS = 2_500;
@@ -29,7 +29,7 @@ export function useQueueItems<Body extends object>(kind: QueueItemKind): QueueIt
 type QueueActions = {
   /**
    * Stores `draft`, then waits briefly for the server. A refusal within that time is thrown as an
-   * ApiError for the form to show; a new item is then removed, because the form still holds it.
+   * ApiError for the form to show. A new item then returns to the form, unless the form has closed.
    */
   submitItem: (draft: QueueDraft) => Promise<'sent' | 'queued'>;
   discardItem: (clientId: string) => Promise<void>;
@@ -39,15 +39,23 @@ export function useQueueActions(): QueueActions {
   const { queue } = useRuntime();
   const { member_id: memberId } = useMe();
   const { t } = useTranslation();
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const findItem = (clientId: string) =>
     queue.getItems(memberId).find((item) => item.clientId === clientId);
 
   function translateError(error: unknown): never {
-    if (!(error instanceof ItemInFlightError)) throw error;
+    if (!(error instanceof ItemLockedError)) throw error;
     throw new ApiError(0, {
-      code: 'item_in_flight',
-      message: t('common.errors.itemInFlight'),
+      code: `item_${error.reason}`,
+      message:
+        error.reason === 'sending' ? t('common.errors.itemInFlight') : t('live.itemConfirmed'),
       fields: {},
     });
   }
@@ -62,7 +70,7 @@ export function useQueueActions(): QueueActions {
       ]);
       const item = findItem(draft.clientId);
       if (!item?.error) return item ? 'queued' : 'sent';
-      if (isNewItem) await queue.discard(memberId, draft.clientId);
+      if (isNewItem && isMountedRef.current) await queue.discard(memberId, draft.clientId);
       throw new ApiError(422, item.error);
     },
     discardItem: (clientId) => queue.discard(memberId, clientId).catch(translateError),

@@ -1,1 +1,4 @@
-export type CrashReporter = { recordError: (error: Error) => void };
+export type CrashReporter = {
+  /** Reports a non-fatal error. It never throws, and sends no personal data. */
+  recordError: (error: Error) => void;
+};

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import type { CrashReporter } from './crashReporter';
 import type { FileService } from './files';
 import type { LocationService, MapViewProps } from './location';
-import type { LocalNotifier, PushGateway } from './notifications';
+import type { LocalNotifier, PushConnection, PushGateway } from './notifications';
 
 type StoredToken = { token: string; memberId: string };
 
@@ -40,7 +40,7 @@ export type Services = {
   files: FileService;
   location: LocationService;
   notifier: LocalNotifier;
-  pushGateway: PushGateway;
+  createPushGateway: (connection: PushConnection) => PushGateway;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when the build has no Maps key. */

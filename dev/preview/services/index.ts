@@ -1,16 +1,21 @@
+import { createStreamPushGateway } from '../../../src/services/device/streamPushGateway';
 import type { Services } from '../../../src/services/types';
+import { createScriptedPushGateway } from '../../push/scriptedPushGateway';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { files } from './files';
 import { location } from './location';
-import { createReportingServices } from './reporting';
+import { createNotifier } from './notifier';
 import { SchematicMapView } from './SchematicMapView';
 
 const TOKEN_KEY = 'preview.token';
 
-/** Browser stand-ins for the phone's functions. `?api=` overrides the server's address. */
+/**
+ * Browser stand-ins for the phone's functions. `?api=` overrides the server's address, and
+ * `?push=scripted` replaces the push gateway with the scripted one.
+ */
 export function createPreviewServices(): Services {
-  const apiUrl =
-    new URLSearchParams(window.location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL;
+  const searchParams = new URLSearchParams(window.location.search);
+  const apiUrl = searchParams.get('api') ?? process.env.EXPO_PUBLIC_API_URL;
   return {
     apiUrl: apiUrl ?? 'http://localhost:8000',
     deviceName: 'Chromium',
@@ -31,6 +36,9 @@ export function createPreviewServices(): Services {
     location,
     DateTimePicker: BrowserDateTimePicker,
     MapView: SchematicMapView,
-    ...createReportingServices(),
+    notifier: createNotifier(),
+    createPushGateway:
+      searchParams.get('push') === 'scripted' ? createScriptedPushGateway : createStreamPushGateway,
+    crashReporter: { recordError: console.error },
   };
 }

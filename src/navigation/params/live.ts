@@ -5,6 +5,7 @@ export type LiveRoutes = {
   AnnouncementDetail: { id: string };
   AnnouncementEditor: { id: string } | undefined;
   AuditLog: undefined;
+  AuditLogDetail: { id: string };
   Privacy: undefined;
   PersonalData: undefined;
   DeletionRequests: undefined;

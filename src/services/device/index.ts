@@ -2,13 +2,15 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { Services } from '../types';
+import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { GoogleMapView } from './GoogleMapView';
 import { haptics } from './haptics';
 import { location } from './location';
 import { createNetworkMonitor } from './network';
-import { createReportingServices } from './reporting';
+import { createNotifier } from './notifier';
+import { createStreamPushGateway } from './streamPushGateway';
 import { tokenStore } from './tokenStore';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -22,6 +24,8 @@ export function createDeviceServices(apiUrl: string): Services {
     location,
     DateTimePicker,
     MapView: Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] ? GoogleMapView : null,
-    ...createReportingServices(),
+    notifier: createNotifier(),
+    createPushGateway: createStreamPushGateway,
+    crashReporter: createCrashReporter(Boolean(Constants.expoConfig?.extra?.hasFirebase)),
   };
 }

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../ui/AppText';
+import { IconBadge } from '../ui/IconBadge';
+import { ListRow } from '../ui/ListRow';
+import { StatusPill } from '../ui/StatusPill';
+
+type Props = { announcement: Schemas['Announcement'] };
+
+export const AnnouncementRow = memo(function AnnouncementRow({ announcement }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, title, body, author_name, read, read_count, recipient_count } = announcement;
+  return (
+    <ListRow
+      leading={<IconBadge icon={Megaphone} tone={read ? 'neutral' : 'brand'} />}
+      title={title}
+      subtitle={body.replace(/\s+/g, ' ')}
+      trailing={read ? undefined : <StatusPill label={t('announcements.new')} tone="brand" />}
+      onPress={() => navigation.navigate('AnnouncementDetail', { id })}
+    >
+      <AppText variant="chip" color="textSecondary" numberOfLines={2}>
+        {joinDetails(
+          author_name,
+          read_count !== null &&
+            t('announcements.readBy', { readCount: read_count, total: recipient_count }),
+        )}
+      </AppText>
+    </ListRow>
+  );
+});
