@@ -1840,6 +1840,222 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports/cash-flow:
+    get:
+      operationId: reports_cash_flow_retrieve
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: format
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/ReportFormat'
+          default: json
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashFlowReport'
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/contract-progress:
+    get:
+      operationId: reports_contract_progress_retrieve
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: format
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/ReportFormat'
+          default: json
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractProgressReport'
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/hours-by-person:
+    get:
+      operationId: reports_hours_by_person_retrieve
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: format
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/ReportFormat'
+          default: json
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HoursByPersonReport'
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/stock-movements:
+    get:
+      operationId: reports_stock_movements_retrieve
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: format
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/ReportFormat'
+          default: json
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockMovementsReport'
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/time-entries:
+    get:
+      operationId: reports_time_entries_retrieve
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: format
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/ReportFormat'
+          default: json
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntriesReport'
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /service-orders:
     get:
       operationId: service_orders_list
@@ -3335,6 +3551,185 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /time-entries/import:
+    post:
+      operationId: time_entries_import_create
+      description: 'With `dry_run`, answers 200 with a preview. Otherwise queues the
+        import: 202.'
+      tags:
+      - time-entries
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryImport'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/imports:
+    get:
+      operationId: time_entries_imports_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimeEntryImportList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/imports/{id}:
+    get:
+      operationId: time_entries_imports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryImportDetail'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/imports/{id}/rejected-rows:
+    get:
+      operationId: time_entries_imports_rejected_rows_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/imports/{id}/undo:
+    post:
+      operationId: time_entries_imports_undo_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryImportDetail'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /time-entries/imports/template:
+    get:
+      operationId: time_entries_imports_template_retrieve
+      parameters:
+      - in: query
+        name: format
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/TemplateFormat'
+          default: xlsx
+      tags:
+      - time-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /time-entries/reject:
     post:
       operationId: time_entries_reject_create
@@ -3994,6 +4389,51 @@ components:
       - pending_count
       - suggested_amount
       - value
+    BucketCash:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        paid_in:
+          type: string
+          format: decimal
+          readOnly: true
+        paid_out:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - date_from
+      - date_to
+      - paid_in
+      - paid_out
+    BucketWork:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        work:
+          allOf:
+          - $ref: '#/components/schemas/WorkTotals'
+          readOnly: true
+      required:
+      - date_from
+      - date_to
+      - work
     CancelledShifts:
       type: object
       description: A response body built from any object or mapping.
@@ -4003,6 +4443,76 @@ components:
           readOnly: true
       required:
       - cancelled_count
+    CashFlowReport:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryCash'
+          readOnly: true
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/BucketCash'
+          readOnly: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/TransactionTotals'
+          readOnly: true
+        opening_balance:
+          type: string
+          format: decimal
+          readOnly: true
+        closing_balance:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - closing_balance
+      - date_from
+      - date_to
+      - opening_balance
+      - rows
+      - series
+      - totals
+    CategoryCash:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/TransactionType'
+          readOnly: true
+        category:
+          type: string
+          readOnly: true
+        transaction_count:
+          type: integer
+          readOnly: true
+        paid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        unpaid_amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - category
+      - paid_amount
+      - transaction_count
+      - type
+      - unpaid_amount
     Contract:
       type: object
       description: Budgets and totals are null for providers; `markup_percent` is
@@ -4211,11 +4721,53 @@ components:
       - unbilled_from
       - unbilled_to
       - unbilled_value
+    ContractProgressReport:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContractWork'
+          readOnly: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/WorkTotals'
+          readOnly: true
+      required:
+      - date_from
+      - date_to
+      - rows
+      - totals
     ContractStatus:
       type: string
       enum:
       - open
       - closed
+    ContractWork:
+      type: object
+      description: '`work` covers the period; the contract''s consumption covers all
+        dates.'
+      properties:
+        contract:
+          allOf:
+          - $ref: '#/components/schemas/Contract'
+          readOnly: true
+        work:
+          allOf:
+          - $ref: '#/components/schemas/WorkTotals'
+          readOnly: true
+      required:
+      - contract
+      - work
     CustomerRequest:
       type: object
       description: A response body built from a model instance.
@@ -4339,6 +4891,11 @@ components:
           readOnly: true
       required:
       - new_count
+    DateOrder:
+      type: string
+      enum:
+      - day_first
+      - month_first
     DevicePlatform:
       type: string
       enum:
@@ -4612,6 +5169,273 @@ components:
           readOnly: true
       required:
       - status
+    HoursByPersonReport:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonWork'
+          readOnly: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/WorkTotals'
+          readOnly: true
+      required:
+      - date_from
+      - date_to
+      - rows
+      - totals
+    ImportEntry:
+      type: object
+      description: A field is null when its cell could not be read. Only valid rows
+        are priced.
+      properties:
+        email:
+          type: string
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        member_name:
+          type: string
+          readOnly: true
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        contract_name:
+          type: string
+          readOnly: true
+          nullable: true
+        date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+          nullable: true
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+          nullable: true
+        ends_next_day:
+          type: boolean
+          readOnly: true
+        break_min:
+          type: integer
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        minutes:
+          type: integer
+          readOnly: true
+          nullable: true
+        hours:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        kind:
+          type: string
+          enum:
+          - hourly
+          - daily
+          - piecework
+          - null
+          readOnly: true
+          nullable: true
+        quantity:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        rate:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+        value:
+          type: string
+          format: decimal
+          readOnly: true
+          nullable: true
+      required:
+      - break_min
+      - contract_id
+      - contract_name
+      - date
+      - email
+      - end
+      - ends_next_day
+      - hours
+      - kind
+      - member_id
+      - member_name
+      - minutes
+      - notes
+      - quantity
+      - rate
+      - start
+      - value
+    ImportPreview:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        valid_count:
+          type: integer
+          readOnly: true
+        error_count:
+          type: integer
+          readOnly: true
+        duplicate_count:
+          type: integer
+          readOnly: true
+        valid_minutes:
+          type: integer
+          readOnly: true
+        valid_value:
+          type: string
+          format: decimal
+          readOnly: true
+        sheet:
+          type: string
+          readOnly: true
+          nullable: true
+        sheets:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        date_order:
+          type: string
+          enum:
+          - day_first
+          - month_first
+          - null
+          readOnly: true
+          nullable: true
+        is_date_order_certain:
+          type: boolean
+          readOnly: true
+        skipped_row_numbers:
+          type: array
+          items:
+            type: integer
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+          readOnly: true
+      required:
+      - date_order
+      - duplicate_count
+      - error_count
+      - is_date_order_certain
+      - rows
+      - sheet
+      - sheets
+      - skipped_row_numbers
+      - valid_count
+      - valid_minutes
+      - valid_value
+    ImportRow:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        row_number:
+          type: integer
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ImportRowStatus'
+          readOnly: true
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+          readOnly: true
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/ImportEntry'
+          readOnly: true
+      required:
+      - entry
+      - errors
+      - row_number
+      - status
+    ImportRowError:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        code:
+          type: string
+          readOnly: true
+        field:
+          type: string
+          readOnly: true
+          nullable: true
+        message:
+          type: string
+          readOnly: true
+      required:
+      - code
+      - field
+      - message
+    ImportRowStatus:
+      type: string
+      enum:
+      - valid
+      - error
+      - duplicate
+    ImportStatus:
+      type: string
+      enum:
+      - queued
+      - running
+      - done
+      - failed
+    ImportUploadRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        dry_run:
+          type: boolean
+          default: false
+        sheet:
+          type: string
+          minLength: 1
+          maxLength: 200
+        date_order:
+          $ref: '#/components/schemas/DateOrder'
+      required:
+      - file
     Invoice:
       type: object
       description: A response body built from a model instance.
@@ -4821,6 +5645,49 @@ components:
       - overdue_count
       - receivable_amount
       - receivable_count
+    ItemMovements:
+      type: object
+      description: '`adjust_qty` is signed. `on_hand` is the current quantity, whatever
+        the period.'
+      properties:
+        item_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        unit:
+          type: string
+          readOnly: true
+        on_hand:
+          type: string
+          format: decimal
+          readOnly: true
+        movement_count:
+          type: integer
+          readOnly: true
+        in_qty:
+          type: string
+          format: decimal
+          readOnly: true
+        out_qty:
+          type: string
+          format: decimal
+          readOnly: true
+        adjust_qty:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - adjust_qty
+      - in_qty
+      - item_id
+      - movement_count
+      - name
+      - on_hand
+      - out_qty
+      - unit
     LiveEvent:
       type: object
       description: The `data` of one server-sent event.
@@ -5006,6 +5873,33 @@ components:
       - effective_from
       - hourly_rate
       - id
+    MovementCounts:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        in_count:
+          type: integer
+          readOnly: true
+        out_count:
+          type: integer
+          readOnly: true
+        adjust_count:
+          type: integer
+          readOnly: true
+      required:
+      - adjust_count
+      - date_from
+      - date_to
+      - in_count
+      - out_count
     MovementType:
       type: string
       enum:
@@ -5599,6 +6493,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedTimeEntryImportList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntryImport'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedTimeEntryListItemList:
       type: object
       required:
@@ -5921,6 +6828,44 @@ components:
           type: string
           format: uuid
           nullable: true
+    PersonWork:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        work:
+          allOf:
+          - $ref: '#/components/schemas/WorkTotals'
+          readOnly: true
+      required:
+      - member_id
+      - name
+      - work
+    RejectedRow:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        row_number:
+          type: integer
+          readOnly: true
+        email:
+          type: string
+          readOnly: true
+        messages:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - email
+      - messages
+      - row_number
     RejectionRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -5939,6 +6884,11 @@ components:
       required:
       - entries
       - reason
+    ReportFormat:
+      type: string
+      enum:
+      - json
+      - csv
     RequestStatus:
       type: string
       enum:
@@ -6475,6 +7425,38 @@ components:
       - item_id
       - qty
       - type
+    StockMovementsReport:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemMovements'
+          readOnly: true
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/MovementCounts'
+          readOnly: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/MovementCounts'
+          readOnly: true
+      required:
+      - date_from
+      - date_to
+      - rows
+      - series
+      - totals
     StockRequest:
       type: object
       description: A response body built from any object or mapping.
@@ -6603,6 +7585,11 @@ components:
       - item_count
       - low_count
       - pending_request_count
+    TemplateFormat:
+      type: string
+      enum:
+      - csv
+      - xlsx
     Tenant:
       type: object
       description: A response body built from a model instance.
@@ -6640,6 +7627,43 @@ components:
       - name
       - primary_color
       - time_zone
+    TimeEntriesReport:
+      type: object
+      description: '`rows` is one page; `series` and `totals` cover the whole period.'
+      properties:
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeEntry'
+          readOnly: true
+        next_cursor:
+          type: string
+          readOnly: true
+          nullable: true
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/BucketWork'
+          readOnly: true
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/WorkTotals'
+          readOnly: true
+      required:
+      - date_from
+      - date_to
+      - next_cursor
+      - rows
+      - series
+      - totals
     TimeEntry:
       type: object
       description: '`flags` is empty for providers, and for an entry that is not pending.'
@@ -6864,6 +7888,182 @@ components:
       - date
       - end
       - start
+    TimeEntryImport:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        file_name:
+          type: string
+          readOnly: true
+          maxLength: 255
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ImportStatus'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by_name:
+          type: string
+          readOnly: true
+        row_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        imported_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        error_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        duplicate_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        imported_minutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        imported_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          readOnly: true
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        undone_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - created_at
+      - created_by_name
+      - date_from
+      - date_to
+      - duplicate_count
+      - error_count
+      - file_name
+      - id
+      - imported_count
+      - imported_minutes
+      - imported_value
+      - row_count
+      - status
+      - undone_at
+    TimeEntryImportDetail:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        file_name:
+          type: string
+          readOnly: true
+          maxLength: 255
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ImportStatus'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_by_name:
+          type: string
+          readOnly: true
+        row_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        imported_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        error_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        duplicate_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        imported_minutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        imported_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          readOnly: true
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        undone_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        can_undo:
+          type: boolean
+          readOnly: true
+        rejected_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedRow'
+          readOnly: true
+      required:
+      - can_undo
+      - created_at
+      - created_by_name
+      - date_from
+      - date_to
+      - duplicate_count
+      - error_count
+      - file_name
+      - id
+      - imported_count
+      - imported_minutes
+      - imported_value
+      - rejected_rows
+      - row_count
+      - status
+      - undone_at
     TimeEntryListItem:
       type: object
       description: '`day_minutes` totals the entry''s date under the list''s filters,
@@ -7271,6 +8471,47 @@ components:
       - member_id
       - member_name
       - minutes
+    WorkTotals:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        approved_count:
+          type: integer
+          readOnly: true
+        approved_minutes:
+          type: integer
+          readOnly: true
+        approved_hours:
+          type: string
+          format: decimal
+          readOnly: true
+        approved_value:
+          type: string
+          format: decimal
+          readOnly: true
+        pending_count:
+          type: integer
+          readOnly: true
+        pending_minutes:
+          type: integer
+          readOnly: true
+        pending_hours:
+          type: string
+          format: decimal
+          readOnly: true
+        pending_value:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - approved_count
+      - approved_hours
+      - approved_minutes
+      - approved_value
+      - pending_count
+      - pending_hours
+      - pending_minutes
+      - pending_value
   securitySchemes:
     tokenAuth:
       type: http

@@ -1,0 +1,73 @@
+import datetime
+import logging
+from uuid import UUID
+
+from celery import shared_task
+from celery.exceptions import OperationalError as BrokerError
+from django.db import OperationalError
+from django.utils import timezone
+
+from config import celery_app
+from prumo.core.models import Tenant
+from prumo.core.tenancy import tenant_transaction
+from prumo.imports.models import UNFINISHED_STATUSES, TimeEntryImport
+from prumo.imports.services import fail_import, finish_import, purge_rejected_rows, start_import
+
+logger = logging.getLogger(__name__)
+
+STALLED_AFTER = datetime.timedelta(seconds=30)
+
+
+@shared_task
+def run_import(tenant_id: UUID, import_id: UUID) -> None:
+    """Idempotent: a finished import is left as it is, and an interrupted one starts over."""
+    with tenant_transaction(tenant_id):
+        start_import(import_id=import_id)
+    try:
+        with tenant_transaction(tenant_id):
+            finish_import(import_id=import_id)
+    except OperationalError:
+        raise  # A lost connection or a deadlock: `resume_stalled_imports` runs the job again.
+    except Exception:
+        logger.exception("Import failed: import_id=%s", import_id)
+        with tenant_transaction(tenant_id):
+            fail_import(import_id=import_id)
+
+
+def enqueue_import(entry_import: TimeEntryImport) -> None:
+    """Without a broker the job runs in this process, which the row limit keeps short."""
+    try:
+        run_import.delay(entry_import.tenant_id, entry_import.id)
+    except BrokerError:
+        logger.warning("Broker unreachable, importing inline: import_id=%s", entry_import.id)
+        run_import(entry_import.tenant_id, entry_import.id)
+
+
+@shared_task
+def resume_stalled_imports() -> None:
+    stalled_imports = TimeEntryImport.objects.filter(
+        status__in=UNFINISHED_STATUSES, created_at__lt=timezone.now() - STALLED_AFTER
+    )
+    for tenant_id in Tenant.objects.values_list("id", flat=True):
+        with tenant_transaction(tenant_id):
+            tenant_imports = stalled_imports.filter(tenant_id=tenant_id)
+            import_ids = list(tenant_imports.values_list("id", flat=True))
+        for import_id in import_ids:
+            run_import.delay(tenant_id, import_id)
+
+
+@shared_task
+def purge_expired_import_rows() -> None:
+    for tenant_id in Tenant.objects.values_list("id", flat=True):
+        with tenant_transaction(tenant_id):
+            purge_rejected_rows(tenant_id=tenant_id)
+
+
+celery_app.conf.beat_schedule["resume-stalled-imports"] = {
+    "task": "prumo.imports.tasks.resume_stalled_imports",
+    "schedule": 60,
+}
+celery_app.conf.beat_schedule["purge-expired-import-rows"] = {
+    "task": "prumo.imports.tasks.purge_expired_import_rows",
+    "schedule": 60 * 60,
+}
