@@ -321,6 +321,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/invitation:
+    post:
+      operationId: auth_invitation_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/invitation/accept:
+    post:
+      operationId: auth_invitation_accept_create
+      description: '`password` is the existing account''s, or the one to set on a
+        new account.'
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationAcceptRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/login:
     post:
       operationId: auth_login_create
@@ -355,6 +405,137 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset:
+    post:
+      operationId: auth_reset_create
+      description: Answers the same whether or not the account exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset/confirm:
+    post:
+      operationId: auth_reset_confirm_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /company:
+    patch:
+      operationId: company_partial_update
+      tags:
+      - company
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTenantUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tenant'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /company/logo:
+    put:
+      operationId: company_logo_update
+      tags:
+      - company
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/LogoRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tenant'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: company_logo_destroy
+      tags:
+      - company
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tenant'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /company/setup:
+    get:
+      operationId: company_setup_retrieve
+      tags:
+      - company
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SetupProgress'
+          description: ''
         4XX:
           description: A refusal with a stable code.
           content:
@@ -1571,6 +1752,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/companies:
+    get:
+      operationId: me_companies_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTenantList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/device-token:
     put:
       operationId: me_device_token_update
@@ -1583,6 +1819,60 @@ paths:
             schema:
               $ref: '#/components/schemas/DeviceTokenRequest'
         required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/devices:
+    get:
+      operationId: me_devices_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/devices/{id}:
+    delete:
+      operationId: me_devices_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - me
       security:
       - tokenAuth: []
       responses:
@@ -1632,6 +1922,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/NotificationSettings'
           description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/password:
+    post:
+      operationId: me_password_create
+      description: Ends the account's other sessions.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: A refusal with a stable code.
           content:
@@ -1688,9 +2001,269 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    post:
+      operationId: members_create
+      description: Adds the person and mails the invitation.
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /members/{id}:
     get:
       operationId: members_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: members_partial_update
+      description: New rates re-price the pending entries that they cover.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/deactivation-preview:
+    get:
+      operationId: members_deactivation_preview_retrieve
+      description: What still depends on the member. None of it prevents the deactivation.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeactivationPreview'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/history:
+    get:
+      operationId: members_history_retrieve
+      description: The months with entries since this month of last year, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberHistory'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/rate-preview:
+    get:
+      operationId: members_rate_preview_retrieve
+      description: Counts the pending entries that these rates would re-price, and
+        stores nothing.
+      parameters:
+      - in: query
+        name: daily_rate
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: query
+        name: hourly_rate
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - in: query
+        name: rates_effective_from
+        schema:
+          type: string
+          format: date
+        description: Defaults to today.
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RatePreview'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/rates:
+    get:
+      operationId: members_rates_list
+      description: Newest first. The oldest rates also cover every date before their
+        own.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberRateList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/resend-invitation:
+    post:
+      operationId: members_resend_invitation_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/revoke-invitation:
+    post:
+      operationId: members_revoke_invitation_create
       parameters:
       - in: path
         name: id
@@ -3223,6 +3796,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tenants/{code}/logo:
+    get:
+      operationId: tenants_logo_retrieve
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - tenants
+      responses:
+        '200':
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tenants/domain-check:
+    get:
+      operationId: tenants_domain_check_retrieve
+      description: 'Tells a proxy whether to obtain a certificate: 200 for a tenant''s
+        domain, else 404.'
+      parameters:
+      - in: query
+        name: domain
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 253
+        description: A tenant's domain or code.
+        required: true
+      tags:
+      - tenants
+      responses:
+        '200':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tenants/resolve:
     get:
       operationId: tenants_resolve_retrieve
@@ -4513,6 +5136,17 @@ components:
       - transaction_count
       - type
       - unpaid_amount
+    CodeRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - code
     Contract:
       type: object
       description: Budgets and totals are null for providers; `markup_percent` is
@@ -4768,6 +5402,20 @@ components:
       required:
       - contract
       - work
+    CountAndValue:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        count:
+          type: integer
+          readOnly: true
+        value:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - count
+      - value
     CustomerRequest:
       type: object
       description: A response body built from a model instance.
@@ -4896,6 +5544,65 @@ components:
       enum:
       - day_first
       - month_first
+    DeactivationPreview:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        future_shift_count:
+          type: integer
+          readOnly: true
+        open_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenOrder'
+          readOnly: true
+        pending_entries:
+          allOf:
+          - $ref: '#/components/schemas/CountAndValue'
+          readOnly: true
+        unpaid_entries:
+          allOf:
+          - $ref: '#/components/schemas/CountAndValue'
+          readOnly: true
+        unpaid_payouts:
+          allOf:
+          - $ref: '#/components/schemas/CountAndValue'
+          readOnly: true
+      required:
+      - future_shift_count
+      - open_orders
+      - pending_entries
+      - unpaid_entries
+      - unpaid_payouts
+    Device:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        device_name:
+          type: string
+          readOnly: true
+          maxLength: 200
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        last_used_at:
+          type: string
+          format: date-time
+          readOnly: true
+        is_current:
+          type: boolean
+          readOnly: true
+      required:
+      - created_at
+      - device_name
+      - id
+      - is_current
+      - last_used_at
     DevicePlatform:
       type: string
       enum:
@@ -5436,6 +6143,49 @@ components:
           $ref: '#/components/schemas/DateOrder'
       required:
       - file
+    Invitation:
+      type: object
+      description: Only the holder of the mailed code reads this, so it may say whether
+        the account exists.
+      properties:
+        name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        has_account:
+          type: boolean
+          readOnly: true
+        tenant:
+          allOf:
+          - $ref: '#/components/schemas/Tenant'
+          readOnly: true
+      required:
+      - email
+      - has_account
+      - name
+      - tenant
+    InvitationAcceptRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 200
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        device_name:
+          type: string
+          maxLength: 200
+      required:
+      - code
+      - password
     Invoice:
       type: object
       description: A response body built from a model instance.
@@ -5688,6 +6438,11 @@ components:
       - on_hand
       - out_qty
       - unit
+    Language:
+      type: string
+      enum:
+      - pt-BR
+      - en
     LiveEvent:
       type: object
       description: The `data` of one server-sent event.
@@ -5771,6 +6526,16 @@ components:
       required:
       - address
       - name
+    LogoRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Me:
       type: object
       description: A response body built from a model instance.
@@ -5819,7 +6584,8 @@ components:
       - tenant
     Member:
       type: object
-      description: A response body built from a model instance.
+      description: Staff get null for all but a colleague's name, role and `active`.
+        Rates are today's.
       properties:
         id:
           type: string
@@ -5836,16 +6602,132 @@ components:
         active:
           type: boolean
           readOnly: true
+        email:
+          type: string
+          readOnly: true
+          nullable: true
+        kind:
+          type: string
+          enum:
+          - employee
+          - external
+          - null
+          readOnly: true
+          nullable: true
+        paid_through_payroll:
+          type: boolean
+          readOnly: true
+          nullable: true
+        invitation_status:
+          type: string
+          enum:
+          - sending
+          - sent
+          - expired
+          - revoked
+          - accepted
+          - null
+          nullable: true
+          readOnly: true
+        hourly_rate:
+          type: string
+          nullable: true
+          readOnly: true
+        daily_rate:
+          type: string
+          nullable: true
+          readOnly: true
       required:
       - active
+      - daily_rate
+      - email
+      - hourly_rate
       - id
+      - invitation_status
+      - kind
+      - name
+      - paid_through_payroll
+      - role
+    MemberCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          $ref: '#/components/schemas/Role'
+        kind:
+          $ref: '#/components/schemas/MemberKind'
+        paid_through_payroll:
+          type: boolean
+      required:
+      - email
       - name
       - role
+    MemberHistory:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberMonth'
+          readOnly: true
+      required:
+      - months
     MemberKind:
       type: string
       enum:
       - employee
       - external
+    MemberMonth:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        month:
+          type: string
+          format: date
+          readOnly: true
+          description: The month's first day.
+        approved_minutes:
+          type: integer
+          readOnly: true
+        approved_value:
+          type: string
+          format: decimal
+          readOnly: true
+        pending_minutes:
+          type: integer
+          readOnly: true
+        pending_value:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - approved_minutes
+      - approved_value
+      - month
+      - pending_minutes
+      - pending_value
     MemberRate:
       type: object
       description: A response body built from a model instance.
@@ -6019,6 +6901,24 @@ components:
           readOnly: true
       required:
       - occurrences
+    OpenOrder:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        customer:
+          type: string
+          readOnly: true
+      required:
+      - customer
+      - id
+      - number
     OrderActivity:
       type: object
       description: For a provider, `logged_minutes` and `future_shift_count` cover
@@ -6363,6 +7263,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedDeviceList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedEntryHistoryItemList:
       type: object
       required:
@@ -6412,6 +7325,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedMemberRateList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberRate'
         next_cursor:
           type: string
           nullable: true
@@ -6493,6 +7419,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedTenantList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tenant'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedTimeEntryImportList:
       type: object
       required:
@@ -6532,6 +7471,56 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PasswordChangeRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - current_password
+      - new_password
+    PasswordResetConfirmRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 200
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - code
+      - email
+      - password
+    PasswordResetRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedAnnouncementUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -6658,6 +7647,40 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    PatchedMemberUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+        rates_effective_from:
+          type: string
+          format: date
+          description: Defaults to today.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          $ref: '#/components/schemas/Role'
+        kind:
+          $ref: '#/components/schemas/MemberKind'
+        paid_through_payroll:
+          type: boolean
+        active:
+          type: boolean
     PatchedNotificationSettingsUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -6700,6 +7723,19 @@ components:
             type: string
             format: uuid
           maxItems: 50
+    PatchedProfileUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        language:
+          allOf:
+          - $ref: '#/components/schemas/Language'
+          description: The language of the mail that the person receives.
     PatchedShiftUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -6744,6 +7780,30 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+    PatchedTenantUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        domain:
+          nullable: true
+          oneOf:
+          - type: string
+            pattern: ^[a-zA-Z0-9](?:[a-zA-Z0-9-]{0,61}[a-zA-Z0-9])?(?:\.(?!-)[a-zA-Z0-9-]{1,63}(?<!-))*\.(?!-)(?:[a-zA-Z0-9-]{2,63})(?<!-)\.?$
+            maxLength: 253
+          - type: string
+            maxLength: 0
+        primary_color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9A-Fa-f]{6}$
+        time_zone:
+          type: string
+          minLength: 1
     PatchedTimeEntryUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -6847,6 +7907,15 @@ components:
       - member_id
       - name
       - work
+    RatePreview:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        entry_count:
+          type: integer
+          readOnly: true
+      required:
+      - entry_count
     RejectedRow:
       type: object
       description: A response body built from any object or mapping.
@@ -7031,6 +8100,27 @@ components:
       - status
       - technicians
       - updated_at
+    SetupProgress:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        has_branding:
+          type: boolean
+          readOnly: true
+        has_people:
+          type: boolean
+          readOnly: true
+        has_contract:
+          type: boolean
+          readOnly: true
+        has_location:
+          type: boolean
+          readOnly: true
+      required:
+      - has_branding
+      - has_contract
+      - has_location
+      - has_people
     Shift:
       type: object
       description: '`date`, `start`, `end` and `ends_next_day` restate the instants

@@ -13,6 +13,7 @@ from prumo.core.roles import ADMIN_ONLY, ALL_ROLES, MANAGERS, Audience, Role
 
 # Sorts accented letters with their base letters, whatever the database's default collation.
 NAME_COLLATION = "und-x-icu"
+DEFAULT_PRIMARY_COLOR = "#2563EB"
 
 
 class Record(models.Model):
@@ -37,7 +38,7 @@ class Tenant(Record):
     name = models.CharField(max_length=NAME_MAX_LENGTH)
     code = models.SlugField(max_length=40, unique=True)
     domain = models.CharField(max_length=253, unique=True, null=True)
-    primary_color = models.CharField(max_length=7, default="#2563EB")
+    primary_color = models.CharField(max_length=7, default=DEFAULT_PRIMARY_COLOR)
     logo_checksum = models.CharField(max_length=64, blank=True)
     time_zone = models.CharField(max_length=64, default="America/Sao_Paulo")
 
@@ -99,6 +100,7 @@ class Membership(ClientRecord):
     """A person in one tenant. `user` is null until the invitation sent to `email` is accepted."""
 
     entity = Entity.MEMBER
+    audit_excluded_fields = ("user",)
 
     user = models.ForeignKey(User, models.PROTECT, null=True, related_name="memberships")
     name = models.CharField(max_length=NAME_MAX_LENGTH, db_collation=NAME_COLLATION)
