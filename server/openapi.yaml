@@ -2830,7 +2830,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/OrderStatusCreateRequest'
+              $ref: '#/components/schemas/OrderCancelRequest'
       security:
       - tokenAuth: []
       responses:
@@ -6951,6 +6951,17 @@ components:
       - logged_minutes
       - materials
       - timeline
+    OrderCancelRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        remove_future_shifts:
+          type: boolean
+          default: false
     OrderComment:
       type: object
       description: A response body built from any object or mapping.

@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from typing import Any
 
 from django.db.models import Sum
 from django.utils import timezone
@@ -11,6 +12,7 @@ from rest_framework.response import Response
 
 from prumo.core.errors import RuleError
 from prumo.core.locks import lock_key
+from prumo.core.models import Membership
 from prumo.core.roles import ALL_ROLES, MANAGERS
 from prumo.core.serializers import CreateSerializer
 from prumo.core.viewsets import TenantViewSet
@@ -24,6 +26,7 @@ from prumo.orders.selectors import (
 )
 from prumo.orders.serializers.orders import (
     OrderActivitySerializer,
+    OrderCancelSerializer,
     OrderCommentCreateSerializer,
     OrderCommentSerializer,
     OrderCreateSerializer,
@@ -36,9 +39,19 @@ from prumo.orders.serializers.orders import (
 from prumo.orders.services.orders import add_comment, create_order, update_order
 from prumo.orders.services.statuses import cancel_order, complete_order, reopen_order, start_order
 from prumo.scheduling.selectors import select_shifts
+from prumo.scheduling.services import cancel_future_shifts
 from prumo.timesheets.models import EntryStatus
 from prumo.timesheets.selectors import select_time_entries
 from prumo.warehouse.selectors import get_order_materials
+
+
+def cancel_order_with_shifts(
+    *, actor: Membership, order: ServiceOrder, remove_future_shifts: bool, **origin: Any
+) -> OrderStatusChange:
+    # Shifts are locked before their order, as when a shift is edited.
+    if remove_future_shifts:
+        cancel_future_shifts(actor=actor, order=order)
+    return cancel_order(actor=actor, order=order, **origin)
 
 
 class OrderViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewSet[ServiceOrder]):
@@ -141,10 +154,10 @@ class OrderViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewS
     def complete(self, request: Request, id: str) -> Response:
         return self.change_status_once(OrderStatusCreateSerializer, complete_order)
 
-    @extend_schema(request=OrderStatusCreateSerializer, responses=OrderStatusChangeSerializer)
+    @extend_schema(request=OrderCancelSerializer, responses=OrderStatusChangeSerializer)
     @action(detail=True, methods=["post"])
     def cancel(self, request: Request, id: str) -> Response:
-        return self.change_status_once(OrderStatusCreateSerializer, cancel_order)
+        return self.change_status_once(OrderCancelSerializer, cancel_order_with_shifts)
 
     @extend_schema(request=OrderStatusCreateSerializer, responses=OrderStatusChangeSerializer)
     @action(detail=True, methods=["post"])

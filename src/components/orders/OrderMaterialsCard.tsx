@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { useRole } from '../../hooks/session/useMe';
+import { useStockRequests } from '../../hooks/warehouse/useStockRequests';
+import { isOpenStatus, type Order } from '../../utils/orders';
+import { formatQuantity } from '../../utils/stock';
+import { AppText } from '../ui/AppText';
+import { CardHeader, ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { StockRequestRow } from '../warehouse/StockRequestRow';
+
+type Props = { order: Order; materials: Schemas['OrderMaterial'][] | undefined };
+
+export function OrderMaterialsCard({ order, materials = [] }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isManager } = useRole();
+  const requests = useStockRequests({ order_id: order.id, status: 'pending' }).data ?? [];
+  const isOpen = isOpenStatus(order.status);
+  if (!isOpen && materials.length === 0 && requests.length === 0) return null;
+
+  const action = isManager
+    ? {
+        label: t('orders.materials.withdraw'),
+        onPress: () =>
+          navigation.navigate('StockMovementEditor', { order_id: order.id, type: 'out' }),
+      }
+    : {
+        label: t('warehouse.requests.create'),
+        onPress: () => navigation.navigate('StockRequestEditor', { order_id: order.id }),
+      };
+  return (
+    <ListCard>
+      <CardHeader title={t('orders.materials.title')} action={isOpen ? action : undefined} />
+      {requests.map((request) => (
+        <StockRequestRow key={request.id} request={request} />
+      ))}
+      {materials.map((material) => (
+        <ListRow
+          key={material.item_id}
+          title={material.name}
+          trailing={<AppText tabular>{formatQuantity(material.qty, material.unit)}</AppText>}
+          onPress={() => navigation.navigate('StockItemDetail', { id: material.item_id })}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShifts } from '../../hooks/scheduling/useShifts';
+import { useRole } from '../../hooks/session/useMe';
+import { isOpenStatus, type Order } from '../../utils/orders';
+import { ShiftRow } from '../scheduling/ShiftRow';
+import { CardHeader, ListCard } from '../ui/Card';
+import { LinkButton } from '../ui/LinkButton';
+
+const PREVIEW_COUNT = 3;
+
+export function OrderShiftsCard({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isManager } = useRole();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const query = useShifts({ order_id: order.id });
+  const shifts = query.data ?? [];
+  if (shifts.length === 0) return null;
+
+  // The preview starts at the first shift that has not ended, or holds the last ones.
+  const endedCount = shifts.filter(
+    (shift) => Date.parse(shift.ends_at) < query.dataUpdatedAt,
+  ).length;
+  const startIndex = Math.max(0, Math.min(endedCount, shifts.length - PREVIEW_COUNT));
+  const visibleShifts = isExpanded ? shifts : shifts.slice(startIndex, startIndex + PREVIEW_COUNT);
+  const scheduleAction = {
+    label: t('orders.shifts.add'),
+    onPress: () => navigation.navigate('ShiftEditor', { order_id: order.id }),
+  };
+  return (
+    <ListCard>
+      <CardHeader
+        title={isManager ? t('orders.shifts.title') : t('orders.shifts.own')}
+        action={isManager && isOpenStatus(order.status) ? scheduleAction : undefined}
+      />
+      {visibleShifts.map((shift) => (
+        <ShiftRow key={shift.id} shift={shift} showsDate showsMember={isManager} />
+      ))}
+      {visibleShifts.length < shifts.length && (
+        <LinkButton label={t('common.seeAll')} onPress={() => setIsExpanded(true)} />
+      )}
+    </ListCard>
+  );
+}
