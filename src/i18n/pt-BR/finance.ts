@@ -1,1 +1,121 @@
-export const finance = { axis: { thousands: '{{value}} mil', millions: '{{value}} mi' } };
+export const finance = {
+  title: 'Financeiro',
+  sections: {
+    ledger: 'Extrato',
+    invoices: 'Faturas',
+    payouts: 'Repasses',
+  },
+  transaction: 'Lançamento',
+  transactions: 'Lançamentos',
+  create: 'Novo lançamento',
+  edit: 'Editar lançamento',
+  saved: 'Lançamento salvo',
+  payout: 'Repasse',
+  payoutTo: 'Repasse · {{name}}',
+  labor: 'Mão de obra',
+  types: {
+    in: 'Entrada',
+    out: 'Saída',
+  },
+  status: {
+    paid: {
+      in: 'Recebido',
+      out: 'Pago',
+    },
+    unpaid: {
+      in: 'A receber',
+      out: 'A pagar',
+    },
+    late: 'Em atraso',
+  },
+  filters: {
+    paid: 'Realizados',
+    unpaid: 'Em aberto',
+  },
+  totals: {
+    paid: {
+      in: 'Entradas',
+      out: 'Saídas',
+    },
+    unpaid: {
+      in: '{{amount}} a receber',
+      out: '{{amount}} a pagar',
+    },
+  },
+  balance: {
+    month: 'Saldo de {{month}}',
+    on: 'Saldo em {{date}}',
+    forecastOn: 'Previsto para {{date}}',
+    starting: 'No início do mês',
+    summary: 'Gráfico do saldo. Começa em {{amount}}.',
+  },
+  axis: {
+    thousands: '{{value}} mil',
+    millions: '{{value}} mi',
+  },
+  empty: {
+    title: 'Nenhum lançamento neste período',
+    message: 'Registre o que entra e o que sai. Faturas pagas e repasses aparecem aqui sozinhos.',
+  },
+  fields: {
+    type: 'Tipo',
+    amount: 'Valor',
+    category: 'Categoria',
+    description: 'Descrição',
+    date: 'Data',
+    dueDate: 'Vencimento',
+    paidHint: 'Entra no saldo na data acima.',
+    unpaidHint: 'Por enquanto, entra só na previsão.',
+    contractHint: 'Entra na margem do contrato, que já inclui a mão de obra apontada.',
+  },
+  categories: {
+    services: 'Serviços',
+    sales: 'Venda de material',
+    capital: 'Aporte',
+    materials: 'Material',
+    fuel: 'Combustível',
+    taxes: 'Impostos',
+    rent: 'Aluguel',
+    payroll: 'Folha de pagamento',
+  },
+  pay: {
+    action: {
+      in: 'Marcar como recebido hoje',
+      out: 'Marcar como pago hoje',
+    },
+    done: {
+      in: 'Marcado como recebido',
+      out: 'Marcado como pago',
+    },
+  },
+  delete: {
+    title: 'Excluir este lançamento?',
+    message: 'Ele sai do saldo, da previsão e dos relatórios.',
+    done: 'Lançamento excluído',
+  },
+  linked: {
+    invoice: 'Criado por uma fatura. Para corrigir, desfaça o recebimento nela.',
+    payout: 'Criado por um repasse. Abra o repasse para pagar ou corrigir.',
+  },
+  settings: {
+    title: 'Ajustes do financeiro',
+    cash: 'Caixa',
+    openingBalance: 'Saldo inicial',
+    openingBalanceHint: 'Quanto a empresa tinha antes do primeiro lançamento.',
+    isNegative: 'O saldo era negativo',
+    pix: 'Pix da empresa',
+    pixHint: 'Cada fatura sai com um QR code no valor exato.',
+    pixKey: 'Chave Pix',
+    pixKeyHint: 'CNPJ, CPF, e-mail, celular com +55 ou chave aleatória.',
+    pixCity: 'Cidade',
+  },
+  contract: {
+    invoiced: 'Faturado',
+    received: 'Recebido',
+    otherIncome: 'Outras receitas',
+    otherCosts: 'Outros custos',
+    margin: 'Margem',
+    unbilled: 'Trabalho aprovado a faturar',
+    bill: 'Faturar',
+  },
+};

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import {
+  describePointDate,
+  findCurrentIndex,
+  listBalancePoints,
+  splitChartValues,
+  summarizeBalance,
+} from '../../utils/balanceSeries';
+import { formatDay } from '../../utils/dateFormats';
+import { formatCurrency } from '../../utils/numbers';
+import { LineChart } from '../charts/LineChart';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Stack';
+import { AmountHeadline } from './AmountHeadline';
+import { FinanceSettingsButton } from './FinanceSettingsButton';
+
+type Props = { history: Schemas['BalanceHistory'] };
+
+/** The balance chart. Its headline shows the day that was touched, at first the current one. */
+export function BalanceCard({ history }: Props) {
+  const { t } = useTranslation();
+  const [touchedIndex, setTouchedIndex] = useState<number>();
+  const points = listBalancePoints(history);
+  const markedIndex = touchedIndex ?? findCurrentIndex(history);
+  const markedPoint = points[markedIndex];
+  const lastDay = history.days.at(-1);
+  if (!markedPoint || !lastDay) return null;
+
+  const reference =
+    lastDay.forecast === null || markedPoint.isForecast
+      ? { label: t('finance.balance.starting'), amount: history.starting_balance }
+      : {
+          label: t('finance.balance.forecastOn', { date: formatDay(lastDay.date, history.today) }),
+          amount: lastDay.forecast,
+        };
+  return (
+    <Card>
+      <Column gap="none">
+        <Row>
+          <Column grow>
+            <AppText variant="secondary">{describePointDate(markedPoint, history.today)}</AppText>
+          </Column>
+          <FinanceSettingsButton inset />
+        </Row>
+        <AmountHeadline text={formatCurrency(markedPoint.amount)} />
+        <AppText variant="secondary">
+          {reference.label}: <AppText variant="label">{formatCurrency(reference.amount)}</AppText>
+        </AppText>
+      </Column>
+      <LineChart
+        summary={summarizeBalance(history)}
+        labels={points.map(({ date }) => formatDay(date, date))}
+        markedIndex={markedIndex}
+        onSelect={setTouchedIndex}
+        {...splitChartValues(points)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+
+import type { Schemas } from '../../api/types';
+import { useToday } from '../../hooks/session/useMe';
+import {
+  describePaymentStatus,
+  describeTransaction,
+  formatSignedAmount,
+} from '../../utils/transactions';
+import { AppText } from '../ui/AppText';
+import { IconBadge } from '../ui/IconBadge';
+import { ListRow } from '../ui/ListRow';
+import { StatusPill } from '../ui/StatusPill';
+
+type Props = { transaction: Schemas['Transaction'] };
+
+export function TransactionRow({ transaction }: Props) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const isIncome = transaction.type === 'in';
+  return (
+    <ListRow
+      {...describeTransaction(transaction)}
+      leading={
+        <IconBadge
+          icon={isIncome ? ArrowDownLeft : ArrowUpRight}
+          tone={isIncome ? 'success' : 'danger'}
+        />
+      }
+      trailing={
+        <>
+          <AppText variant="strong" color={isIncome ? 'success' : 'textPrimary'}>
+            {formatSignedAmount(transaction)}
+          </AppText>
+          {!transaction.paid && <StatusPill {...describePaymentStatus(transaction, today)} />}
+        </>
+      }
+      onPress={() => navigation.navigate('TransactionDetail', { id: transaction.id })}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { useToday } from '../../hooks/session/useMe';
+import { formatFullDate, formatPeriod } from '../../utils/dateFormats';
+import { describeInvoiceTiming } from '../../utils/invoices';
+import { formatCurrency } from '../../utils/numbers';
+import { joinDetails } from '../../utils/text';
+import { AmountHeadline } from '../finance/AmountHeadline';
+import { AppText } from '../ui/AppText';
+import { Card, ListCard } from '../ui/Card';
+import { DetailRow } from '../ui/DetailRow';
+import { HeroCard } from '../ui/HeroCard';
+import { Column, Row } from '../ui/Stack';
+import { InvoiceStatusPill } from './InvoiceStatusPill';
+
+type Props = { invoice: Schemas['Invoice'] };
+
+export function InvoiceOverview({ invoice }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { amount, amount_received, work_from, work_to } = invoice;
+  return (
+    <>
+      <HeroCard>
+        <Row align="flex-start">
+          <Column grow>
+            <AppText variant="strong">{invoice.customer}</AppText>
+          </Column>
+          <InvoiceStatusPill status={invoice.status} />
+        </Row>
+        <Column gap="none">
+          <AmountHeadline text={formatCurrency(amount)} />
+          <AppText variant="secondary" color={invoice.status === 'overdue' ? 'danger' : undefined}>
+            {describeInvoiceTiming(invoice, today)}
+          </AppText>
+        </Column>
+      </HeroCard>
+      <ListCard>
+        <DetailRow
+          label={t('common.contract')}
+          value={invoice.customer}
+          onPress={() => navigation.navigate('ContractDetail', { id: invoice.contract_id })}
+        />
+        <DetailRow
+          label={t('invoices.fields.issuedOn')}
+          value={formatFullDate(invoice.issued_on)}
+        />
+        <DetailRow label={t('invoices.fields.dueOn')} value={formatFullDate(invoice.due_on)} />
+        {work_from && work_to && (
+          <DetailRow
+            label={t('invoices.work.title')}
+            value={joinDetails(
+              t('invoices.work.entryCount', { count: invoice.entry_count }),
+              formatPeriod({ date_from: work_from, date_to: work_to }, today),
+            )}
+          />
+        )}
+        {amount_received && (
+          <DetailRow
+            label={t('invoices.payment.amount')}
+            value={formatCurrency(amount_received)}
+            valueColor="success"
+          />
+        )}
+        {amount_received && Big(amount).gt(amount_received) && (
+          <DetailRow
+            label={t('invoices.payment.withheld')}
+            value={formatCurrency(Big(amount).minus(amount_received))}
+          />
+        )}
+      </ListCard>
+      {invoice.description !== '' && (
+        <Card>
+          <AppText>{invoice.description}</AppText>
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { TransactionFilterChips } from '../../components/finance/TransactionFilterChips';
+import { TransactionList } from '../../components/finance/TransactionList';
+import { Screen } from '../../components/layout/Screen';
+import { PeriodPicker } from '../../components/pickers/PeriodPicker';
+import type { ScreenProps } from '../../navigation/types';
+import { hasFilters } from '../../utils/transactions';
+
+type Props = ScreenProps<'Transactions'>;
+
+export function TransactionsScreen({ route, navigation }: Props) {
+  const { t } = useTranslation();
+  const filters = route.params ?? {};
+  const { date_from, date_to } = filters;
+  const toolbar = (
+    <TransactionFilterChips filters={filters} onChange={navigation.replaceParams}>
+      <PeriodPicker
+        value={date_from && date_to ? { date_from, date_to } : null}
+        onChange={navigation.setParams}
+        onClear={() => navigation.setParams({ date_from: undefined, date_to: undefined })}
+      />
+    </TransactionFilterChips>
+  );
+  return (
+    <Screen title={t('finance.transactions')} toolbar={toolbar}>
+      <TransactionList
+        filters={filters}
+        onClearFilters={hasFilters(filters) ? () => navigation.replaceParams({}) : undefined}
+      />
+    </Screen>
+  );
+}
