@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db.models import Prefetch, Q, QuerySet
 from django.utils import timezone
 
-from prumo.accounts.models import InvitationStatus, MemberRate
+from prumo.accounts.models import InvitationStatus, MemberRate, TenantLogo
 from prumo.core.authentication import select_unexpired_sessions
 from prumo.core.models import Membership, SessionToken, Tenant, User
 from prumo.core.roles import Role
@@ -15,6 +15,12 @@ from prumo.core.roles import Role
 def find_tenant(domain_or_code: str) -> Tenant | None:
     identifier = domain_or_code.lower()
     return Tenant.objects.filter(Q(code=identifier) | Q(domain=identifier)).first()
+
+
+def find_logo_content(tenant: Tenant) -> bytes | None:
+    """Return the tenant's logo as a PNG."""
+    logo = TenantLogo.objects.filter(tenant=tenant).first()
+    return bytes(logo.content) if logo else None
 
 
 def select_members(actor: Membership) -> QuerySet[Membership]:
@@ -46,11 +52,11 @@ def get_account(member: Membership) -> User:
 
 
 def has_other_admin(member: Membership) -> bool:
-    """Whether the tenant has another admin who can sign in. An invited admin cannot yet."""
+    """Whether the tenant has another admin with an account that is not about to be deleted."""
     admins = Membership.objects.filter(
         tenant_id=member.tenant_id, role=Role.ADMIN, active=True, user__isnull=False
     )
-    return admins.exclude(id=member.id).exists()
+    return admins.filter(user__deletion_requested_at=None).exclude(id=member.id).exists()
 
 
 def get_invitation_status(member: Membership) -> InvitationStatus:

@@ -92,6 +92,12 @@ def test_invited_admin_does_not_replace_the_last_admin(admin):
     assert update_member(admin, admin, role="staff").json()["code"] == "last_admin"
 
 
+def test_admin_awaiting_deletion_does_not_replace_the_last_admin(admin):
+    MemberFactory(tenant=admin.tenant, role=Role.ADMIN, user__deletion_requested_at=timezone.now())
+
+    assert update_member(admin, admin, role="staff").json()["code"] == "last_admin"
+
+
 def test_concurrent_demotions_leave_one_admin(transactional_db, tenant):
     admins = MemberFactory.create_batch(6, tenant=tenant, role=Role.ADMIN)
 

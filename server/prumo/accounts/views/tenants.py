@@ -8,8 +8,7 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from prumo.accounts.models import TenantLogo
-from prumo.accounts.selectors import find_tenant
+from prumo.accounts.selectors import find_logo_content, find_tenant
 from prumo.accounts.serializers.tenants import (
     LogoSerializer,
     SetupProgressSerializer,
@@ -56,12 +55,12 @@ class PublicTenantViewSet(PublicViewSet):
     def get_logo(self, request: Request, code: str) -> HttpResponse:
         tenant = Tenant.objects.get(code=code)
         with tenant_transaction(tenant.id):
-            logo = TenantLogo.objects.get(tenant=tenant)
+            content = find_logo_content(tenant)
+        if content is None:
+            raise NotFoundError
         is_current_url = request.query_params.get("checksum") == tenant.logo_checksum
         cache_control = "public, max-age=31536000, immutable" if is_current_url else "no-cache"
-        return HttpResponse(
-            bytes(logo.content), "image/png", headers={"Cache-Control": cache_control}
-        )
+        return HttpResponse(content, "image/png", headers={"Cache-Control": cache_control})
 
     def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
         """Image loaders send `Accept: image/*`, which no renderer matches."""
