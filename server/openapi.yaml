@@ -313,7 +313,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AuditLog'
+                $ref: '#/components/schemas/AuditLogDetail'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -4838,10 +4838,29 @@ components:
           minItems: 1
       required:
       - entries
+    AuditFieldChange:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        label:
+          type: string
+          readOnly: true
+        before:
+          type: string
+          readOnly: true
+          nullable: true
+        after:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - after
+      - before
+      - label
     AuditLog:
       type: object
-      description: '`member_id` and `member_name` are null for a change made by the
-        system.'
+      description: '`member_id` is null for the system. `owner_name` says whose entry,
+        shift or request it is.'
       properties:
         id:
           type: string
@@ -4850,10 +4869,6 @@ components:
         member_id:
           type: string
           format: uuid
-          readOnly: true
-          nullable: true
-        member_name:
-          type: string
           readOnly: true
           nullable: true
         action:
@@ -4868,9 +4883,13 @@ components:
           type: string
           format: uuid
           readOnly: true
-        label:
+        sentence:
           type: string
           readOnly: true
+        owner_name:
+          type: string
+          readOnly: true
+          nullable: true
         before:
           readOnly: true
           nullable: true
@@ -4889,9 +4908,75 @@ components:
       - entity
       - entity_id
       - id
-      - label
       - member_id
-      - member_name
+      - owner_name
+      - sentence
+    AuditLogDetail:
+      type: object
+      description: '`changes` words `before` and `after`. `link` is null when the
+        record was deleted.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        action:
+          type: string
+          readOnly: true
+          maxLength: 40
+        entity:
+          allOf:
+          - $ref: '#/components/schemas/Entity'
+          readOnly: true
+        entity_id:
+          type: string
+          format: uuid
+          readOnly: true
+        sentence:
+          type: string
+          readOnly: true
+        owner_name:
+          type: string
+          readOnly: true
+          nullable: true
+        before:
+          readOnly: true
+          nullable: true
+        after:
+          readOnly: true
+          nullable: true
+        at:
+          type: string
+          format: date-time
+          readOnly: true
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditFieldChange'
+          readOnly: true
+        link:
+          allOf:
+          - $ref: '#/components/schemas/RecordLink'
+          nullable: true
+          readOnly: true
+      required:
+      - action
+      - after
+      - at
+      - before
+      - changes
+      - entity
+      - entity_id
+      - id
+      - link
+      - member_id
+      - owner_name
+      - sentence
     Availability:
       type: object
       description: A response body built from any object or mapping.
@@ -7927,6 +8012,21 @@ components:
           readOnly: true
       required:
       - entry_count
+    RecordLink:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        entity:
+          allOf:
+          - $ref: '#/components/schemas/Entity'
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+      required:
+      - entity
+      - id
     RejectedRow:
       type: object
       description: A response body built from any object or mapping.

@@ -6,7 +6,6 @@ export const audit = {
   after: 'After',
   emptyValue: 'Blank',
   open: 'Open record',
-  openList: 'Open list',
   deleted: 'This record was deleted.',
   sections: {
     created: 'Recorded data',

@@ -6,7 +6,6 @@ export const audit = {
   after: 'Depois',
   emptyValue: 'Em branco',
   open: 'Abrir registro',
-  openList: 'Abrir lista',
   deleted: 'Este registro foi excluído.',
   sections: {
     created: 'Dados registrados',

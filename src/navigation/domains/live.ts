@@ -5,6 +5,8 @@ import { useOfflinePrefetch } from '../../offline/useOfflinePrefetch';
 import { AnnouncementDetailScreen } from '../../screens/announcements/AnnouncementDetailScreen';
 import { AnnouncementEditorScreen } from '../../screens/announcements/AnnouncementEditorScreen';
 import { AnnouncementsScreen } from '../../screens/announcements/AnnouncementsScreen';
+import { AuditLogDetailScreen } from '../../screens/audit/AuditLogDetailScreen';
+import { AuditLogScreen } from '../../screens/audit/AuditLogScreen';
 import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { Domain } from '../domain';
@@ -16,6 +18,8 @@ export const live: Domain = {
     Announcements: AnnouncementsScreen,
     AnnouncementDetail: AnnouncementDetailScreen,
     AnnouncementEditor: AnnouncementEditorScreen,
+    AuditLog: AuditLogScreen,
+    AuditLogDetail: AuditLogDetailScreen,
   },
   homeCards: {
     admin: [UnreadAnnouncementsCard],

@@ -10,7 +10,9 @@ TEXT = "Falta um disjuntor de 63 A."
 
 
 def post_comment(member, order, **body):
-    return create_client(member).post(f"/service-orders/{order.id}/comments", {"text": TEXT, **body})
+    return create_client(member).post(
+        f"/service-orders/{order.id}/comments", {"text": TEXT, **body}
+    )
 
 
 def test_comment_appears_in_the_activity_with_its_author(staff, provider):
