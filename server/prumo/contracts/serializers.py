@@ -4,7 +4,12 @@ from rest_framework import serializers
 
 from prumo.contracts.models import Contract, ContractStatus
 from prumo.core.fields import AmountField, DateField, EnumField, NameField, TotalField
-from prumo.core.serializers import CreateSerializer, InputSerializer, ModelOutputSerializer
+from prumo.core.serializers import (
+    CreateSerializer,
+    InputSerializer,
+    ModelOutputSerializer,
+    OutputSerializer,
+)
 
 MANAGER_FIELDS = (
     "budget_hours",
@@ -64,3 +69,7 @@ class ContractSerializer(ModelOutputSerializer[Contract]):
         if not actor.is_manager:
             data.update(dict.fromkeys(MANAGER_FIELDS))
         return data
+
+
+class PieceRatePreviewSerializer(OutputSerializer):
+    entry_count = serializers.IntegerField()

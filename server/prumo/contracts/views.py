@@ -1,3 +1,4 @@
+from django.utils.translation import gettext as _
 from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins
@@ -12,6 +13,7 @@ from prumo.contracts.serializers import (
     ContractCreateSerializer,
     ContractSerializer,
     ContractUpdateSerializer,
+    PieceRatePreviewSerializer,
 )
 from prumo.contracts.services import (
     close_contract,
@@ -19,8 +21,14 @@ from prumo.contracts.services import (
     reopen_contract,
     update_contract,
 )
+from prumo.core.errors import RuleError
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
+from prumo.timesheets.services.repricing import (
+    PieceRateScope,
+    count_repriceable_entries,
+    reprice_pending_entries,
+)
 
 
 class ContractViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewSet[Contract]):
@@ -35,6 +43,7 @@ class ContractViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVi
         "retrieve": ALL_ROLES,
         "create": ADMIN_ONLY,
         "partial_update": ADMIN_ONLY,
+        "preview_repricing": ADMIN_ONLY,
         "close": ADMIN_ONLY,
         "reopen": ADMIN_ONLY,
     }
@@ -50,7 +59,22 @@ class ContractViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVi
     def partial_update(self, request: Request, id: str) -> Response:
         contract = self.get_object()
         values = self.validate_body(ContractUpdateSerializer)
-        return self.build_response(update_contract(actor=self.actor, contract=contract, **values))
+        update_contract(actor=self.actor, contract=contract, **values)
+        if "piece_rate" in values:
+            scope = PieceRateScope(contract)
+            if contract.piece_rate:
+                reprice_pending_entries(actor=self.actor, scope=scope)
+            elif count_repriceable_entries(scope):
+                message = _("Pending piecework entries use this rate. Decide on them first.")
+                raise RuleError("piece_rate_in_use", message, field="piece_rate")
+        return self.build_response(contract)
+
+    @extend_schema(responses=PieceRatePreviewSerializer)
+    @action(detail=True, url_path="repricing-preview")
+    def preview_repricing(self, request: Request, id: str) -> Response:
+        """Counts the pending entries that a new piece rate would re-price."""
+        scope = PieceRateScope(self.get_object())
+        return Response({"entry_count": count_repriceable_entries(scope)})
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])

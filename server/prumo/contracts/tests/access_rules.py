@@ -12,6 +12,7 @@ ACCESS_RULES = [
     AccessRule("POST", "/contracts", ADMIN_ONLY),
     AccessRule("GET", "/contracts/{id}", ALL_ROLES, create_contract),
     AccessRule("PATCH", "/contracts/{id}", ADMIN_ONLY, create_contract),
+    AccessRule("GET", "/contracts/{id}/repricing-preview", ADMIN_ONLY, create_contract),
     AccessRule("POST", "/contracts/{id}/close", ADMIN_ONLY, create_contract),
     AccessRule("POST", "/contracts/{id}/reopen", ADMIN_ONLY, create_contract),
 ]
