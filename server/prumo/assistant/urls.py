@@ -1,5 +1,9 @@
-from rest_framework.routers import SimpleRouter
+from django.urls import path
 
-router = SimpleRouter(trailing_slash=False)
+from prumo.assistant.views import AssistantViewSet
 
-urlpatterns = router.urls
+urlpatterns = [
+    path("assistant", AssistantViewSet.as_view({"post": "ask"})),
+    path("assistant/messages", AssistantViewSet.as_view({"get": "list", "delete": "clear"})),
+    path("assistant/suggestions", AssistantViewSet.as_view({"get": "suggest"})),
+]

@@ -1,5 +1,6 @@
 import type { Domain } from '../domain';
 import { accounts } from './accounts';
+import { assistant } from './assistant';
 import { company } from './company';
 import { finance } from './finance';
 import { imports } from './imports';
@@ -12,6 +13,7 @@ import { timesheets } from './timesheets';
 
 export const DOMAINS: Domain[] = [
   accounts,
+  assistant,
   finance,
   scheduling,
   timesheets,

@@ -1,0 +1,148 @@
+import re
+
+from django.db.models import Count, Sum
+from django.utils.translation import gettext as _
+
+from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference, build_answer
+from prumo.assistant.interpreter.periods import get_month_period
+from prumo.assistant.interpreter.query import Query
+from prumo.contracts.models import Contract, ContractStatus
+from prumo.contracts.selectors import select_contracts
+from prumo.core.entities import Entity
+from prumo.core.formatting import format_currency, format_duration, format_quantity
+from prumo.core.models import Membership
+from prumo.finance.models import InvoiceStatus
+from prumo.finance.selectors import (
+    build_overdue_filter,
+    calculate_balance,
+    calculate_totals,
+    select_invoices,
+    select_transactions,
+)
+
+PAID_INVOICES_PATTERN = (
+    r"(?<!nao )(?<!nao foram )\b(pagas|recebidas|quitadas)|(?<!not )invoices paid|paid invoices"
+)
+
+
+def build_contract_filter(query: Query) -> dict[str, str]:
+    contract_id = query.get_subject_id("contract")
+    return {"contract_id": contract_id} if contract_id else {}
+
+
+def build_contract_reference(contract: Contract) -> Reference:
+    percent = contract.progress_percent
+    detail = format_currency(contract.consumed_value) if percent is None else f"{percent}%"
+    return Reference(Entity.CONTRACT, contract.id, contract.customer, detail)
+
+
+def describe_contract(contract: Contract) -> str:
+    sentences = [
+        _("Approved so far: %(value)s and %(hours)s.")
+        % {
+            "value": format_currency(contract.consumed_value),
+            "hours": format_duration(contract.consumed_minutes),
+        }
+    ]
+    budgets = [
+        (
+            contract.value_percent,
+            format_currency(contract.budget_amount) if contract.budget_amount else "",
+        ),
+        (
+            contract.hours_percent,
+            f"{format_quantity(contract.budget_hours)}h" if contract.budget_hours else "",
+        ),
+    ]
+    sentences += [
+        _("That is %(percent)s%% of the budget of %(budget)s.")
+        % {"percent": percent, "budget": budget}
+        for percent, budget in budgets
+        if budget
+    ]
+    return " ".join(sentences)
+
+
+def answer_contract_progress(actor: Membership, query: Query) -> Answer:
+    query.period = None
+    if contract_id := query.get_subject_id("contract"):
+        contracts = [select_contracts(actor).get(id=contract_id)]
+        sentence = describe_contract(contracts[0])
+    else:
+        open_contracts = select_contracts(actor).filter(status=ContractStatus.OPEN)
+        contracts = sorted(open_contracts, key=lambda contract: -(contract.progress_percent or 0))
+        percents = [contract.progress_percent or 0 for contract in contracts]
+        sentence = _(
+            "Open contracts: %(total)s. From 80%% of the budget: %(high)s. From 100%%: %(full)s."
+        ) % {
+            "total": len(contracts),
+            "high": sum(percent >= 80 for percent in percents),
+            "full": sum(percent >= 100 for percent in percents),
+        }
+    references = [build_contract_reference(contract) for contract in contracts]
+    return build_answer(query, _("Contract progress"), sentence, references)
+
+
+def answer_cash_flow(actor: Membership, query: Query) -> Answer:
+    today = actor.tenant.get_today()
+    query.period = query.period or get_month_period(today.year, today.month)
+    totals = calculate_totals(
+        select_transactions(actor).filter(
+            date__range=(query.period.date_from, query.period.date_to),
+            **build_contract_filter(query),
+        )
+    )
+    sentence = _(
+        "%(paid_in)s came in and %(paid_out)s went out: a result of %(net)s. "
+        "Still to pay: %(unpaid_out)s. The company's balance today is %(balance)s."
+    ) % {
+        "paid_in": format_currency(totals.paid_in),
+        "paid_out": format_currency(totals.paid_out),
+        "net": format_currency(totals.paid_net),
+        "unpaid_out": format_currency(totals.unpaid_out),
+        "balance": format_currency(calculate_balance(actor, today)),
+    }
+    return build_answer(
+        query, _("Cash flow"), sentence, [Reference(Entity.TRANSACTION, None, _("Ledger"))]
+    )
+
+
+def answer_invoices(actor: Membership, query: Query) -> Answer:
+    """A period applies to the payment date of paid invoices, and to the due date of open ones."""
+    is_about_paid = re.search(PAID_INVOICES_PATTERN, query.text)
+    invoices = select_invoices(actor).filter(
+        status=InvoiceStatus.PAID if is_about_paid else InvoiceStatus.ISSUED,
+        **build_contract_filter(query),
+    )
+    if query.period:
+        lookup = "transaction__date__range" if is_about_paid else "due_on__range"
+        invoices = invoices.filter(**{lookup: (query.period.date_from, query.period.date_to)})
+    is_overdue = build_overdue_filter(actor.tenant.get_today())
+    totals = invoices.aggregate(
+        count=Count("id"),
+        total=Sum("transaction__amount" if is_about_paid else "amount", default=0),
+        overdue_count=Count("id", filter=is_overdue),
+        overdue=Sum("amount", filter=is_overdue, default=0),
+    )
+    values = {
+        **totals,
+        "total": format_currency(totals["total"]),
+        "overdue": format_currency(totals["overdue"]),
+    }
+    ordered_invoices = invoices if is_about_paid else invoices.order_by("due_on")
+    references = [
+        Reference(
+            Entity.INVOICE,
+            invoice.id,
+            f"{invoice.number} · {invoice.contract}",
+            format_currency(invoice.amount),
+        )
+        for invoice in ordered_invoices.select_related("contract")[: MAX_REFERENCE_COUNT + 1]
+    ]
+    if is_about_paid:
+        sentence = _("Paid invoices: %(count)s, with %(total)s received.") % values
+        return build_answer(query, _("Invoices by payment date"), sentence, references)
+    sentence = _(
+        "Open invoices: %(count)s, worth %(total)s. Overdue: %(overdue_count)s, worth %(overdue)s."
+    )
+    return build_answer(query, _("Invoices by due date"), sentence % values, references)

@@ -1,0 +1,70 @@
+from django.utils.translation import gettext as _
+
+from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference
+from prumo.assistant.intents import Outcome
+from prumo.assistant.interpreter.concepts import find_concepts
+from prumo.assistant.interpreter.query import Query
+from prumo.assistant.suggestions import list_suggestions
+from prumo.core.entities import Entity
+from prumo.core.models import Membership
+from prumo.core.roles import ADMIN_ONLY, ALL_ROLES, MANAGERS
+
+
+def find_write_screen(actor: Membership, text: str) -> Reference:
+    """Return the first screen open to `actor` whose subject `text` mentions."""
+    screens = [
+        ({"announcement"}, ALL_ROLES, Entity.ANNOUNCEMENT, _("Announcements")),
+        ({"invoice"}, ADMIN_ONLY, Entity.INVOICE, _("Invoices")),
+        ({"stock", "material"}, ALL_ROLES, Entity.STOCK_ITEM, _("Warehouse")),
+        ({"request"}, MANAGERS, Entity.CUSTOMER_REQUEST, _("Customer requests")),
+        (
+            {"time_entry", "approval", "rejection", "past_work"},
+            ALL_ROLES,
+            Entity.TIME_ENTRY,
+            _("Hours"),
+        ),
+        ({"order"}, ALL_ROLES, Entity.SERVICE_ORDER, _("Service orders")),
+        ({"schedule", "future"}, ALL_ROLES, Entity.SHIFT, _("Calendar")),
+        ({"contract"}, MANAGERS, Entity.CONTRACT, _("Contracts")),
+        ({"cash"}, ADMIN_ONLY, Entity.TRANSACTION, _("Ledger")),
+        ({"pay"}, ALL_ROLES, Entity.PAYOUT, _("Payouts")),
+        ({"account"}, ADMIN_ONLY, Entity.MEMBER, _("People")),
+    ]
+    concepts = set(find_concepts(text))
+    for screen_concepts, roles, entity, label in screens:
+        if concepts & screen_concepts and actor.role in roles:
+            return Reference(entity, None, label)
+    return Reference(Entity.TIME_ENTRY, None, _("Hours"))
+
+
+def refuse_write(actor: Membership, query: Query) -> Answer:
+    text = _("I can't do that here. I only look things up; you can make changes on this screen.")
+    return Answer(text, [find_write_screen(actor, query.text)], Outcome.WRITE_REFUSED)
+
+
+def refuse_forbidden() -> Answer:
+    return Answer(_("Your role does not have permission to see this."), outcome=Outcome.FORBIDDEN)
+
+
+def refuse_unsupported(actor: Membership, query: Query) -> Answer:
+    text = _("I am not sure what you mean. I answer questions about your company, such as these.")
+    return Answer(text, outcome=Outcome.UNSUPPORTED, suggestions=list_suggestions(actor))
+
+
+def refuse_invalid_period() -> Answer:
+    text = _("I could not read that period. Try “from 1 to 15” or “in March”.")
+    return Answer(text, outcome=Outcome.UNSUPPORTED)
+
+
+def refuse_unknown_name(name: str) -> Answer:
+    text = _("I found no person, contract or place named “%(name)s”.") % {"name": name}
+    return Answer(text, outcome=Outcome.UNSUPPORTED)
+
+
+def ask_for_choice(query: Query) -> Answer:
+    """Each suggestion is a follow-up that names one of the alternatives in full."""
+    names = [
+        f"{item.name} {item.alias}".strip() for item in query.alternatives[:MAX_REFERENCE_COUNT]
+    ]
+    text = _("Which one do you mean: %(names)s?") % {"names": ", ".join(names)}
+    return Answer(text, outcome=Outcome.UNSUPPORTED, suggestions=names)

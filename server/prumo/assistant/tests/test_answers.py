@@ -1,0 +1,137 @@
+from decimal import Decimal
+
+import pytest
+from django.utils import translation
+
+from prumo.core.formatting import format_currency, format_duration
+from prumo.core.tests.client import create_client
+
+pytestmark = pytest.mark.usefixtures("company")
+
+EVERYONE = ("admin", "staff", "provider")
+MANAGERS = ("admin", "staff")
+ENTRY_SUMMARY = "/time-entries/summary?date_from=2026-03-01&date_to=2026-03-31"
+
+
+def format_money(amount):
+    with translation.override("en"):
+        return format_currency(Decimal(amount))
+
+
+def count_results(body):
+    return len(body["results"])
+
+
+# Intent: the question, the roles that may ask it, an API path, and the phrase built from its body.
+CASES = {
+    "pending_hours": (
+        "Which hours are pending?",
+        EVERYONE,
+        ENTRY_SUMMARY,
+        lambda body: format_duration(body["pending"]["minutes"]),
+    ),
+    "worked_hours": (
+        "How many hours were worked this month?",
+        EVERYONE,
+        ENTRY_SUMMARY,
+        lambda body: f"{format_duration(body['approved']['minutes'])} approved",
+    ),
+    "earnings": (
+        "What are the earnings this month?",
+        EVERYONE,
+        ENTRY_SUMMARY,
+        lambda body: f"{format_money(body['approved']['value'])} approved",
+    ),
+    "rejected_entries": (
+        "Which entries were rejected?",
+        EVERYONE,
+        ENTRY_SUMMARY,
+        lambda body: format_duration(body["rejected"]["minutes"]),
+    ),
+    "shifts": (
+        "Which shifts are there today?",
+        EVERYONE,
+        "/shifts",
+        lambda body: f"\n{count_results(body)} shift",
+    ),
+    "available_technicians": (
+        "Who is free tomorrow?",
+        MANAGERS,
+        "/members?role=provider",
+        lambda body: f"{count_results(body)} of {count_results(body)}",
+    ),
+    "service_orders": (
+        "Which orders are open?",
+        EVERYONE,
+        "/service-orders",
+        lambda body: f"found {count_results(body)} order",
+    ),
+    "customer_requests": (
+        "Are there new customer requests?",
+        MANAGERS,
+        "/customer-requests",
+        lambda body: f"\n{count_results(body)} request",
+    ),
+    "contract_progress": (
+        "How is the Aurora contract going?",
+        MANAGERS,
+        "/contracts",
+        lambda body: format_money(body["results"][0]["consumed_value"]),
+    ),
+    "cash_flow": (
+        "How is the cash flow?",
+        ("admin",),
+        "/transactions",
+        lambda body: f"{format_money(body['results'][0]['amount'])} came in",
+    ),
+    "invoices": (
+        "Which invoices are open?",
+        ("admin",),
+        "/invoices",
+        lambda body: f"worth {format_money(body['results'][0]['amount'])}",
+    ),
+    "stock_level": (
+        "Quantos disjuntores temos?",
+        EVERYONE,
+        "/stock-items",
+        lambda body: f"{Decimal(body['results'][0]['on_hand']):.0f} un",
+    ),
+    "announcements": (
+        "Any new announcements?",
+        EVERYONE,
+        "/announcements",
+        lambda body: body["results"][0]["title"],
+    ),
+}
+ALLOWED_PAIRS = [(intent, role) for intent, case in CASES.items() for role in case[1]]
+FORBIDDEN_PAIRS = [
+    (intent, role) for intent, case in CASES.items() for role in EVERYONE if role not in case[1]
+]
+
+
+@pytest.mark.parametrize(("intent", "role"), ALLOWED_PAIRS)
+def test_answer_states_the_figure_that_the_api_gives_the_role(request, intent, role):
+    question, _, path, build_phrase = CASES[intent]
+    client = create_client(request.getfixturevalue(role))
+
+    answer = client.post("/assistant", {"text": question}).json()
+
+    assert (answer["intent"], answer["outcome"]) == (intent, "answered")
+    assert build_phrase(client.get(path).json()) in answer["text"]
+
+
+@pytest.mark.parametrize(("intent", "role"), FORBIDDEN_PAIRS)
+def test_question_outside_the_role_is_declined(request, intent, role):
+    client = create_client(request.getfixturevalue(role))
+
+    answer = client.post("/assistant", {"text": CASES[intent][0]}).json()
+
+    assert (answer["outcome"], answer["refs"]) == ("forbidden", [])
+    assert "permission" in answer["text"]
+
+
+@pytest.mark.parametrize("intent", CASES)
+def test_provider_never_sees_a_colleague(provider, intent):
+    response = create_client(provider).post("/assistant", {"text": CASES[intent][0]})
+
+    assert "Ana Lima" not in response.content.decode()

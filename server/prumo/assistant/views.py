@@ -1,0 +1,39 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework import mixins, status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from prumo.assistant.interpreter.classifier import start_training
+from prumo.assistant.models import AssistantMessage
+from prumo.assistant.selectors import select_messages
+from prumo.assistant.serializers import (
+    AssistantMessageSerializer,
+    QuestionSerializer,
+    SuggestionsSerializer,
+)
+from prumo.assistant.services import ask_assistant, clear_history
+from prumo.assistant.suggestions import list_suggestions
+from prumo.core.roles import ALL_ROLES
+from prumo.core.viewsets import TenantViewSet
+
+
+class AssistantViewSet(mixins.ListModelMixin, TenantViewSet[AssistantMessage]):
+    queryset = AssistantMessage.objects.none()
+    selector = staticmethod(select_messages)
+    serializer_class = AssistantMessageSerializer
+    allowed_roles = {"ask": ALL_ROLES, "list": ALL_ROLES, "clear": ALL_ROLES, "suggest": ALL_ROLES}
+
+    @extend_schema(request=QuestionSerializer, responses={200: AssistantMessageSerializer})
+    def ask(self, request: Request) -> Response:
+        return Response(self.create_once(QuestionSerializer, ask_assistant).data)
+
+    @extend_schema(responses={204: None})
+    def clear(self, request: Request) -> Response:
+        clear_history(actor=self.actor)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(responses=SuggestionsSerializer)
+    def suggest(self, request: Request) -> Response:
+        """Lists questions for the caller's role. The chat calls it on opening."""
+        start_training()
+        return Response({"suggestions": list_suggestions(self.actor)})

@@ -1,0 +1,4 @@
+import { AssistantScreen } from '../../screens/assistant/AssistantScreen';
+import type { Domain } from '../domain';
+
+export const assistant: Domain = { screens: { Assistant: AssistantScreen } };
