@@ -215,6 +215,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assistant:
+    post:
+      operationId: assistant_create
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantMessage'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/messages:
+    get:
+      operationId: assistant_messages_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssistantMessageList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: assistant_messages_destroy
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/suggestions:
+    get:
+      operationId: assistant_suggestions_retrieve
+      description: Lists questions for the caller's role. The chat calls it on opening.
+      tags:
+      - assistant
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Suggestions'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /audit-logs:
     get:
       operationId: audit_logs_list
@@ -789,6 +882,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Contract'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /contracts/{id}/repricing-preview:
+    get:
+      operationId: contracts_repricing_preview_retrieve
+      description: Counts the pending entries that a new piece rate would re-price.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - contracts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PieceRatePreview'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -4838,6 +4959,82 @@ components:
           minItems: 1
       required:
       - entries
+    AssistantMessage:
+      type: object
+      description: When `outcome` is `answered`, the first line of `text` states what
+        was understood.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        client_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        question:
+          type: string
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        refs:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantReference'
+          readOnly: true
+        suggestions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        intent:
+          allOf:
+          - $ref: '#/components/schemas/Intent'
+          readOnly: true
+        outcome:
+          allOf:
+          - $ref: '#/components/schemas/Outcome'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - client_id
+      - created_at
+      - id
+      - intent
+      - outcome
+      - question
+      - refs
+      - suggestions
+      - text
+    AssistantReference:
+      type: object
+      description: A null `id` refers to the list of `type`.
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/Entity'
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        label:
+          type: string
+          readOnly: true
+        detail:
+          type: string
+          readOnly: true
+      required:
+      - detail
+      - id
+      - label
+      - type
     AuditFieldChange:
       type: object
       description: A response body built from any object or mapping.
@@ -6228,6 +6425,24 @@ components:
           $ref: '#/components/schemas/DateOrder'
       required:
       - file
+    Intent:
+      type: string
+      enum:
+      - pending_hours
+      - worked_hours
+      - earnings
+      - rejected_entries
+      - shifts
+      - available_technicians
+      - service_orders
+      - customer_requests
+      - contract_progress
+      - cash_flow
+      - invoices
+      - stock_level
+      - announcements
+      - write
+      - unsupported
     Invitation:
       type: object
       description: Only the holder of the mailed code reads this, so it may say whether
@@ -7294,6 +7509,13 @@ components:
       required:
       - id
       - name
+    Outcome:
+      type: string
+      enum:
+      - answered
+      - forbidden
+      - write_refused
+      - unsupported
     PaginatedAnnouncementList:
       type: object
       required:
@@ -7317,6 +7539,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AnnouncementReceipt'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedAssistantMessageList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantMessage'
         next_cursor:
           type: string
           nullable: true
@@ -8003,6 +8238,29 @@ components:
       - member_id
       - name
       - work
+    PieceRatePreview:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        entry_count:
+          type: integer
+          readOnly: true
+      required:
+      - entry_count
+    QuestionRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - text
     RatePreview:
       type: object
       description: A response body built from any object or mapping.
@@ -8786,6 +9044,17 @@ components:
       - item_count
       - low_count
       - pending_request_count
+    Suggestions:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        suggestions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - suggestions
     TemplateFormat:
       type: string
       enum:
