@@ -2072,6 +2072,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/pix-key:
+    get:
+      operationId: me_pix_key_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixKey'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: me_pix_key_update
+      description: Set the caller's own key. No route sets another person's.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PixKeyUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixKey'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /members:
     get:
       operationId: members_list
@@ -2527,6 +2573,393 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NotificationSummary'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts:
+    get:
+      operationId: payouts_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 137e8469338d55a4
+          enum:
+          - cancelled
+          - paid
+          - unpaid
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPayoutList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: payouts_create
+      tags:
+      - payouts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}:
+    get:
+      operationId: payouts_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}/adjust:
+    post:
+      operationId: payouts_adjust_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - payouts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutAdjustRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}/cancel:
+    post:
+      operationId: payouts_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}/entries:
+    get:
+      operationId: payouts_entries_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStatementEntryList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}/pay:
+    post:
+      operationId: payouts_pay_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - payouts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutPayRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}/pdf:
+    get:
+      operationId: payouts_pdf_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}/pix:
+    get:
+      operationId: payouts_pix_retrieve
+      description: The payee's key and the BR Code for the exact amount, while the
+        payout is unpaid.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixPayment'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/{id}/undo-payment:
+    post:
+      operationId: payouts_undo_payment_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/batch:
+    post:
+      operationId: payouts_batch_create
+      description: Create one payout for each person who is owed work in the period.
+      tags:
+      - payouts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutBatchCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutBatch'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutBatch'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payouts/owed:
+    get:
+      operationId: payouts_owed_retrieve
+      description: 'Approved work that is in no payout: everyone''s for an admin,
+        otherwise the caller''s.'
+      parameters:
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payouts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwedSummary'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -3115,6 +3548,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OrderSummary'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /settlement:
+    get:
+      operationId: settlement_retrieve
+      tags:
+      - settlement
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Settlement'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: settlement_update
+      description: Mark the work up to these dates as paid and billed outside Prumo.
+      tags:
+      - settlement
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettlementUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Settlement'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -4864,6 +5343,22 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AdjustmentInputRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+      required:
+      - amount
+      - description
     Announcement:
       type: object
       description: '`read_count` and `recipient_count` are null except for admins.'
@@ -7516,6 +8011,74 @@ components:
       - forbidden
       - write_refused
       - unsupported
+    OwedSummary:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwedWork'
+          readOnly: true
+        unpaid_payout_amount:
+          type: string
+          format: decimal
+          readOnly: true
+        unpaid_payout_count:
+          type: integer
+          readOnly: true
+      required:
+      - amount
+      - members
+      - unpaid_payout_amount
+      - unpaid_payout_count
+    OwedWork:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+        minutes:
+          type: integer
+          readOnly: true
+        entry_count:
+          type: integer
+          readOnly: true
+        first_date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        last_date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        pending_count:
+          type: integer
+          readOnly: true
+      required:
+      - amount
+      - entry_count
+      - first_date
+      - last_date
+      - member_id
+      - member_name
+      - minutes
+      - pending_count
     PaginatedAnnouncementList:
       type: object
       required:
@@ -7685,6 +8248,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedPayoutList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payout'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedServiceOrderList:
       type: object
       required:
@@ -7708,6 +8284,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Shift'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedStatementEntryList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementEntry'
         next_cursor:
           type: string
           nullable: true
@@ -8219,6 +8808,185 @@ components:
           type: string
           format: uuid
           nullable: true
+    Payout:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+        entry_count:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        minutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          readOnly: true
+        work_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        adjustments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayoutAdjustment'
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/PayoutStatus'
+          readOnly: true
+        paid_on:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - adjustments
+      - amount
+      - created_at
+      - date_from
+      - date_to
+      - entry_count
+      - id
+      - member_id
+      - member_name
+      - minutes
+      - paid_on
+      - status
+      - work_amount
+    PayoutAdjustRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        adjustments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdjustmentInputRequest'
+          maxItems: 20
+      required:
+      - adjustments
+    PayoutAdjustment:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+      required:
+      - amount
+      - description
+      - id
+    PayoutBatch:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        payout_count:
+          type: integer
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          readOnly: true
+      required:
+      - amount
+      - payout_count
+    PayoutBatchCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        date_from:
+          type: string
+          format: date
+        date_to:
+          type: string
+          format: date
+      required:
+      - date_from
+      - date_to
+    PayoutCreateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        client_id:
+          type: string
+          format: uuid
+        date_from:
+          type: string
+          format: date
+        date_to:
+          type: string
+          format: date
+        member_id:
+          type: string
+          format: uuid
+        adjustments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdjustmentInputRequest'
+          maxItems: 20
+      required:
+      - date_from
+      - date_to
+      - member_id
+    PayoutPayRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        paid_on:
+          type: string
+          format: date
+    PayoutStatus:
+      type: string
+      enum:
+      - unpaid
+      - paid
+      - cancelled
     PersonWork:
       type: object
       description: A response body built from any object or mapping.
@@ -8247,6 +9015,58 @@ components:
           readOnly: true
       required:
       - entry_count
+    PixKey:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        key:
+          type: string
+          readOnly: true
+          nullable: true
+        changed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - changed_at
+      - key
+    PixKeyUpdateRequest:
+      type: object
+      description: An empty `key` removes the stored one.
+      properties:
+        key:
+          type: string
+          maxLength: 200
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - key
+      - password
+    PixPayment:
+      type: object
+      description: '`key_changed_at` is null unless the key changed since the member''s
+        last paid payout.'
+      properties:
+        key:
+          type: string
+          readOnly: true
+          nullable: true
+        payload:
+          type: string
+          readOnly: true
+          nullable: true
+        key_changed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - key
+      - key_changed_at
+      - payload
     QuestionRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
@@ -8469,6 +9289,39 @@ components:
       - status
       - technicians
       - updated_at
+    Settlement:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        paid_through:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        billed_through:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - billed_through
+      - paid_through
+    SettlementUpdateRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        paid_through:
+          type: string
+          format: date
+          nullable: true
+        billed_through:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - billed_through
+      - paid_through
     SetupProgress:
       type: object
       description: A response body built from any object or mapping.
@@ -8712,6 +9565,53 @@ components:
       - email
       - password
       - tenant
+    StatementEntry:
+      type: object
+      description: A response body built from a model instance.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        date:
+          type: string
+          format: date
+          readOnly: true
+        start:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+        end:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/EntryKind'
+          readOnly: true
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        contract_name:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - contract_name
+      - date
+      - end
+      - id
+      - kind
+      - minutes
+      - start
+      - value
     StockItem:
       type: object
       description: A response body built from a model instance.

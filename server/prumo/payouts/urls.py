@@ -1,5 +1,15 @@
+from django.urls import path
 from rest_framework.routers import SimpleRouter
 
-router = SimpleRouter(trailing_slash=False)
+from prumo.payouts.views.payouts import PayoutViewSet
+from prumo.payouts.views.pix_keys import PixKeyViewSet
+from prumo.payouts.views.settlement import SettlementViewSet
 
-urlpatterns = router.urls
+router = SimpleRouter(trailing_slash=False)
+router.register("payouts", PayoutViewSet)
+
+urlpatterns = [
+    *router.urls,
+    path("me/pix-key", PixKeyViewSet.as_view({"get": "retrieve", "put": "update"})),
+    path("settlement", SettlementViewSet.as_view({"get": "retrieve", "put": "update"})),
+]

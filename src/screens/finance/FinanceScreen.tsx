@@ -7,6 +7,7 @@ import { FinanceSettingsButton } from '../../components/finance/FinanceSettingsB
 import { LedgerSection } from '../../components/finance/LedgerSection';
 import { InvoiceList } from '../../components/invoices/InvoiceList';
 import { Screen } from '../../components/layout/Screen';
+import { PayoutsSection } from '../../components/payouts/PayoutsSection';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useToday } from '../../hooks/session/useMe';
@@ -45,6 +46,7 @@ export function FinanceScreen() {
     >
       {section === 'ledger' && <LedgerSection period={period} />}
       {section === 'invoices' && <InvoiceList />}
+      {section === 'payouts' && <PayoutsSection />}
     </Screen>
   );
 }

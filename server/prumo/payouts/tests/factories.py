@@ -1,8 +1,10 @@
 import datetime
 from decimal import Decimal
 
+import factory
+
 from prumo.core.tests.factories import MemberFactory, TenantRecordFactory, build_subfactory
-from prumo.payouts.models import Payout
+from prumo.payouts.models import Payout, PixKey
 
 
 class PayoutFactory(TenantRecordFactory):
@@ -13,3 +15,12 @@ class PayoutFactory(TenantRecordFactory):
     date_from = datetime.date(2026, 3, 1)
     date_to = datetime.date(2026, 3, 31)
     amount = Decimal("200.00")
+    work_amount = factory.SelfAttribute("amount")
+
+
+class PixKeyFactory(TenantRecordFactory):
+    class Meta:
+        model = PixKey
+
+    member = build_subfactory(MemberFactory)
+    key = "52998224725"

@@ -1,0 +1,122 @@
+"""Changes to a stored payout. Repeating a status change leaves the payout as it is."""
+
+import datetime
+from collections.abc import Sequence
+
+from django.utils import timezone
+from django.utils.translation import gettext as _
+
+from prumo.audit.services import Change, log_changes, update_record
+from prumo.core.errors import RuleError
+from prumo.core.locks import lock_members
+from prumo.core.models import Membership
+from prumo.finance.services.ledger import (
+    create_payout_transactions,
+    delete_linked_transaction,
+    pay_linked_transaction,
+    undo_linked_payment,
+)
+from prumo.notifications.registry import NotificationTemplate
+from prumo.notifications.services import Delivery, send_notifications
+from prumo.payouts.models import Payout, PayoutStatus
+from prumo.payouts.notification_templates import PAYMENT_UNDONE, PAYOUT_PAID
+from prumo.payouts.services.creation import (
+    AdjustmentValues,
+    calculate_payout_amount,
+    store_adjustments,
+)
+from prumo.payouts.services.entries import publish_entry_changes, update_entries
+
+
+def lock_payout(payout: Payout) -> None:
+    """The member's lock guards both their payouts and their entries."""
+    lock_members(tenant_id=payout.tenant_id, member_ids=[payout.member_id])
+    payout.refresh_from_db()
+
+
+def require_unpaid(payout: Payout) -> None:
+    if payout.status == PayoutStatus.PAID:
+        raise RuleError("payout_paid", _("This payout is paid. Undo the payment first."))
+    if payout.status == PayoutStatus.CANCELLED:
+        raise RuleError("payout_cancelled", _("This payout was cancelled."))
+
+
+def notify_payee(*, actor: Membership, payout: Payout, template: NotificationTemplate) -> None:
+    params = {"amount": payout.amount, "date_from": payout.date_from, "date_to": payout.date_to}
+    deliveries = [Delivery(payout.member_id, payout.id, params)]
+    send_notifications(
+        tenant_id=payout.tenant_id, template=template, deliveries=deliveries, actor=actor
+    )
+
+
+def adjust_payout(
+    *, actor: Membership, payout: Payout, adjustments: Sequence[AdjustmentValues]
+) -> Payout:
+    """Replace every adjustment of an unpaid payout."""
+    lock_payout(payout)
+    require_unpaid(payout)
+    previous_amount = payout.amount
+    payout.amount = calculate_payout_amount(payout.work_amount, adjustments)
+    payout.save(update_fields=["amount"])
+    payout.adjustments.all().delete()
+    store_adjustments(payout, adjustments)
+    # Audited even when the amount stays the same, since the lines may differ.
+    change = Change(payout, {"amount": previous_amount}, {"amount": payout.amount})
+    log_changes(actor=actor, action="updated", changes=[change])
+
+    due_date = payout.transaction.date
+    delete_linked_transaction(actor=actor, transaction=payout.transaction)
+    create_payout_transactions(
+        actor=actor, amounts_by_payout_id={payout.id: payout.amount}, date=due_date
+    )
+    return payout
+
+
+def pay_payout(
+    *, actor: Membership, payout: Payout, paid_on: datetime.date | None = None
+) -> Payout:
+    lock_payout(payout)
+    if payout.status == PayoutStatus.PAID:
+        return payout
+    require_unpaid(payout)
+    today = actor.tenant.get_today()
+    paid_on = paid_on or today
+    if paid_on > today:
+        raise RuleError("invalid", _("This date is in the future."), field="paid_on")
+
+    values = {
+        "status": PayoutStatus.PAID,
+        "paid_on": paid_on,
+        "payment_recorded_at": timezone.now(),
+    }
+    update_record(actor=actor, record=payout, values=values, action="paid")
+    pay_linked_transaction(actor=actor, transaction=payout.transaction, date=paid_on)
+    notify_payee(actor=actor, payout=payout, template=PAYOUT_PAID)
+    publish_entry_changes([payout])
+    return payout
+
+
+def undo_payout_payment(*, actor: Membership, payout: Payout) -> Payout:
+    lock_payout(payout)
+    if payout.status != PayoutStatus.PAID:
+        return payout
+    values = {"status": PayoutStatus.UNPAID, "paid_on": None, "payment_recorded_at": None}
+    update_record(actor=actor, record=payout, values=values, action="payment_undone")
+    undo_linked_payment(actor=actor, transaction=payout.transaction)
+    notify_payee(actor=actor, payout=payout, template=PAYMENT_UNDONE)
+    publish_entry_changes([payout])
+    return payout
+
+
+def cancel_payout(*, actor: Membership, payout: Payout) -> Payout:
+    """Remove the payout's transaction, and make its entries owed again."""
+    lock_payout(payout)
+    if payout.status == PayoutStatus.CANCELLED:
+        return payout
+    require_unpaid(payout)
+    values = {"status": PayoutStatus.CANCELLED}
+    update_record(actor=actor, record=payout, values=values, action="cancelled")
+    delete_linked_transaction(actor=actor, transaction=payout.transaction)
+    update_entries(payout.time_entries.all(), payout=None)
+    publish_entry_changes([payout])
+    return payout

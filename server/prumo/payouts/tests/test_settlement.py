@@ -1,0 +1,77 @@
+import datetime
+
+from prumo.core.tests.client import create_client
+from prumo.payouts.tests.helpers import create_entry, create_payout_path, get_owed
+from prumo.timesheets.models import EntryStatus, TimeEntry
+
+
+def put_settlement(admin, paid_through=None, billed_through=None):
+    body = {"paid_through": paid_through, "billed_through": billed_through}
+    return create_client(admin).put("/settlement", body)
+
+
+def get_flags():
+    return list(
+        TimeEntry.objects.order_by("date").values_list("paid_externally", "billed_externally")
+    )
+
+
+def test_settled_work_is_not_owed(admin, provider):
+    create_entry(provider, day=4)
+    create_entry(provider, day=5)
+
+    put_settlement(admin, paid_through="2026-03-04")
+
+    assert get_owed(admin)["amount"] == "200.00"
+
+
+def test_paid_and_billed_dates_are_independent(admin, provider):
+    create_entry(provider, day=4)
+    create_entry(provider, day=5)
+
+    put_settlement(admin, paid_through="2026-03-04", billed_through="2026-03-05")
+
+    assert get_flags() == [(True, True), (False, True)]
+
+
+def test_pending_history_is_settled_before_its_approval(admin, provider):
+    create_entry(provider, status=EntryStatus.PENDING)
+
+    put_settlement(admin, paid_through="2026-03-31")
+
+    assert get_flags() == [(True, False)]
+
+
+def test_earlier_date_makes_later_work_owed_again(admin, provider):
+    create_entry(provider, day=4)
+    create_entry(provider, day=5)
+    put_settlement(admin, paid_through="2026-03-31", billed_through="2026-03-31")
+
+    put_settlement(admin, paid_through="2026-03-04", billed_through=None)
+
+    assert get_flags() == [(True, False), (False, False)]
+
+
+def test_saving_again_settles_history_that_was_added_since(admin, provider):
+    put_settlement(admin, paid_through="2026-03-31")
+    create_entry(provider)
+
+    put_settlement(admin, paid_through="2026-03-31")
+
+    assert get_flags() == [(True, False)]
+
+
+def test_entry_in_a_payout_is_not_marked(admin, provider):
+    create_payout_path(admin, provider)
+
+    put_settlement(admin, paid_through="2026-03-31")
+
+    assert get_flags() == [(False, False)]
+
+
+def test_future_date_is_refused(admin):
+    tomorrow = admin.tenant.get_today() + datetime.timedelta(days=1)
+
+    assert list(put_settlement(admin, billed_through=tomorrow).json()["fields"]) == [
+        "billed_through"
+    ]

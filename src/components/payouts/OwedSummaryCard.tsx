@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { useRole } from '../../hooks/session/useMe';
+import { formatCurrency, sumDecimals } from '../../utils/numbers';
+import { AppText } from '../ui/AppText';
+import { HeroCard } from '../ui/HeroCard';
+import { Column, Row } from '../ui/Stack';
+
+type Props = { summary: Schemas['OwedSummary']; children?: ReactNode };
+
+export function OwedSummaryCard({ summary, children }: Props) {
+  const { t } = useTranslation();
+  const { isAdmin } = useRole();
+  const parts = [
+    { label: t('payouts.summary.withoutPayout'), amount: summary.amount },
+    { label: t('payouts.summary.inPayouts'), amount: summary.unpaid_payout_amount },
+  ];
+  return (
+    <HeroCard>
+      <Column gap="none">
+        <AppText variant="secondary">
+          {isAdmin ? t('payouts.summary.payable') : t('payouts.summary.receivable')}
+        </AppText>
+        <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+          {formatCurrency(sumDecimals(parts.map((part) => part.amount)))}
+        </AppText>
+      </Column>
+      <Row align="flex-end">
+        {parts.map(({ label, amount }) => (
+          <Column key={label} gap="none" grow>
+            <AppText variant="secondary">{label}</AppText>
+            <AppText variant="strong">{formatCurrency(amount)}</AppText>
+          </Column>
+        ))}
+      </Row>
+      {children}
+    </HeroCard>
+  );
+}

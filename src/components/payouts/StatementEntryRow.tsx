@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { useToday } from '../../hooks/session/useMe';
+import { formatDayHeading } from '../../utils/dateFormats';
+import { formatCurrency, formatDuration } from '../../utils/numbers';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../ui/AppText';
+import { ListRow } from '../ui/ListRow';
+
+type Props = { entry: Schemas['StatementEntry'] };
+
+export function StatementEntryRow({ entry }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={formatDayHeading(entry.date, useToday())}
+      subtitle={joinDetails(`${entry.start}–${entry.end}`, entry.contract_name)}
+      trailing={
+        <>
+          <AppText variant="strong">{formatCurrency(entry.value)}</AppText>
+          <AppText variant="secondary">
+            {entry.kind === 'hourly'
+              ? formatDuration(entry.minutes)
+              : t(`payouts.kinds.${entry.kind}`)}
+          </AppText>
+        </>
+      }
+      onPress={() => navigation.navigate('TimeEntryDetail', { id: entry.id })}
+    />
+  );
+}
