@@ -114,6 +114,6 @@ def add_operations(company: SampleCompany) -> list[ServiceOrder]:
         create_announcement(
             actor=company.admin,
             title="Troca de EPI na sexta",
-            body="Tragam capacete e luvas ao escritório até as 17h. Quem estiver em campo avisa a Júlia.",
+            body="Tragam capacete e luvas ao escritório até as 17h.",
         )
     return orders
