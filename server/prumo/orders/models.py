@@ -38,7 +38,14 @@ class ServiceOrder(ClientRecord):
             *ClientRecord.Meta.constraints,
             models.UniqueConstraint(fields=["tenant", "number"], name="service_order_number"),
         ]
-        indexes = [models.Index(fields=["tenant", "status", "number"], name="service_order_status")]
+        indexes = [
+            models.Index(fields=["tenant", "status", "number"], name="service_order_status"),
+            models.Index(
+                fields=["tenant", "number"],
+                condition=models.Q(status__in=OPEN_ORDER_STATUSES),
+                name="service_order_open",
+            ),
+        ]
 
     def __str__(self) -> str:
         return f"{self.number} · {self.customer}"

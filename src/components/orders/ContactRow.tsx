@@ -1,9 +1,9 @@
+import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { findContactLinks } from '../../utils/contactLinks';
 import { joinDetails } from '../../utils/text';
@@ -20,8 +20,7 @@ export function ContactRow({ contact }: { contact: string }) {
   const actions = findContactLinks(contact).map(({ channel, url }) => ({
     label: t(`orders.contact.${channel}`),
     icon: CHANNEL_ICONS[channel],
-    onPress: () =>
-      Linking.openURL(url).catch(() => showToast(t('orders.contact.failed'), 'danger')),
+    onPress: () => openURL(url).catch(() => showToast(t('orders.contact.failed'), 'danger')),
   }));
   const [firstAction] = actions;
   return (

@@ -6,11 +6,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useRole } from '../../hooks/session/useMe';
+import { useShifts } from '../../hooks/scheduling/useShifts';
+import { useRole, useToday } from '../../hooks/session/useMe';
+import { useNow } from '../../hooks/useNow';
 import { SPACING } from '../../theme/tokens';
+import { formatDayHeading } from '../../utils/dateFormats';
 import { formatTechnicians, type Order } from '../../utils/orders';
+import { formatTimeRange, getShiftPhase } from '../../utils/shifts';
+import { joinDetails } from '../../utils/text';
 import { Sheet } from '../layout/Sheet';
 import { LocationCard } from '../locations/LocationCard';
+import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
@@ -29,7 +35,6 @@ export function OrderFactsCard({ order }: { order: Order }) {
   const openEditor = isManager
     ? () => navigation.navigate('OrderEditor', { id: order.id })
     : undefined;
-  const teamCaption = technicians.length > 0 ? t('orders.technicians.caption') : undefined;
   return (
     <>
       <ListCard>
@@ -39,14 +44,7 @@ export function OrderFactsCard({ order }: { order: Order }) {
           leading={<IconBadge icon={MapPin} tone={location ? 'brand' : 'neutral'} />}
           onPress={location ? () => setIsMapOpen(true) : openEditor}
         />
-        <ListRow
-          title={formatTechnicians(technicians)}
-          subtitle={
-            technicians.length > 1 ? technicians.map(({ name }) => name).join(', ') : teamCaption
-          }
-          leading={<TechnicianAvatars technicians={technicians} />}
-          onPress={openEditor}
-        />
+        <TechniciansRow order={order} onPress={openEditor} />
         {order.contact ? <ContactRow contact={order.contact} /> : null}
         {contractId && (
           <ListRow
@@ -69,6 +67,29 @@ export function OrderFactsCard({ order }: { order: Order }) {
         </Sheet>
       )}
     </>
+  );
+}
+
+function TechniciansRow({ order, onPress }: { order: Order; onPress?: () => void }) {
+  const today = useToday();
+  const now = useNow();
+  const { technicians } = order;
+  const shifts = useShifts({ order_id: order.id }).data ?? [];
+  const nextShift = shifts.find((shift) => getShiftPhase(shift, now) !== 'past');
+  return (
+    <ListRow
+      title={formatTechnicians(technicians)}
+      subtitle={
+        nextShift &&
+        joinDetails(formatDayHeading(nextShift.date, today), formatTimeRange(nextShift))
+      }
+      leading={<TechnicianAvatars technicians={technicians} />}
+      onPress={onPress}
+    >
+      {technicians.length > 2 && (
+        <AppText variant="secondary">{technicians.map(({ name }) => name).join(', ')}</AppText>
+      )}
+    </ListRow>
   );
 }
 

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useRole } from '../../hooks/session/useMe';
 import { useStockRequests } from '../../hooks/warehouse/useStockRequests';
+import { SPACING } from '../../theme/tokens';
 import { isOpenStatus, type Order } from '../../utils/orders';
 import { formatQuantity } from '../../utils/stock';
 import { AppText } from '../ui/AppText';
@@ -19,7 +21,8 @@ export function OrderMaterialsCard({ order, materials = [] }: Props) {
   const { isManager } = useRole();
   const requests = useStockRequests({ order_id: order.id, status: 'pending' }).data ?? [];
   const isOpen = isOpenStatus(order.status);
-  if (!isOpen && materials.length === 0 && requests.length === 0) return null;
+  const isEmpty = materials.length === 0 && requests.length === 0;
+  if (!isOpen && isEmpty) return null;
 
   const action = isManager
     ? {
@@ -45,6 +48,13 @@ export function OrderMaterialsCard({ order, materials = [] }: Props) {
           onPress={() => navigation.navigate('StockItemDetail', { id: material.item_id })}
         />
       ))}
+      {isEmpty && (
+        <AppText variant="secondary" style={styles.empty}>
+          {t('orders.materials.empty')}
+        </AppText>
+      )}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ empty: { paddingVertical: SPACING.md } });

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useShifts } from '../../hooks/scheduling/useShifts';
 import { useRole } from '../../hooks/session/useMe';
+import { useNow } from '../../hooks/useNow';
 import { isOpenStatus, type Order } from '../../utils/orders';
+import { getShiftPhase } from '../../utils/shifts';
 import { ShiftRow } from '../scheduling/ShiftRow';
 import { CardHeader, ListCard } from '../ui/Card';
 import { LinkButton } from '../ui/LinkButton';
@@ -16,14 +18,12 @@ export function OrderShiftsCard({ order }: { order: Order }) {
   const navigation = useNavigation();
   const { isManager } = useRole();
   const [isExpanded, setIsExpanded] = useState(false);
-  const query = useShifts({ order_id: order.id });
-  const shifts = query.data ?? [];
+  const now = useNow();
+  const shifts = useShifts({ order_id: order.id }).data ?? [];
   if (shifts.length === 0) return null;
 
   // The preview starts at the first shift that has not ended, or holds the last ones.
-  const endedCount = shifts.filter(
-    (shift) => Date.parse(shift.ends_at) < query.dataUpdatedAt,
-  ).length;
+  const endedCount = shifts.filter((shift) => getShiftPhase(shift, now) === 'past').length;
   const startIndex = Math.max(0, Math.min(endedCount, shifts.length - PREVIEW_COUNT));
   const visibleShifts = isExpanded ? shifts : shifts.slice(startIndex, startIndex + PREVIEW_COUNT);
   const scheduleAction = {

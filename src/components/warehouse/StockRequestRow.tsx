@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import Check from 'lucide-react-native/icons/check';
 import { memo, useState } from 'react';
@@ -83,12 +84,14 @@ export const StockRequestRow = memo(function StockRequestRow({ request }: Props)
 
 function DecisionButtons({ request }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { runAction, showToast } = useFeedback();
   const isOnline = useIsOnline();
   const approveRequest = useApproveStockRequest(request.id);
   const declineRequest = useDeclineStockRequest(request.id);
   const [isDeclining, setIsDeclining] = useState(false);
   const remainder = Big(request.on_hand).minus(request.qty);
+  const isShort = remainder.lt(0);
 
   async function submitReason(reason: string): Promise<void> {
     await declineRequest.mutateAsync(reason);
@@ -97,8 +100,8 @@ function DecisionButtons({ request }: Props) {
 
   return (
     <>
-      <AppText variant="secondary" color={remainder.lt(0) ? 'danger' : undefined}>
-        {t(remainder.lt(0) ? 'warehouse.requests.shortage' : 'warehouse.requests.remainder', {
+      <AppText variant="secondary" color={isShort ? 'danger' : undefined}>
+        {t(isShort ? 'warehouse.requests.shortage' : 'warehouse.requests.remainder', {
           onHand: formatQuantity(request.on_hand, request.unit),
           remainder: formatQuantity(remainder, request.unit),
         })}
@@ -112,17 +115,30 @@ function DecisionButtons({ request }: Props) {
           disabled={!isOnline}
           onPress={() => setIsDeclining(true)}
         />
-        <Button
-          label={t('warehouse.requests.approve.action')}
-          icon={Check}
-          compact
-          grow
-          loading={approveRequest.isPending}
-          disabled={!isOnline || remainder.lt(0)}
-          onPress={() =>
-            runAction(() => approveRequest.mutateAsync(), t('warehouse.requests.approve.done'))
-          }
-        />
+        {isShort ? (
+          <Button
+            label={t('warehouse.requests.restock')}
+            variant="secondary"
+            compact
+            grow
+            disabled={!isOnline}
+            onPress={() =>
+              navigation.navigate('StockMovementEditor', { item_id: request.item_id, type: 'in' })
+            }
+          />
+        ) : (
+          <Button
+            label={t('warehouse.requests.approve.action')}
+            icon={Check}
+            compact
+            grow
+            loading={approveRequest.isPending}
+            disabled={!isOnline}
+            onPress={() =>
+              runAction(() => approveRequest.mutateAsync(), t('warehouse.requests.approve.done'))
+            }
+          />
+        )}
       </Row>
       <TextSheet
         title={joinDetails(request.item_name, formatQuantity(request.qty, request.unit))}

@@ -42,7 +42,6 @@ export const orders = {
     none: 'Unassigned',
     pair: '{{name}} and {{otherName}}',
     group: '{{name}} and {{otherCount}} more',
-    caption: 'Assigned technician',
   },
   contact: {
     label: 'Contact',
@@ -60,6 +59,7 @@ export const orders = {
   materials: {
     title: 'Materials',
     used: 'Materials used',
+    empty: 'No material withdrawn so far.',
     withdraw: 'Withdraw material',
   },
   shifts: {

@@ -79,7 +79,8 @@ export const warehouse = {
     pendingCount_other: '{{count}} awaiting approval',
     nonePending: 'No pending requests',
     remainder: 'In stock: {{onHand}}. Will be: {{remainder}}.',
-    shortage: 'Only {{onHand}} in stock. Restock before approving.',
+    shortage: 'In stock: {{onHand}}. Restock before approving.',
+    restock: 'Restock',
     filters: {
       pending: 'Pending',
       all: 'All',

@@ -42,7 +42,6 @@ export const orders = {
     none: 'Sem técnico',
     pair: '{{name}} e {{otherName}}',
     group: '{{name}} e mais {{otherCount}}',
-    caption: 'Responsável pelo serviço',
   },
   contact: {
     label: 'Contato',
@@ -60,6 +59,7 @@ export const orders = {
   materials: {
     title: 'Materiais',
     used: 'Materiais usados',
+    empty: 'Nenhum material retirado até agora.',
     withdraw: 'Retirar material',
   },
   shifts: {

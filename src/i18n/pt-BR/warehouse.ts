@@ -79,7 +79,8 @@ export const warehouse = {
     pendingCount_other: '{{count}} aguardando aprovação',
     nonePending: 'Nenhum pedido pendente',
     remainder: 'Em estoque: {{onHand}}. Vai ficar: {{remainder}}.',
-    shortage: 'Só há {{onHand}} em estoque. Reponha antes de aprovar.',
+    shortage: 'Em estoque: {{onHand}}. Reponha antes de aprovar.',
+    restock: 'Repor estoque',
     filters: {
       pending: 'Pendentes',
       all: 'Todos',
