@@ -5,10 +5,12 @@ export type ChartPoint = { x: number; y: number };
 const STEP_FACTORS = [1, 2, 2.5, 5, 10];
 const TARGET_STEP_COUNT = 3;
 const MIN_STEP = 1;
+const EMPTY_SCALE: ValueScale = { min: 0, max: 100, ticks: [0, 50, 100] };
 
 /** Round limits that contain `values`. A constant series is measured from zero. */
 export function buildValueScale(values: number[]): ValueScale {
-  const isConstant = new Set(values).size <= 1;
+  if (values.every((value) => value === 0)) return EMPTY_SCALE;
+  const isConstant = new Set(values).size === 1;
   const containedValues = isConstant ? [0, ...values] : values;
   const lowest = Math.min(...containedValues);
   const highest = Math.max(...containedValues);

@@ -74,7 +74,7 @@ def build_work_table(invoice: Invoice) -> DocumentTable:
         columns=[
             DocumentColumn(_("Date")),
             DocumentColumn(_("Service"), weight=4),
-            DocumentColumn(_("People"), is_numeric=True),
+            DocumentColumn(_("Workers"), is_numeric=True),
             DocumentColumn(_("Pieces"), is_numeric=True),
             DocumentColumn(_("Hours"), is_numeric=True),
         ],

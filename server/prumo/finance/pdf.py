@@ -12,11 +12,12 @@ from reportlab.lib.colors import HexColor
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import registerFont
+from reportlab.pdfbase.pdfmetrics import registerFont, stringWidth
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import Flowable, Paragraph, SimpleDocTemplate, Spacer, Table
+from reportlab.platypus import Flowable, Image, Paragraph, SimpleDocTemplate, Spacer, Table
 
+from prumo.accounts.selectors import find_logo_content
 from prumo.core.models import Tenant
 from prumo.finance.documents import Document, DocumentTable
 
@@ -30,7 +31,9 @@ FRAME_PADDING = 6  # Fixed by SimpleDocTemplate.
 CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 BAND_HEIGHT = 10
 LOGO_SIZE = 44
+LOGO_COLUMN_WIDTH = 50
 QR_CODE_SIZE = 116
+PIX_CODE_MAX_FONT_SIZE = 7.5
 
 TEXT_COLOR = HexColor("#0B1020")
 MUTED_COLOR = HexColor("#556070")
@@ -42,8 +45,6 @@ STRONG = ParagraphStyle("strong", BODY, fontName="Inter-Bold")
 LABEL = ParagraphStyle("label", BODY, fontSize=8.5, textColor=MUTED_COLOR)
 HEADING = ParagraphStyle("heading", STRONG, fontSize=12, leading=17)
 TITLE = ParagraphStyle("title", STRONG, fontSize=20, leading=25)
-# Wraps at any character, since a Pix payload must be copied whole.
-CODE = ParagraphStyle("code", BODY, fontSize=7.5, leading=11, wordWrap="CJK")
 
 FLUSH_EDGES: list[Any] = [
     ("LEFTPADDING", (0, 0), (0, -1), 0),
@@ -65,6 +66,9 @@ def build_header(tenant: Tenant, title: str) -> Table:
         build_text(title, HEADING, align_right=True),
     ]
     widths: list[float] = [CONTENT_WIDTH * 0.6, CONTENT_WIDTH * 0.4]
+    if logo := find_logo_content(tenant):
+        cells.insert(0, Image(BytesIO(logo), LOGO_SIZE, LOGO_SIZE, kind="proportional"))
+        widths = [LOGO_COLUMN_WIDTH, widths[0] - LOGO_COLUMN_WIDTH, widths[1]]
     return Table([cells], widths, style=FLUSH_EDGES + CENTERED_CELLS, spaceAfter=24)
 
 
@@ -95,12 +99,20 @@ def build_pix_panel(payload: str) -> Table:
     instructions = [
         build_text(_("Pay with Pix"), HEADING),
         build_text(_("Scan the QR code in your bank's app, or copy and paste this code:"), LABEL),
-        Spacer(0, 6),
-        build_text(payload, CODE),
     ]
-    style: list[Any] = [("BOX", (0, 0), (-1, -1), 0.75, BORDER_COLOR), *CENTERED_CELLS]
+    # The payload stays on one line: a line break in the copied text would fail its checksum.
+    font_size = min(PIX_CODE_MAX_FONT_SIZE, (CONTENT_WIDTH - 24) / stringWidth(payload, "Inter", 1))
+    style: list[Any] = [
+        ("BOX", (0, 0), (-1, -1), 0.75, BORDER_COLOR),
+        ("SPAN", (0, 1), (-1, 1)),
+        ("FONT", (0, 1), (-1, 1), "Inter", font_size),
+        ("ALIGN", (0, 1), (-1, 1), "CENTER"),
+        ("BOTTOMPADDING", (0, 1), (-1, 1), 10),
+        ("NOSPLIT", (0, 0), (-1, -1)),
+        *CENTERED_CELLS,
+    ]
     widths = [QR_CODE_SIZE + 12, CONTENT_WIDTH - QR_CODE_SIZE - 12]
-    return Table([[qr_code, instructions]], widths, style=style, spaceBefore=16)
+    return Table([[qr_code, instructions], [payload, ""]], widths, style=style, spaceBefore=16)
 
 
 def build_table(tenant: Tenant, table: DocumentTable) -> list[Flowable]:

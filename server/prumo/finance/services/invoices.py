@@ -47,11 +47,12 @@ def validate_open(invoice: Invoice) -> None:
 
 
 def lock_entries(actor: Membership, entries: QuerySet[TimeEntry]) -> list[TimeEntry]:
-    """Lock the members of `entries`, as every write to an entry does, then read the entries."""
+    """Lock the members first, as a payout does, then the rows, as reopening an entry does."""
     members = lock_members(
         tenant_id=actor.tenant_id, member_ids=set(entries.values_list("member_id", flat=True))
     )
-    return list(entries.filter(member_id__in=members).only("id", "value"))
+    member_entries = entries.filter(member_id__in=members).only("value", "invoice").order_by("id")
+    return list(member_entries.select_for_update(no_key=True))
 
 
 def assign_entries(actor: Membership, entries: list[TimeEntry], invoice: Invoice | None) -> None:

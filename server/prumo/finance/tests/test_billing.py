@@ -129,6 +129,28 @@ def test_discarded_invoice_releases_its_entries(admin, contract, method, suffix)
     assert fetch_billable_work(client, contract)["entry_count"] == 1
 
 
+def test_billed_entry_cannot_be_reopened(admin, contract):
+    entry = create_entry(contract)
+    client = create_client(admin)
+    bill_march(client, contract)
+
+    assert client.post(f"/time-entries/{entry.id}/reopen").status_code == 422
+
+
+def test_concurrent_billing_and_reopening_cannot_both_succeed(transactional_db, admin, contract):
+    entry = create_entry(contract)
+    client = create_client(admin)
+
+    responses = run_concurrently(
+        [
+            lambda: bill_march(client, contract),
+            lambda: client.post(f"/time-entries/{entry.id}/reopen"),
+        ]
+    )
+
+    assert [response.status_code for response in responses] in ([201, 422], [422, 200])
+
+
 def test_margin_is_revenue_minus_labor_and_other_costs(admin, contract):
     create_entry(contract)
     InvoiceFactory(tenant=admin.tenant, contract=contract, status="issued", amount="900.00")

@@ -1,5 +1,9 @@
-import pytest
+from io import BytesIO
 
+import pytest
+from PIL import Image
+
+from prumo.accounts.models import TenantLogo
 from prumo.core.tests.client import create_client
 from prumo.finance.documents import Document, DocumentColumn, DocumentTable
 from prumo.finance.invoice_document import build_invoice_document
@@ -23,6 +27,16 @@ def test_issued_invoice_downloads_as_a_pdf(admin, invoice):
 
     assert response.content.startswith(b"%PDF")
     assert response["Content-Disposition"] == 'attachment; filename="Invoice 2026-002.pdf"'
+
+
+def test_pdf_embeds_the_company_logo(admin, invoice):
+    logo = BytesIO()
+    Image.new("RGBA", (120, 40), "navy").save(logo, "PNG")
+    TenantLogo.objects.create(tenant=admin.tenant, content=logo.getvalue())
+
+    response = create_client(admin).get(f"/invoices/{invoice.id}/pdf")
+
+    assert b"/Subtype /Image" in response.content
 
 
 def test_invoice_lists_the_work_without_names_rates_or_notes(provider, invoice):
