@@ -3,7 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactElement } from 'react';
 
+import { useAppLinks } from '../hooks/session/useAppLinks';
+import { useEndedSession } from '../hooks/session/useEndedSession';
 import { MeContext } from '../hooks/session/useMe';
+import { AccessRevokedScreen } from '../screens/session/AccessRevokedScreen';
 import { SignInScreen } from '../screens/session/SignInScreen';
 import { TenantEntryScreen } from '../screens/session/TenantEntryScreen';
 import { useAppSelector } from '../state/store';
@@ -26,10 +29,18 @@ function renderScreens(screens: ScreenMap = {}): ReactElement[] {
   ));
 }
 
+function useSignedOutScreen(): ScreenMap {
+  const hasTenant = useAppSelector((state) => state.tenant !== null);
+  const hasLostAccess = useEndedSession()?.reason === 'no_membership';
+  if (hasLostAccess) return { AccessRevoked: AccessRevokedScreen };
+  return hasTenant ? { SignIn: SignInScreen } : { TenantEntry: TenantEntryScreen };
+}
+
 export function RootNavigator() {
   const { colors, scheme } = useTheme();
   const me = useAppSelector((state) => state.session.me);
-  const hasTenant = useAppSelector((state) => state.tenant !== null);
+  const signedOutScreen = useSignedOutScreen();
+  const startHandlingLinks = useAppLinks();
   const navigationTheme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -42,16 +53,13 @@ export function RootNavigator() {
       notification: colors.badge,
     },
   };
-  const signedOutScreens = hasTenant
-    ? { SignIn: SignInScreen }
-    : { TenantEntry: TenantEntryScreen };
   return (
     // The key drops every screen of the previous member or role at once.
     <MeContext key={`${me?.member_id}:${me?.role}`} value={me}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={startHandlingLinks}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {renderScreens(me ? { Tabs: RoleTabs } : signedOutScreens)}
+          {renderScreens(me ? { Tabs: RoleTabs } : signedOutScreen)}
           {me && DOMAINS.flatMap((domain) => renderScreens(domain.screens))}
           {DOMAINS.flatMap((domain) => renderScreens(domain.publicScreens))}
         </Stack.Navigator>

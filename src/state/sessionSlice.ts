@@ -8,7 +8,7 @@ export type SessionState = {
   token: string | null;
   me: Me | null;
   /** The last session on this device, so that its unsent items stay reachable. */
-  ended: { reason: EndReason; memberId: string; email: string } | null;
+  ended: { reason: EndReason; memberId: string; email: string; tenantCode: string } | null;
 };
 
 const initialState: SessionState = { token: null, me: null, ended: null };
@@ -27,9 +27,19 @@ export const sessionSlice = createSlice({
     endSession: ({ me, ended }, action: PayloadAction<EndReason>) => ({
       token: null,
       me: null,
-      ended: me ? { reason: action.payload, memberId: me.member_id, email: me.email } : ended,
+      ended: me
+        ? {
+            reason: action.payload,
+            memberId: me.member_id,
+            email: me.email,
+            tenantCode: me.tenant.code,
+          }
+        : ended,
     }),
+    dismissEndReason: (state) => {
+      if (state.ended) state.ended.reason = 'signed_out';
+    },
   },
 });
 
-export const { startSession, updateMe, endSession } = sessionSlice.actions;
+export const { startSession, updateMe, endSession, dismissEndReason } = sessionSlice.actions;

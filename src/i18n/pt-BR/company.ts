@@ -1,1 +1,68 @@
-export const company = {};
+export const company = {
+  title: 'Ajustes da empresa',
+  preview: {
+    label: 'Prévia da marca nos temas escuro e claro',
+    button: 'Registrar',
+  },
+  fields: {
+    name: 'Nome da empresa',
+    color: 'Cor principal',
+    colorCode: 'Código da cor',
+    colorInvalid: 'Digite uma cor, como {{example}}.',
+    domain: 'Domínio',
+    domainHint: 'Sua equipe entra com o domínio ou com o código “{{code}}”, que nunca muda.',
+    timeZone: 'Fuso horário',
+    timeZoneHint: 'Define o “hoje” da agenda e dos vencimentos.',
+  },
+  colors: {
+    blue: 'Azul',
+    teal: 'Verde-petróleo',
+    green: 'Verde',
+    yellow: 'Amarelo',
+    orange: 'Laranja',
+    red: 'Vermelho',
+    purple: 'Roxo',
+  },
+  timeZones: {
+    'America/Sao_Paulo': 'Brasília (UTC−3)',
+    'America/Manaus': 'Manaus (UTC−4)',
+    'America/Cuiaba': 'Cuiabá (UTC−4)',
+    'America/Rio_Branco': 'Rio Branco (UTC−5)',
+    'America/Noronha': 'Fernando de Noronha (UTC−2)',
+  },
+  logo: {
+    label: 'Logotipo',
+    hint: 'PNG, JPEG ou WebP de até 2 MB. É salvo na hora.',
+    choose: 'Escolher imagem',
+    remove: 'Remover',
+    removeTitle: 'Remover o logotipo?',
+    removeMessage: 'O app passa a mostrar as iniciais da empresa.',
+    saved: 'Logotipo salvo',
+    tooLarge: 'O logotipo passa do limite de 2 MB.',
+  },
+  setup: {
+    title: 'Primeiros passos',
+    progress: '{{doneCount}} de {{stepCount}} concluídos',
+    dismiss: 'Ocultar',
+    has_branding: {
+      title: 'Aplique sua marca',
+      message: 'Logotipo e cor da empresa',
+      done: 'Marca aplicada',
+    },
+    has_people: {
+      title: 'Convide a equipe',
+      message: 'Com valor da hora e diária',
+      done: 'Equipe convidada',
+    },
+    has_contract: {
+      title: 'Cadastre um contrato',
+      message: 'Para acompanhar o orçamento',
+      done: 'Contrato cadastrado',
+    },
+    has_location: {
+      title: 'Cadastre um local',
+      message: 'Para agendar os turnos',
+      done: 'Local cadastrado',
+    },
+  },
+};

@@ -1,15 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
+import type { Tenant } from '../../api/types';
 import { Notice } from '../../components/feedback/Notice';
 import { PasswordField } from '../../components/form/PasswordField';
 import { EmailField } from '../../components/form/TextField';
-import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
-import { AppText } from '../../components/ui/AppText';
+import { ForgotPasswordLink } from '../../components/session/ForgotPasswordLink';
+import { SessionPage } from '../../components/session/SessionPage';
+import { SubmitButton } from '../../components/session/SubmitButton';
+import { UnsentItemsNotice } from '../../components/session/UnsentItemsNotice';
 import { Button } from '../../components/ui/Button';
-import { TenantLogo } from '../../components/ui/TenantLogo';
+import { LinkButton } from '../../components/ui/LinkButton';
+import { useResolvedTenant } from '../../hooks/company/useCompany';
+import { useEndedSession } from '../../hooks/session/useEndedSession';
 import { useSignIn } from '../../hooks/session/useSignIn';
 import { useForm } from '../../hooks/useForm';
 import { useAppDispatch, useAppSelector } from '../../state/store';
@@ -19,40 +26,60 @@ import { requiredEmail, requiredPassword } from '../../utils/validation';
 const schema = z.object({ email: requiredEmail, password: requiredPassword });
 
 export function SignInScreen() {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const tenant = useAppSelector((state) => state.tenant);
-  const endedSession = useAppSelector((state) => state.session.ended);
+  return tenant && <SignInForm key={tenant.code} tenant={tenant} />;
+}
+
+function SignInForm({ tenant }: { tenant: Tenant }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const endedSession = useEndedSession();
+  const hasExpired = endedSession?.reason === 'expired';
+  const passwordInput = useRef<TextInput>(null);
   const signIn = useSignIn();
   const form = useForm({
     schema,
-    initialValues: { email: '', password: '' },
-    onSubmit: (credentials) => signIn({ ...credentials, tenant: tenant?.code ?? '' }),
+    initialValues: { email: hasExpired ? endedSession.email : '', password: '' },
+    onSubmit: (credentials) => signIn(tenant, credentials),
   });
-  if (!tenant) return null;
+  // The stored branding shows until the server answers, and while it cannot be reached.
+  const branding = useResolvedTenant(tenant.code).data ?? tenant;
+
   return (
-    <Screen onBack={() => dispatch(setTenant(null))}>
-      <ScrollBody refreshable={false}>
-        <TenantLogo tenant={tenant} size={72} />
-        <AppText variant="title" role="heading">
-          {t('session.signIn.title', { name: tenant.name })}
-        </AppText>
-        {endedSession?.reason === 'expired' && (
-          <Notice tone="warning" message={t('session.signIn.expired')} />
-        )}
-        <EmailField label={t('session.signIn.email')} icon={Mail} {...form.bind('email')} />
-        <PasswordField
-          label={t('session.signIn.password')}
-          onSubmitEditing={form.submit}
-          {...form.bind('password')}
-        />
-        {form.error && <Notice tone="danger" message={form.error} />}
-        <Button
-          label={t('session.signIn.submit')}
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      </ScrollBody>
-    </Screen>
+    <SessionPage
+      tenant={branding}
+      title={t('session.signIn.title', { name: branding.name })}
+      subtitle={branding.domain ?? branding.code}
+      onBack={() => dispatch(setTenant(null))}
+      links={
+        <LinkButton label={t('profile.privacy')} onPress={() => navigation.navigate('Privacy')} />
+      }
+    >
+      {hasExpired && <Notice tone="warning" message={t('session.signIn.expired')} />}
+      <EmailField
+        label={t('session.email')}
+        icon={Mail}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+        {...form.bind('email')}
+      />
+      <PasswordField
+        ref={passwordInput}
+        label={t('session.password')}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+        {...form.bind('password')}
+      />
+      <ForgotPasswordLink email={form.values.email} tenant={branding} />
+      <SubmitButton label={t('session.signIn.submit')} form={form} />
+      <Button
+        label={t('session.invitation.open')}
+        variant="secondary"
+        onPress={() => navigation.navigate('AcceptInvitation')}
+      />
+      {endedSession && <UnsentItemsNotice memberId={endedSession.memberId} />}
+    </SessionPage>
   );
 }

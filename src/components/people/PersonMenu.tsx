@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { useUpdateMember } from '../../hooks/members/useMembers';
+import { useFeedback } from '../feedback/FeedbackContext';
+import { MenuButton } from '../layout/MenuButton';
+
+type Props = { member: Schemas['Member'] };
+
+export function PersonMenu({ member: { id, name, active } }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { runAction } = useFeedback();
+  const updateMember = useUpdateMember();
+  const reactivate = () =>
+    runAction(() => updateMember.mutateAsync({ id, active: true }), t('people.reactivated'));
+  return (
+    <MenuButton
+      title={name}
+      actions={[
+        {
+          label: t('people.edit'),
+          icon: Pencil,
+          onPress: () => navigation.navigate('PersonEditor', { id }),
+        },
+        active
+          ? {
+              label: t('people.deactivation.action'),
+              icon: UserX,
+              destructive: true,
+              onPress: () => navigation.navigate('PersonDeactivation', { id }),
+            }
+          : { label: t('people.reactivate'), icon: UserCheck, onPress: reactivate },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Bell from 'lucide-react-native/icons/bell';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Database from 'lucide-react-native/icons/database';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PreferencesCard } from '../../components/profile/PreferencesCard';
+import { UnsentItemsCard } from '../../components/session/UnsentItemsCard';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { ListCard } from '../../components/ui/Card';
+import { HeroCard } from '../../components/ui/HeroCard';
+import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListRow } from '../../components/ui/ListRow';
+import { Column, Row } from '../../components/ui/Stack';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { useMe } from '../../hooks/session/useMe';
+import { useSignOut } from '../../hooks/session/useSignOut';
+import type { ScreenProps } from '../../navigation/types';
+
+type Props = ScreenProps<'Profile'>;
+
+const ACCOUNT_ROWS = [
+  { route: 'NotificationSettings', label: 'notifications', icon: Bell },
+  { route: 'PixKey', label: 'pixKey', icon: QrCode },
+  { route: 'PasswordEditor', label: 'password.title', icon: Lock },
+  { route: 'Devices', label: 'devices.title', icon: Smartphone },
+  { route: 'Companies', label: 'companies.title', icon: ArrowLeftRight },
+] as const;
+const INFORMATION_ROWS = [
+  { route: 'PersonalData', label: 'personalData', icon: Database },
+  { route: 'Privacy', label: 'privacy', icon: ShieldCheck },
+  { route: 'Help', label: 'help.title', icon: CircleQuestionMark },
+  { route: 'About', label: 'about.title', icon: Info },
+] as const;
+
+export function ProfileScreen({ navigation }: Props) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const signOut = useSignOut();
+  const renderRows = (rows: typeof ACCOUNT_ROWS | typeof INFORMATION_ROWS) =>
+    rows.map(({ route, label, icon }) => (
+      <ListRow
+        key={route}
+        leading={<Icon icon={icon} size={20} color="brandText" />}
+        title={t(`profile.${label}`)}
+        onPress={() => navigation.navigate(route)}
+      />
+    ));
+  return (
+    <Screen title={t('profile.title')}>
+      <ScrollBody refreshable={false}>
+        <HeroCard>
+          <Row>
+            <Avatar name={me.name} size={56} />
+            <Column gap="none" grow>
+              <AppText variant="figure" role="heading">
+                {me.name}
+              </AppText>
+              <AppText variant="secondary">{me.email}</AppText>
+            </Column>
+            <IconButton
+              icon={Pencil}
+              label={t('profile.name.title')}
+              onPress={() => navigation.navigate('NameEditor')}
+            />
+          </Row>
+          <Row gap="sm" wrap>
+            <StatusPill label={t(`common.roles.${me.role}`)} tone="brand" />
+            <StatusPill label={me.tenant.name} tone="neutral" />
+          </Row>
+        </HeroCard>
+        <UnsentItemsCard memberId={me.member_id} />
+        <ListCard>{renderRows(ACCOUNT_ROWS)}</ListCard>
+        <PreferencesCard />
+        <ListCard>{renderRows(INFORMATION_ROWS)}</ListCard>
+        <Button
+          label={t('session.signOut.action')}
+          icon={LogOut}
+          variant="danger"
+          onPress={signOut}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
