@@ -1,23 +1,19 @@
+import type { Schemas } from '../../api/types';
+
 export type TimeEntryFilters = {
   member_id?: string;
   contract_id?: string;
   order_id?: string;
-  status?: 'pending' | 'approved' | 'rejected';
+  status?: Schemas['EntryStatus'];
   date_from?: string;
   date_to?: string;
 };
 
-export type TimeEntryPrefill = {
-  /** The new entry's `client_id`. A timer with this id is cleared once the entry is saved. */
-  client_id?: string;
-  date?: string;
-  start?: string;
-  end?: string;
-  ends_next_day?: boolean;
-  break_min?: number;
-  member_id?: string;
-  contract_id?: string | null;
-  order_id?: string | null;
+/** With `client_id`, the timer of that id is cleared once the entry is saved. */
+export type TimeEntryPrefill = Partial<Schemas['TimeEntryCreateRequest']> & {
+  /** Labels for a contract or an order that has closed, and so is not among the options. */
+  contract_name?: string | null;
+  order_number?: number | null;
 };
 
 export type TimesheetRoutes = {

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListX from 'lucide-react-native/icons/list-x';
+import Table from 'lucide-react-native/icons/table';
+import { useTranslation } from 'react-i18next';
+
+import { useRole } from '../../hooks/session/useMe';
+import type { useEntrySelection } from '../../hooks/timesheets/useEntrySelection';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsTabScreen } from '../layout/ScreenHeader';
+import { IconButton } from '../ui/IconButton';
+import { LinkButton } from '../ui/LinkButton';
+
+type Props = ReturnType<typeof useEntrySelection>;
+
+/** The header's actions. The stack's header is narrower than a tab's, so it shows an icon. */
+export function EntryListActions(props: Props) {
+  const { selection, hasSelection, hasReviewableEntry, isSelecting, selectUnflagged } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTab = useIsTabScreen();
+  const isOnline = useIsOnline();
+  if (!useRole().isManager) return null;
+
+  const action = hasSelection
+    ? { label: t('timesheets.review.clearSelection'), onPress: () => selection.setEntries([]) }
+    : {
+        label: t('timesheets.review.selectUnflagged'),
+        disabled: isSelecting || !isOnline,
+        onPress: selectUnflagged,
+      };
+  if (!isTab)
+    return hasReviewableEntry && <IconButton icon={hasSelection ? ListX : ListChecks} {...action} />;
+  return (
+    <>
+      {hasReviewableEntry && <LinkButton {...action} />}
+      <IconButton
+        icon={Table}
+        filled
+        label={t('timesheets.weekSheet.title')}
+        onPress={() => navigation.navigate('WeekSheet')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,155 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../api/types';
+import { useClientId } from '../../hooks/api/useClientId';
+import { useOrderOptions } from '../../hooks/orders/useOrderOptions';
+import { useMe, useRole, useToday } from '../../hooks/session/useMe';
+import { useCheckIn } from '../../hooks/timesheets/useCheckIn';
+import { useEntryPrice, type EntryDraft } from '../../hooks/timesheets/useEntryPrice';
+import { useSaveTimeEntry } from '../../hooks/timesheets/useSaveTimeEntry';
+import { useForm } from '../../hooks/useForm';
+import type { TimeEntryPrefill } from '../../navigation/params/timesheets';
+import { formatCurrency, formatDuration } from '../../utils/numbers';
+import { joinDetails } from '../../utils/text';
+import {
+  buildInitialValues,
+  findIntervalError,
+  getCheckInCoordinates,
+  parseQuantity,
+  timeEntrySchema,
+} from '../../utils/timeEntryForm';
+import { formatEntryAmount } from '../../utils/timeEntryLabels';
+import { calculateWorkedMinutes, type EntryPrice } from '../../utils/timeEntryValue';
+import { useFeedback } from '../feedback/FeedbackContext';
+import { Notice } from '../feedback/Notice';
+import { FormScreen } from '../form/FormScreen';
+import { TextField } from '../form/TextField';
+import { ContractPicker } from '../pickers/ContractPicker';
+import { MemberPicker } from '../pickers/MemberPicker';
+import { OrderPicker } from '../pickers/OrderPicker';
+import { AppText } from '../ui/AppText';
+import { ListCard } from '../ui/Card';
+import { DetailRow } from '../ui/DetailRow';
+import { CheckInCard } from './CheckInCard';
+import { EntryKindFields } from './EntryKindFields';
+import { EntryTimeFields } from './EntryTimeFields';
+
+/** With `entry`, the form edits it. Otherwise it queues a new entry, or replaces a queued one. */
+type Props = { entry?: Schemas['TimeEntry']; prefill: TimeEntryPrefill };
+
+export function TimeEntryForm({ entry, prefill }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const me = useMe();
+  const { isManager } = useRole();
+  const today = useToday();
+  const orders = useOrderOptions().data;
+  const newClientId = useClientId();
+  const clientId = entry?.client_id ?? prefill.client_id ?? newClientId;
+  const saveTimeEntry = useSaveTimeEntry(entry, clientId);
+
+  const form = useForm({
+    schema: timeEntrySchema,
+    initialValues: buildInitialValues({ member_id: me.member_id, ...prefill }, today),
+    onSubmit: async (values) => {
+      const coordinates = isOwnEntry || entry ? checkIn.coordinates : null;
+      const outcome = await saveTimeEntry({
+        ...values,
+        checkin_lat: coordinates?.lat ?? null,
+        checkin_lng: coordinates?.lng ?? null,
+      });
+      showToast(t(`timesheets.form.${outcome}`));
+      navigation.goBack();
+    },
+  });
+  const { values } = form;
+  const isOwnEntry: boolean = (values.member_id ?? me.member_id) === me.member_id;
+  // The phone's position says nothing about work on another day, or about someone else's.
+  const checkIn = useCheckIn({
+    storedCoordinates: getCheckInCoordinates(prefill),
+    isAutomatic: !isManager && !('checkin_lat' in prefill) && values.date === today,
+  });
+  const draft = { ...values, quantity: parseQuantity(values) };
+  const price = useEntryPrice(draft, clientId);
+
+  function handleOrderChange(orderId: string | null): void {
+    const order = orders?.find(({ id }) => id === orderId);
+    form.setValues({ order_id: orderId, contract_id: order?.contract_id ?? values.contract_id });
+  }
+
+  return (
+    <FormScreen
+      title={entry ? t('timesheets.edit') : t('timesheets.logActivity')}
+      form={form}
+      submitLabel={entry?.status === 'rejected' ? t('timesheets.detail.resubmit') : undefined}
+      summary={<PriceSummary draft={draft} price={price} />}
+      worksOffline={!entry}
+    >
+      {entry?.reject_reason ? (
+        <Notice
+          tone="danger"
+          message={t('timesheets.detail.rejectedBecause', { reason: entry.reject_reason })}
+        />
+      ) : null}
+      {isManager && (
+        <ListCard>
+          {entry ? (
+            <DetailRow label={t('common.person')} value={entry.member_name} />
+          ) : (
+            <MemberPicker variant="row" valueLabel={isOwnEntry ? me.name : null} {...form.bind('member_id')} />
+          )}
+        </ListCard>
+      )}
+      <EntryTimeFields form={form} />
+      <EntryKindFields form={form} price={price} />
+      <ListCard>
+        <OrderPicker
+          variant="row"
+          optional
+          valueLabel={
+            prefill.order_number
+              ? t('common.orderNumber', { number: prefill.order_number })
+              : t('timesheets.form.linked')
+          }
+          {...form.bind('order_id')}
+          onChange={handleOrderChange}
+        />
+        <ContractPicker
+          variant="row"
+          optional
+          valueLabel={prefill.contract_name ?? t('timesheets.form.linked')}
+          {...form.bind('contract_id')}
+        />
+      </ListCard>
+      <TextField
+        label={t('timesheets.fields.notes')}
+        placeholder={t('timesheets.form.notesPlaceholder')}
+        optional
+        multiline
+        {...form.bind('notes')}
+      />
+      {isOwnEntry && <CheckInCard checkIn={checkIn} />}
+    </FormScreen>
+  );
+}
+
+function PriceSummary({ draft, price }: { draft: EntryDraft; price: EntryPrice | null }) {
+  const { t } = useTranslation();
+  if (findIntervalError(draft))
+    return <AppText variant="secondary">{t('timesheets.form.checkTimes')}</AppText>;
+  const minutes = calculateWorkedMinutes(draft);
+  const duration = formatDuration(minutes);
+  const amount = price && price.kind !== 'hourly' && formatEntryAmount({ ...draft, ...price, minutes });
+  return (
+    <>
+      <AppText variant="secondary">
+        {price ? joinDetails(duration, amount) : t('timesheets.form.workedTime')}
+      </AppText>
+      <AppText variant="figure" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+        {price ? formatCurrency(price.value) : duration}
+      </AppText>
+    </>
+  );
+}

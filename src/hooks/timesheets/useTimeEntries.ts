@@ -1,0 +1,59 @@
+import type { QueryParams } from '../../api/types';
+import type { TimeEntryFilters } from '../../navigation/params/timesheets';
+import { useApiMutation } from '../api/useApiMutation';
+import { useApiQuery } from '../api/useApiQuery';
+import { usePagedQuery } from '../api/usePagedQuery';
+import { useContractOptions } from '../contracts/useContracts';
+import { useOrderOptions } from '../orders/useOrderOptions';
+import { useRole } from '../session/useMe';
+
+// Payouts and invoices settle entries, and a contract's budget decides a review flag.
+const ENTITIES = ['time_entry', 'payout', 'invoice', 'contract'] as const;
+
+export function useTimeEntries(query: TimeEntryFilters, enabled = true) {
+  return usePagedQuery('/time-entries', { query, entities: ENTITIES, enabled });
+}
+
+export function useTimeEntrySummary(
+  query: QueryParams<'get', '/time-entries/summary'>,
+  enabled = true,
+) {
+  return useApiQuery('/time-entries/summary', { query, entities: ENTITIES, enabled });
+}
+
+export function useTimeEntry(id: string) {
+  return useApiQuery('/time-entries/{id}', { id, entities: ENTITIES, listPath: '/time-entries' });
+}
+
+export function useTimeEntryHistory(id: string) {
+  return usePagedQuery('/time-entries/{id}/history', {
+    id,
+    entities: ['time_entry'],
+    loadAll: true,
+  });
+}
+
+export function useWeekSheet(date: string) {
+  return useApiQuery('/time-entries/week-sheet', {
+    query: { date },
+    entities: ['time_entry', 'shift', 'member'],
+  });
+}
+
+export function useChangeEntryStatus(id: string) {
+  return useApiMutation(['time_entry'], (api, verb: 'resubmit' | 'reopen') =>
+    api.post(`/time-entries/{id}/${verb}`, { id }),
+  );
+}
+
+export function useDeleteTimeEntry(id: string) {
+  return useApiMutation(['time_entry'], (api) => api.delete('/time-entries/{id}', { id }));
+}
+
+/** Caches what the entry form and a provider's list need, before the signal is lost. */
+export function useOfflineEntryData(): void {
+  const { isManager } = useRole();
+  useContractOptions();
+  useOrderOptions(!isManager);
+  useTimeEntries({}, !isManager);
+}
