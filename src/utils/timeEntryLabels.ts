@@ -64,4 +64,3 @@ export function describeDayCell(cell: Schemas['WeekSheetCell'], today: string): 
     cell.is_missing && t('timesheets.weekSheet.missing'),
   );
 }
-

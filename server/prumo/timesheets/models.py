@@ -126,6 +126,14 @@ class TimeEntry(TenantRecord):
                 ),
                 name="time_entry_unpaid",
             ),
+            models.Index(
+                fields=["tenant", "contract", "date"],
+                include=["minutes", "value"],
+                condition=models.Q(
+                    status=EntryStatus.APPROVED, invoice__isnull=True, billed_externally=False
+                ),
+                name="time_entry_unbilled",
+            ),
         ]
 
     def __str__(self) -> str:

@@ -9,7 +9,7 @@ from prumo.audit.models import AuditLog
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryStatus, TimeEntry
 
-IS_PAID = Q(paid_externally=True) | Q(payout__status="paid")
+IS_PAID = Q(status=EntryStatus.APPROVED) & (Q(paid_externally=True) | Q(payout__status="paid"))
 
 
 @dataclass(frozen=True)

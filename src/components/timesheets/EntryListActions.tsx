@@ -30,7 +30,9 @@ export function EntryListActions(props: Props) {
         onPress: selectUnflagged,
       };
   if (!isTab)
-    return hasReviewableEntry && <IconButton icon={hasSelection ? ListX : ListChecks} {...action} />;
+    return (
+      hasReviewableEntry && <IconButton icon={hasSelection ? ListX : ListChecks} {...action} />
+    );
   return (
     <>
       {hasReviewableEntry && <LinkButton {...action} />}

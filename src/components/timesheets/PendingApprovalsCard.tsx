@@ -30,7 +30,9 @@ export function PendingApprovalsCard() {
     return (
       <ListCard>
         <ListRow
-          leading={<IconBadge icon={totals ? CheckCheck : Clock} tone={totals ? 'success' : 'neutral'} />}
+          leading={
+            <IconBadge icon={totals ? CheckCheck : Clock} tone={totals ? 'success' : 'neutral'} />
+          }
           title={totals ? t('timesheets.list.upToDate.title') : t('timesheets.title')}
           subtitle={totals ? t('timesheets.home.nothingPending') : t('common.states.failed.title')}
           onPress={openHours}

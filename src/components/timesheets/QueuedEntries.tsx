@@ -100,7 +100,12 @@ function QueuedEntryRow({ item }: { item: Item }) {
           </AppText>
           <Row gap="sm" wrap>
             <Button compact label={t('timesheets.fix')} onPress={editEntry} />
-            <Button compact variant="secondary" label={t('common.discard')} onPress={discardEntry} />
+            <Button
+              compact
+              variant="secondary"
+              label={t('common.discard')}
+              onPress={discardEntry}
+            />
           </Row>
         </Column>
       )}

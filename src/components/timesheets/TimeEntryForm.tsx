@@ -98,7 +98,11 @@ export function TimeEntryForm({ entry, prefill }: Props) {
           {entry ? (
             <DetailRow label={t('common.person')} value={entry.member_name} />
           ) : (
-            <MemberPicker variant="row" valueLabel={isOwnEntry ? me.name : null} {...form.bind('member_id')} />
+            <MemberPicker
+              variant="row"
+              valueLabel={isOwnEntry ? me.name : null}
+              {...form.bind('member_id')}
+            />
           )}
         </ListCard>
       )}
@@ -141,7 +145,8 @@ function PriceSummary({ draft, price }: { draft: EntryDraft; price: EntryPrice |
     return <AppText variant="secondary">{t('timesheets.form.checkTimes')}</AppText>;
   const minutes = calculateWorkedMinutes(draft);
   const duration = formatDuration(minutes);
-  const amount = price && price.kind !== 'hourly' && formatEntryAmount({ ...draft, ...price, minutes });
+  const amount =
+    price && price.kind !== 'hourly' && formatEntryAmount({ ...draft, ...price, minutes });
   return (
     <>
       <AppText variant="secondary">
