@@ -54,9 +54,12 @@ export const timeEntrySchema = fieldsSchema
   })
   .transform((values) => ({ ...values, quantity: parseQuantity(values) }));
 
-export function buildInitialValues(prefill: TimeEntryPrefill, today: string): TimeEntryFormValues {
+export function buildInitialValues(
+  prefill: TimeEntryPrefill,
+  { memberId, today }: { memberId: string; today: string },
+): TimeEntryFormValues {
   return {
-    member_id: prefill.member_id ?? null,
+    member_id: prefill.member_id ?? memberId,
     date: prefill.date ?? today,
     start: prefill.start ?? '08:00',
     end: prefill.end ?? '12:00',

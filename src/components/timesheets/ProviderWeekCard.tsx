@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../hooks/session/useMe';
-import { useTimer } from '../../hooks/timer/useTimer';
 import { useTimeEntrySummary, useWeekSheet } from '../../hooks/timesheets/useTimeEntries';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
@@ -15,7 +13,6 @@ import { formatDuration } from '../../utils/numbers';
 import { describeDayCell } from '../../utils/timeEntryLabels';
 import { SkeletonList } from '../feedback/SkeletonList';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { CardHeader, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
@@ -33,51 +30,39 @@ export function ProviderWeekCard() {
   const week = getWeekPeriod(useToday());
   const { data: summary, isFetching } = useTimeEntrySummary(week);
   const days = useWeekSheet(week.date_from).data?.rows[0]?.days;
-  // Without a timer, the card at the top of Home has this button.
-  const hasTimer = Boolean(useTimer());
 
   if (!summary && isFetching) return <SkeletonList rowCount={2} />;
   return (
-    <>
-      <ListCard>
-        <CardHeader
-          title={t('common.period.thisWeek')}
-          action={{
-            label: t('timesheets.home.seeHours'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'HoursTab', params: {} }),
-          }}
-        />
-        {summary ? (
-          <Row align="flex-end" justify="space-between" wrap style={styles.body}>
-            <Column gap="xs">
-              <AppText variant="figure">{formatDuration(sumWorkedMinutes(summary))}</AppText>
-              <ValueBreakdown summary={summary} />
-            </Column>
-            {days && <DayBars days={days} />}
-          </Row>
-        ) : (
-          <AppText variant="secondary" style={styles.body}>
-            {t('common.states.failed.title')}
-          </AppText>
-        )}
-        {summary && summary.rejected.count > 0 && (
-          <ListRow
-            leading={<IconBadge {...STATUS_STYLES.rejected} />}
-            title={t('timesheets.home.rejected', { count: summary.rejected.count })}
-            subtitle={t('timesheets.home.rejectedHint')}
-            onPress={() => navigation.navigate('TimeEntries', { status: 'rejected' })}
-          />
-        )}
-      </ListCard>
-      {hasTimer && (
-        <Button
-          label={t('timesheets.logActivity')}
-          icon={Plus}
-          variant="secondary"
-          onPress={() => navigation.navigate('TimeEntryEditor')}
+    <ListCard>
+      <CardHeader
+        title={t('common.period.thisWeek')}
+        action={{
+          label: t('timesheets.home.seeHours'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'HoursTab', params: {} }),
+        }}
+      />
+      {summary ? (
+        <Row align="flex-end" justify="space-between" wrap style={styles.body}>
+          <Column gap="xs">
+            <AppText variant="figure">{formatDuration(sumWorkedMinutes(summary))}</AppText>
+            <ValueBreakdown summary={summary} />
+          </Column>
+          {days && <DayBars days={days} />}
+        </Row>
+      ) : (
+        <AppText variant="secondary" style={styles.body}>
+          {t('common.states.failed.title')}
+        </AppText>
+      )}
+      {summary && summary.rejected.count > 0 && (
+        <ListRow
+          leading={<IconBadge {...STATUS_STYLES.rejected} />}
+          title={t('timesheets.home.rejected', { count: summary.rejected.count })}
+          subtitle={t('timesheets.home.rejectedHint')}
+          onPress={() => navigation.navigate('TimeEntries', { status: 'rejected' })}
         />
       )}
-    </>
+    </ListCard>
   );
 }
 

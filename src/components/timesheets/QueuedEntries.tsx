@@ -13,6 +13,7 @@ import type { QueueItem } from '../../offline/queueItem';
 import { useQueueActions } from '../../offline/useQueue';
 import { SPACING } from '../../theme/tokens';
 import { formatDay } from '../../utils/dateFormats';
+import { addDays } from '../../utils/dates';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { formatEntryAmount, formatTimeRange } from '../../utils/timeEntryLabels';
@@ -57,7 +58,8 @@ function QueuedEntryRow({ item }: { item: Item }) {
   const member = useMemberOptions(isForOther).data?.find(({ id }) => id === body.member_id);
 
   const minutes = calculateWorkedMinutes(body);
-  const day = body.date === today ? t('common.today') : formatDay(body.date, today);
+  const dayNames = { [today]: t('common.today'), [addDays(today, -1)]: t('common.yesterday') };
+  const day = dayNames[body.date] ?? formatDay(body.date, today);
   const title = joinDetails(day, formatTimeRange(body));
   const tone = error ? 'danger' : 'neutral';
   const editEntry = () =>

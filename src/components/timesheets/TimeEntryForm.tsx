@@ -10,6 +10,7 @@ import { useEntryPrice, type EntryDraft } from '../../hooks/timesheets/useEntryP
 import { useSaveTimeEntry } from '../../hooks/timesheets/useSaveTimeEntry';
 import { useForm } from '../../hooks/useForm';
 import type { TimeEntryPrefill } from '../../navigation/params/timesheets';
+import { addDays } from '../../utils/dates';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import {
@@ -52,7 +53,7 @@ export function TimeEntryForm({ entry, prefill }: Props) {
 
   const form = useForm({
     schema: timeEntrySchema,
-    initialValues: buildInitialValues({ member_id: me.member_id, ...prefill }, today),
+    initialValues: buildInitialValues(prefill, { memberId: me.member_id, today }),
     onSubmit: async (values) => {
       const coordinates = isOwnEntry || entry ? checkIn.coordinates : null;
       const outcome = await saveTimeEntry({
@@ -66,10 +67,12 @@ export function TimeEntryForm({ entry, prefill }: Props) {
   });
   const { values } = form;
   const isOwnEntry: boolean = (values.member_id ?? me.member_id) === me.member_id;
+  const endDate: string = values.ends_next_day ? addDays(values.date, 1) : values.date;
   // The phone's position says nothing about work on another day, or about someone else's.
   const checkIn = useCheckIn({
     storedCoordinates: getCheckInCoordinates(prefill),
-    isAutomatic: !isManager && !('checkin_lat' in prefill) && values.date === today,
+    isAutomatic:
+      !isManager && !('checkin_lat' in prefill) && [values.date, endDate].includes(today),
   });
   const draft = { ...values, quantity: parseQuantity(values) };
   const price = useEntryPrice(draft, clientId);

@@ -3,8 +3,6 @@ import type { TimeEntryFilters } from '../../navigation/params/timesheets';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';
-import { useContractOptions } from '../contracts/useContracts';
-import { useOrderOptions } from '../orders/useOrderOptions';
 import { useRole } from '../session/useMe';
 
 // Payouts and invoices settle entries, and a contract's budget decides a review flag.
@@ -14,11 +12,8 @@ export function useTimeEntries(query: TimeEntryFilters, enabled = true) {
   return usePagedQuery('/time-entries', { query, entities: ENTITIES, enabled });
 }
 
-export function useTimeEntrySummary(
-  query: QueryParams<'get', '/time-entries/summary'>,
-  enabled = true,
-) {
-  return useApiQuery('/time-entries/summary', { query, entities: ENTITIES, enabled });
+export function useTimeEntrySummary(query: QueryParams<'get', '/time-entries/summary'>) {
+  return useApiQuery('/time-entries/summary', { query, entities: ENTITIES });
 }
 
 export function useTimeEntry(id: string) {
@@ -50,10 +45,7 @@ export function useDeleteTimeEntry(id: string) {
   return useApiMutation(['time_entry'], (api) => api.delete('/time-entries/{id}', { id }));
 }
 
-/** Caches what the entry form and a provider's list need, before the signal is lost. */
-export function useOfflineEntryData(): void {
-  const { isManager } = useRole();
-  useContractOptions();
-  useOrderOptions(!isManager);
-  useTimeEntries({}, !isManager);
+/** Keeps a provider's latest entries cached, so that the Hours tab opens offline. */
+export function useOwnEntriesPrefetch(): void {
+  useTimeEntries({}, !useRole().isManager);
 }

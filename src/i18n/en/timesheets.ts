@@ -166,7 +166,7 @@ export const timesheets = {
     checkTimes: 'Check the times',
     workedTime: 'Time worked',
     sent: 'Entry saved',
-    queued: 'Saved on this phone. It is sent automatically.',
+    queued: 'Saved to the send queue',
   },
   validation: {
     endBeforeStart: 'The end must be after the start, or on the next day.',

@@ -166,7 +166,7 @@ export const timesheets = {
     checkTimes: 'Confira os horários',
     workedTime: 'Tempo trabalhado',
     sent: 'Apontamento salvo',
-    queued: 'Salvo neste celular. O envio é automático.',
+    queued: 'Salvo na fila de envio',
   },
   validation: {
     endBeforeStart: 'O fim precisa ser depois do início, ou no dia seguinte.',

@@ -1,6 +1,6 @@
 import { PendingApprovalsCard } from '../../components/timesheets/PendingApprovalsCard';
 import { ProviderWeekCard } from '../../components/timesheets/ProviderWeekCard';
-import { useOfflineEntryData } from '../../hooks/timesheets/useTimeEntries';
+import { useOwnEntriesPrefetch } from '../../hooks/timesheets/useTimeEntries';
 import { TimeEntriesScreen } from '../../screens/timesheets/TimeEntriesScreen';
 import { TimeEntryDetailScreen } from '../../screens/timesheets/TimeEntryDetailScreen';
 import { TimeEntryEditorScreen } from '../../screens/timesheets/TimeEntryEditorScreen';
@@ -20,5 +20,5 @@ export const timesheets: Domain = {
     staff: [PendingApprovalsCard],
     provider: [ProviderWeekCard],
   },
-  sessionHooks: [useOfflineEntryData],
+  sessionHooks: [useOwnEntriesPrefetch],
 };

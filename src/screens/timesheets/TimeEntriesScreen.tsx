@@ -110,7 +110,7 @@ export function TimeEntriesScreen() {
           getKey: getEntryDate,
           describe: (date, [entry]) => ({
             title: formatDayHeading(date, today),
-            detail: formatDuration(entry?.day_minutes ?? 0),
+            detail: entry?.day_minutes ? formatDuration(entry.day_minutes) : undefined,
           }),
         }}
         renderRow={(entry) => (

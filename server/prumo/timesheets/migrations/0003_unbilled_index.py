@@ -4,20 +4,26 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('contracts', '0001_initial'),
-        ('core', '0002_initial'),
-        ('finance', '0002_financesettings_remove_transaction_transaction_date_and_more'),
-        ('imports', '0002_import_job'),
-        ('orders', '0002_ordercomment_orderstatuschange_serviceorder_contact_and_more'),
-        ('payouts', '0001_initial'),
-        ('timesheets', '0002_unpaid_index'),
+        ("contracts", "0001_initial"),
+        ("core", "0002_initial"),
+        ("finance", "0002_financesettings_remove_transaction_transaction_date_and_more"),
+        ("imports", "0002_import_job"),
+        ("orders", "0002_ordercomment_orderstatuschange_serviceorder_contact_and_more"),
+        ("payouts", "0001_initial"),
+        ("timesheets", "0002_unpaid_index"),
     ]
 
     operations = [
         migrations.AddIndex(
-            model_name='timeentry',
-            index=models.Index(condition=models.Q(('billed_externally', False), ('invoice__isnull', True), ('status', 'approved')), fields=['tenant', 'contract', 'date'], include=('minutes', 'value'), name='time_entry_unbilled'),
+            model_name="timeentry",
+            index=models.Index(
+                condition=models.Q(
+                    ("billed_externally", False), ("invoice__isnull", True), ("status", "approved")
+                ),
+                fields=["tenant", "contract", "date"],
+                include=("minutes", "value"),
+                name="time_entry_unbilled",
+            ),
         ),
     ]

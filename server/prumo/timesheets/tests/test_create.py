@@ -109,7 +109,9 @@ def test_night_entry_blocks_the_next_morning(provider):
 def test_morning_entry_blocks_the_previous_night(provider):
     create_entry(provider)
 
-    response = post_entry(provider, date="2026-03-03", start="22:00", end="09:00", ends_next_day=True)
+    response = post_entry(
+        provider, date="2026-03-03", start="22:00", end="09:00", ends_next_day=True
+    )
 
     assert response.json()["code"] == "time_entry_overlap"
 

@@ -81,7 +81,9 @@ def test_day_total_covers_entries_on_other_pages(admin):
 
 
 @pytest.mark.parametrize(("query", "expected_minutes"), [({}, 240), ({"status": "rejected"}, 60)])
-def test_day_total_counts_rejected_entries_only_when_asked(admin, provider, query, expected_minutes):
+def test_day_total_counts_rejected_entries_only_when_asked(
+    admin, provider, query, expected_minutes
+):
     create_entry(provider)
     reject_entries(admin, create_entry(provider, start="13:00", end="14:00"))
 
