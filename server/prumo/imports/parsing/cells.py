@@ -39,6 +39,7 @@ DECIMAL_FORMATS = (
     re.compile(r"(?P<integer>\d{1,3}(?:[. ]\d{3})+)(?:,(?P<fraction>\d+))?"),
     re.compile(r"(?P<integer>\d{1,3}(?:[, ]\d{3})+)(?:\.(?P<fraction>\d+))?"),
 )
+SCIENTIFIC_DECIMAL = re.compile(r"\d(?:[.,]\d+)?e[+-]?\d{1,2}")
 AMBIGUOUS_DECIMAL = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 
 KINDS_BY_NAME: dict[str, EntryKind | None] = {
@@ -134,6 +135,8 @@ def parse_quantity(text: str) -> Decimal:
     number_text = fold_text(text).removeprefix("+")
     if AMBIGUOUS_DECIMAL.fullmatch(number_text):
         raise CellError(_("can be read in two ways. Write it as 1250 or 1.25."))
+    if SCIENTIFIC_DECIMAL.fullmatch(number_text):
+        number_text = f"{convert_number(number_text):f}"
     match = next(filter(None, (form.fullmatch(number_text) for form in DECIMAL_FORMATS)), None)
     if not match:
         raise CellError(_("is not a positive number."))

@@ -93,7 +93,9 @@ def test_break_with_an_unclear_unit_is_refused(text):
         parse_break(text)
 
 
-@pytest.mark.parametrize("text", ["1234.5", "1234,50", "1.234,50", "1,234.50", "1 234,5"])
+@pytest.mark.parametrize(
+    "text", ["1234.5", "1234,50", "1.234,50", "1,234.50", "1 234,5", "1,2345E+03"]
+)
 def test_quantity_spellings_give_the_same_number(text):
     assert parse_quantity(text) == Decimal("1234.50")
 
