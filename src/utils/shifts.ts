@@ -1,7 +1,9 @@
+import dayjs from 'dayjs';
 import { t } from 'i18next';
 
 import type { Schemas } from '../api/types';
-import { addDays, convertTimeToMinutes, convertToInstant } from './dates';
+import type { TimeEntryPrefill } from '../navigation/params/timesheets';
+import { addDays, convertTimeToMinutes, convertToInstant, type Period } from './dates';
 
 export type Shift = Schemas['Shift'];
 
@@ -49,4 +51,29 @@ export function formatOrderNumber(order: { number: number } | null | undefined) 
 export function getShiftPhase(shift: Shift, now: number): 'upcoming' | 'current' | 'past' {
   if (now < Date.parse(shift.starts_at)) return 'upcoming';
   return now < Date.parse(shift.ends_at) ? 'current' : 'past';
+}
+
+export function buildShiftPrefill(shift: Shift): TimeEntryPrefill {
+  const { date, start, end, ends_next_day, member_id, order_id } = shift;
+  const contract_id = shift.order?.contract_id;
+  return { date, start, end, ends_next_day, member_id, order_id, contract_id };
+}
+
+/** `seg` */
+export function formatWeekday(date: string): string {
+  return dayjs(date).format('ddd');
+}
+
+/** 0 is Monday, as in the API. */
+export function getWeekdayIndex(date: string): number {
+  return (dayjs(date).day() + 6) % 7;
+}
+
+/** A timer can be started for a shift that is under way, or that starts later `today`. */
+export function isShiftStartable(shift: Shift, now: number, today: string): boolean {
+  return getShiftPhase(shift, now) !== 'past' && shift.date <= today;
+}
+
+export function isShiftInPeriod(shift: Shift, { date_from, date_to }: Period): boolean {
+  return shift.date <= date_to && getMinuteRange(shift, date_from).endMinute > 0;
 }

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useRef } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { CalendarGrouping } from '../../hooks/calendar/useCalendarResources';
+import type { DragHandlers } from '../../hooks/calendar/useShiftDrag';
+import { useTimeZone } from '../../hooks/session/useMe';
+import { useNow } from '../../hooks/useNow';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { convertMinutesToOffset, getSlotTime, type GridColumn } from '../../utils/calendarLayout';
+import { convertTimeToMinutes, convertToZone } from '../../utils/dates';
+import { ShiftBlock } from './ShiftBlock';
+
+type Props = {
+  column: GridColumn;
+  index: number;
+  width: number;
+  grouping: CalendarGrouping;
+  /** Set only on the column that holds the shift being moved. */
+  movingShiftId: string | undefined;
+  dragHandlers: DragHandlers;
+};
+
+export const TimeColumn = memo(function TimeColumn(props: Props) {
+  const { column, index, width, grouping, movingShiftId, dragHandlers } = props;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const pressOffsetRef = useRef(0);
+
+  function bookSlot(): void {
+    const start = getSlotTime(pressOffsetRef.current);
+    navigation.navigate('ShiftEditor', { ...column.owner, date: column.date, start });
+  }
+
+  return (
+    <View style={[styles.column, { left: index * width, width }]}>
+      {/* Screen readers book through the create button instead. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPressIn={({ nativeEvent }) => {
+          pressOffsetRef.current = nativeEvent.locationY;
+        }}
+        onPress={bookSlot}
+        style={styles.slots}
+      />
+      {column.blocks.map((block) => (
+        <ShiftBlock
+          key={block.shift.id}
+          block={block}
+          columnIndex={index}
+          columnWidth={width}
+          grouping={grouping}
+          isMoving={block.shift.id === movingShiftId}
+          dragHandlers={dragHandlers}
+        />
+      ))}
+      <NowLine date={column.date} />
+    </View>
+  );
+});
+
+function NowLine({ date }: { date: string }) {
+  const styles = useStyles();
+  const now = convertToZone(useNow(), useTimeZone());
+  if (now.date !== date) return null;
+  const top = convertMinutesToOffset(convertTimeToMinutes(now.time));
+  return <View style={[styles.nowLine, { top }]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  column: { position: 'absolute', top: 0, bottom: 0 },
+  slots: { flex: 1, marginRight: 1, borderRightWidth: 1, borderColor: colors.border, opacity: 0.6 },
+  nowLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: colors.danger,
+    pointerEvents: 'none',
+  },
+}));
