@@ -6,6 +6,9 @@ import type { z } from 'zod';
 import { ApiError, convertToApiError } from '../api/errors';
 import { useRuntime } from '../runtime';
 
+/** What `onSubmit` returns when the user declined a confirmation, so the changes stay unsaved. */
+export const CANCELLED = Symbol('cancelled');
+
 export type FieldBinding<Value> = {
   value: Value;
   error?: string;
@@ -57,8 +60,7 @@ export function useForm<Values extends FormikValues, Output>({
     validate: (values) => collectErrors(schema, values) as FormikErrors<Values>,
     onSubmit: async (values, { resetForm }) => {
       try {
-        await onSubmit(schema.parse(values));
-        resetForm({ values });
+        if ((await onSubmit(schema.parse(values))) !== CANCELLED) resetForm({ values });
       } catch (error) {
         if (error instanceof Error && !(error instanceof ApiError))
           crashReporter.recordError(error);

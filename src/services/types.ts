@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AssistantGateway } from './assistant';
 import type { CrashReporter } from './crashReporter';
 import type { FileService } from './files';
 import type { LocationService, MapViewProps } from './location';
@@ -42,6 +43,8 @@ export type Services = {
   notifier: LocalNotifier;
   createPushGateway: (connection: PushConnection) => PushGateway;
   crashReporter: CrashReporter;
+  /** Replaces the server's assistant. */
+  assistant?: AssistantGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when the build has no Maps key. */
   MapView: ComponentType<MapViewProps> | null;

@@ -1,5 +1,6 @@
 import { createStreamPushGateway } from '../../../src/services/device/streamPushGateway';
 import type { Services } from '../../../src/services/types';
+import { cannedAssistant } from '../../assistant/cannedAssistant';
 import { createScriptedPushGateway } from '../../push/scriptedPushGateway';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { files } from './files';
@@ -10,8 +11,8 @@ import { SchematicMapView } from './SchematicMapView';
 const TOKEN_KEY = 'preview.token';
 
 /**
- * Browser stand-ins for the phone's functions. `?api=` overrides the server's address, and
- * `?push=scripted` replaces the push gateway with the scripted one.
+ * Browser stand-ins for the phone's functions. `?api=` overrides the server's address,
+ * `?push=scripted` the push gateway, and `?assistant=canned` the assistant.
  */
 export function createPreviewServices(): Services {
   const searchParams = new URLSearchParams(window.location.search);
@@ -39,6 +40,7 @@ export function createPreviewServices(): Services {
     notifier: createNotifier(),
     createPushGateway:
       searchParams.get('push') === 'scripted' ? createScriptedPushGateway : createStreamPushGateway,
+    assistant: searchParams.get('assistant') === 'canned' ? cannedAssistant : undefined,
     crashReporter: { recordError: console.error },
   };
 }

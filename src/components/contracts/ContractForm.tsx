@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { Schemas } from '../../api/types';
 import { useSaveContract } from '../../hooks/contracts/useContracts';
 import { useToday } from '../../hooks/session/useMe';
-import { useForm } from '../../hooks/useForm';
+import { CANCELLED, useForm } from '../../hooks/useForm';
+import { useRuntime } from '../../runtime';
 import { formatDecimalInput } from '../../utils/numbers';
 import { optionalAmount, optionalChoice, optionalName, requiredName } from '../../utils/validation';
 import { useFeedback } from '../feedback/FeedbackContext';
@@ -32,9 +33,24 @@ const schema = z.object({
 export function ContractForm({ contract }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showToast } = useFeedback();
+  const { api } = useRuntime();
+  const { confirm, showToast } = useFeedback();
   const today = useToday();
   const saveContract = useSaveContract(contract?.id);
+
+  async function confirmRepricing(pieceRate: string | null): Promise<boolean> {
+    if (!contract || !pieceRate || pieceRate === contract.piece_rate) return true;
+    const { entry_count: count } = await api.get('/contracts/{id}/repricing-preview', {
+      id: contract.id,
+    });
+    if (count === 0) return true;
+    return confirm({
+      title: t('contracts.repricing.title'),
+      message: t('contracts.repricing.message', { count }),
+      confirmLabel: t('contracts.repricing.action'),
+    });
+  }
+
   const form = useForm({
     schema,
     initialValues: {
@@ -48,6 +64,7 @@ export function ContractForm({ contract }: Props) {
       markup_percent: formatDecimalInput(contract?.markup_percent),
     },
     onSubmit: async (body) => {
+      if (!(await confirmRepricing(body.piece_rate))) return CANCELLED;
       await saveContract.mutateAsync(body);
       showToast(t('contracts.saved'));
       navigation.goBack();

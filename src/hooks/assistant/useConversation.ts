@@ -11,11 +11,12 @@ type Question = Schemas['QuestionRequest'];
 
 /** The stored history, newest first, under the answers received since the screen opened. */
 export function useConversation() {
-  const { api, queryClient } = useRuntime();
+  const { api, queryClient, services } = useRuntime();
   const history = usePagedQuery('/assistant/messages', { entities: [] });
   const [newMessages, setNewMessages] = useState<Schemas['AssistantMessage'][]>([]);
   const question = useMutation({
-    mutationFn: (body: Question) => api.post('/assistant', { body }),
+    mutationFn: (body: Question) =>
+      services.assistant?.ask(body) ?? api.post('/assistant', { body }),
     onSuccess: (message) => {
       setNewMessages((messages) => [message, ...messages]);
       void queryClient.invalidateQueries({

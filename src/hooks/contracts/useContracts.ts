@@ -11,6 +11,14 @@ export function useContracts(query: QueryParams<'get', '/contracts'>) {
   return usePagedQuery('/contracts', { query, entities: ENTITIES, keepPrevious: true });
 }
 
+export function useOpenContracts() {
+  return usePagedQuery('/contracts', {
+    query: { status: 'open' },
+    entities: ENTITIES,
+    loadAll: true,
+  });
+}
+
 /** Every contract that the caller may see, for pickers and filters. */
 export function useContractOptions() {
   return usePagedQuery('/contracts', { entities: ['contract'], loadAll: true });

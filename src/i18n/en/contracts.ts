@@ -22,7 +22,6 @@ export const contracts = {
   value: 'Value',
   hours: 'Hours',
   since: 'Since {{date}}',
-  terms: 'Terms',
   closedOn: 'Closed on',
   fields: {
     customer: 'Customer',
@@ -39,6 +38,21 @@ export const contracts = {
   sections: {
     budget: 'Budget (optional)',
     pricing: 'Pricing (optional)',
+  },
+  pending: {
+    title: '{{value}} awaiting approval',
+    detail: '{{hours}} not yet counted as consumed',
+  },
+  history: {
+    title: 'Time entries',
+    emptyTitle: 'No entries yet',
+    emptyMessage: 'Hours logged on this contract appear here.',
+  },
+  repricing: {
+    title: 'Change the piece rate?',
+    message_one: '{{count}} pending entry will be re-priced. Approved ones do not change.',
+    message_other: '{{count}} pending entries will be re-priced. Approved ones do not change.',
+    action: 'Save and re-price',
   },
   close: {
     action: 'Close contract',

@@ -22,7 +22,6 @@ export const contracts = {
   value: 'Valor',
   hours: 'Horas',
   since: 'Desde {{date}}',
-  terms: 'Condições',
   closedOn: 'Encerrado em',
   fields: {
     customer: 'Cliente',
@@ -39,6 +38,18 @@ export const contracts = {
   sections: {
     budget: 'Orçamento (opcional)',
     pricing: 'Preços (opcional)',
+  },
+  pending: { title: '{{value}} aguardando aprovação', detail: '{{hours}} ainda fora do consumido' },
+  history: {
+    title: 'Apontamentos',
+    emptyTitle: 'Nenhum apontamento ainda',
+    emptyMessage: 'As horas lançadas neste contrato aparecem aqui.',
+  },
+  repricing: {
+    title: 'Mudar o valor por peça?',
+    message_one: '{{count}} apontamento pendente será recalculado. Os aprovados não mudam.',
+    message_other: '{{count}} apontamentos pendentes serão recalculados. Os aprovados não mudam.',
+    action: 'Salvar e recalcular',
   },
   close: {
     action: 'Encerrar contrato',

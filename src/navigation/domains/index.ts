@@ -13,7 +13,6 @@ import { timesheets } from './timesheets';
 
 export const DOMAINS: Domain[] = [
   accounts,
-  assistant,
   finance,
   scheduling,
   timesheets,
@@ -23,4 +22,5 @@ export const DOMAINS: Domain[] = [
   payouts,
   imports,
   reports,
+  assistant,
 ];

@@ -1,0 +1,5 @@
+import type { Schemas } from '../api/types';
+
+export type AssistantGateway = {
+  ask: (question: Schemas['QuestionRequest']) => Promise<Schemas['AssistantMessage']>;
+};
