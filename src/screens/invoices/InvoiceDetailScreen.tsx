@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { InvoiceActions } from '../../components/invoices/InvoiceActions';
 import { InvoiceMenu } from '../../components/invoices/InvoiceMenu';
 import { InvoiceOverview } from '../../components/invoices/InvoiceOverview';
+import { InvoicePixCard } from '../../components/invoices/InvoicePixCard';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useInvoice } from '../../hooks/finance/useInvoices';
 import type { ScreenProps } from '../../navigation/types';
+import { isAwaitingPayment } from '../../utils/invoices';
 
 type Props = ScreenProps<'InvoiceDetail'>;
 
@@ -23,6 +25,7 @@ export function InvoiceDetailScreen({ route }: Props) {
         >
           <ScrollBody>
             <InvoiceOverview invoice={invoice} />
+            {isAwaitingPayment(invoice) && <InvoicePixCard invoiceId={invoice.id} />}
           </ScrollBody>
         </Screen>
       )}
