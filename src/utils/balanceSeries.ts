@@ -36,6 +36,18 @@ export function describePointDate({ date, isForecast }: BalancePoint, today: str
   });
 }
 
+/** The figure to compare `point` with: the period's forecast, or else where the period starts. */
+export function describeReference(history: BalanceHistory, point: BalancePoint) {
+  const { days, today } = history;
+  const day = point.isForecast ? days[0] : days.at(-1);
+  if (!day?.forecast)
+    return { label: t('finance.balance.starting'), amount: history.starting_balance };
+  return {
+    label: t('finance.balance.forecastOn', { date: formatDay(day.date, today) }),
+    amount: day.forecast,
+  };
+}
+
 /** The chart in words, for screen readers. */
 export function summarizeBalance(history: BalanceHistory): string {
   const points = listBalancePoints(history);

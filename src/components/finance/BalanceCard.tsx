@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import {
   describePointDate,
+  describeReference,
   findCurrentIndex,
   listBalancePoints,
   splitChartValues,
@@ -22,21 +22,13 @@ type Props = { history: Schemas['BalanceHistory'] };
 
 /** The balance chart. Its headline shows the day that was touched, at first the current one. */
 export function BalanceCard({ history }: Props) {
-  const { t } = useTranslation();
   const [touchedIndex, setTouchedIndex] = useState<number>();
   const points = listBalancePoints(history);
   const markedIndex = touchedIndex ?? findCurrentIndex(history);
   const markedPoint = points[markedIndex];
-  const lastDay = history.days.at(-1);
-  if (!markedPoint || !lastDay) return null;
+  if (!markedPoint) return null;
 
-  const reference =
-    lastDay.forecast === null || markedPoint.isForecast
-      ? { label: t('finance.balance.starting'), amount: history.starting_balance }
-      : {
-          label: t('finance.balance.forecastOn', { date: formatDay(lastDay.date, history.today) }),
-          amount: lastDay.forecast,
-        };
+  const reference = describeReference(history, markedPoint);
   return (
     <Card>
       <Column gap="none">
