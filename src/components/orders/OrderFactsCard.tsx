@@ -11,7 +11,7 @@ import { useRole, useToday } from '../../hooks/session/useMe';
 import { useNow } from '../../hooks/useNow';
 import { SPACING } from '../../theme/tokens';
 import { formatDayHeading } from '../../utils/dateFormats';
-import { formatTechnicians, type Order } from '../../utils/orders';
+import { formatOrderTitle, formatTechnicians, type Order } from '../../utils/orders';
 import { formatTimeRange, getShiftPhase } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
 import { Sheet } from '../layout/Sheet';
@@ -31,7 +31,7 @@ export function OrderFactsCard({ order }: { order: Order }) {
   const navigation = useNavigation();
   const { isManager } = useRole();
   const [isMapOpen, setIsMapOpen] = useState(false);
-  const { location, technicians, contract_id: contractId } = order;
+  const { location, contract_id: contractId } = order;
   const openEditor = isManager
     ? () => navigation.navigate('OrderEditor', { id: order.id })
     : undefined;
@@ -60,7 +60,11 @@ export function OrderFactsCard({ order }: { order: Order }) {
         )}
       </ListCard>
       {location && (
-        <Sheet title={location.name} isVisible={isMapOpen} onClose={() => setIsMapOpen(false)}>
+        <Sheet
+          title={formatOrderTitle(order)}
+          isVisible={isMapOpen}
+          onClose={() => setIsMapOpen(false)}
+        >
           <ScrollView>
             <LocationCard location={location} />
           </ScrollView>

@@ -32,12 +32,7 @@ export function OrderFooter({ order }: { order: Order }) {
             label={t('orders.shifts.schedule')}
             icon={CalendarPlus}
             grow
-            onPress={() =>
-              navigation.navigate('ShiftEditor', {
-                order_id: order.id,
-                member_id: order.technicians[0]?.id,
-              })
-            }
+            onPress={() => navigation.navigate('ShiftEditor', { order_id: order.id })}
           />
         )}
         {canAdvance && (

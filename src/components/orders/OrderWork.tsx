@@ -23,7 +23,12 @@ export function OrderWork({ order, activity }: Props) {
   const { member_id: memberId } = useMe();
   const status = useEffectiveStatus(order);
   const isTechnician = order.technicians.some(({ id }) => id === memberId);
-  const prefill = { order_id: order.id, contract_id: order.contract_id };
+  const prefill = {
+    order_id: order.id,
+    order_number: order.number,
+    contract_id: order.contract_id,
+    contract_name: order.contract_name,
+  };
   return (
     <>
       <Row align="stretch">
@@ -45,11 +50,12 @@ export function OrderWork({ order, activity }: Props) {
             label={t('orders.hours.log')}
             icon={Clock}
             variant="secondary"
-            compact
             grow
             onPress={() => navigation.navigate('TimeEntryEditor', { prefill })}
           />
-          {isTechnician && isOpenStatus(status) && <StartTimerButton order={order} />}
+          {isTechnician && isOpenStatus(status) && (
+            <StartTimerButton order={order} label={t('orders.hours.timer')} grow />
+          )}
         </Row>
       )}
     </>

@@ -55,6 +55,7 @@ export const orders = {
     logged: 'Hours logged',
     own: 'Your hours',
     log: 'Log hours',
+    timer: 'Timer',
   },
   materials: {
     title: 'Materials',

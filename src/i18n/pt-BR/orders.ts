@@ -55,6 +55,7 @@ export const orders = {
     logged: 'Horas apontadas',
     own: 'Suas horas',
     log: 'Apontar horas',
+    timer: 'Cronômetro',
   },
   materials: {
     title: 'Materiais',
