@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
+import { SPACING } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/IconBadge';
@@ -24,7 +26,7 @@ export const AnnouncementRow = memo(function AnnouncementRow({ announcement }: P
       trailing={read ? undefined : <StatusPill label={t('announcements.new')} tone="brand" />}
       onPress={() => navigation.navigate('AnnouncementDetail', { id })}
     >
-      <AppText variant="chip" color="textSecondary" numberOfLines={2}>
+      <AppText variant="chip" color="textSecondary" numberOfLines={2} style={styles.byline}>
         {joinDetails(
           author_name,
           read_count !== null &&
@@ -34,3 +36,5 @@ export const AnnouncementRow = memo(function AnnouncementRow({ announcement }: P
     </ListRow>
   );
 });
+
+const styles = StyleSheet.create({ byline: { marginTop: SPACING.xs } });

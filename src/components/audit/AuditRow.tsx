@@ -6,6 +6,7 @@ import type { Schemas } from '../../api/types';
 import { useTimeZone } from '../../hooks/session/useMe';
 import { SPACING } from '../../theme/tokens';
 import { convertToZone } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
@@ -21,11 +22,10 @@ export const AuditRow = memo(function AuditRow({ row }: Props) {
         <AuditBadge row={row} />
         <Column gap="none" grow>
           <AppText numberOfLines={4}>{row.sentence}</AppText>
-          {row.owner_name ? <AppText variant="secondary">{row.owner_name}</AppText> : null}
+          <AppText variant="secondary">
+            {joinDetails(convertToZone(row.at, useTimeZone()).time, row.owner_name)}
+          </AppText>
         </Column>
-        <AppText variant="secondary" tabular>
-          {convertToZone(row.at, useTimeZone()).time}
-        </AppText>
       </Row>
     </Touchable>
   );
