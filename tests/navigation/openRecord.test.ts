@@ -1,0 +1,30 @@
+import { StackActions } from '@react-navigation/native';
+
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { openRecord } from '../../src/navigation/openRecord';
+
+jest.mock('../../src/navigation/navigationRef', () => ({
+  navigationRef: { navigate: jest.fn(), dispatch: jest.fn() },
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  ['time_entry', 'id', 'provider', ['TimeEntryDetail', { id: 'id' }]],
+  ['time_entry', null, 'provider', ['TimeEntries']],
+  ['service_order', null, 'admin', ['Orders']],
+  ['payout', null, 'staff', ['Payouts']],
+  ['member', 'id', 'provider', ['Profile']],
+] as const)('%s with id %s for %s opens %j', (entity, id, role, expectedRoute) => {
+  openRecord({ entity, id }, role);
+
+  expect(navigationRef.navigate).toHaveBeenCalledWith(...expectedRoute);
+});
+
+test('a list that is a tab of the role returns to the existing tabs', () => {
+  openRecord({ entity: 'service_order', id: null }, 'provider');
+
+  expect(navigationRef.dispatch).toHaveBeenCalledWith(
+    StackActions.popTo('Tabs', { screen: 'OrdersTab' }),
+  );
+});
