@@ -38,7 +38,7 @@ beforeEach(async () => {
   focusManager.setFocused(true);
   streams = [];
   (fetch as jest.Mock).mockReset().mockImplementation(acceptStream);
-  store = createStore({ session: { token: 'token', me: {} as Me, ended: null } });
+  store = createStore({ session: { token: 'token', me: { tenant: {} } as Me, ended: null } });
   const queryClient = new QueryClient();
   const services = { apiUrl: 'https://api.example.com' } as Services;
   const api = createApiClient({ services, store, queryClient });

@@ -19,7 +19,7 @@ beforeEach(async () => {
 /** Waits for the previous run's pending write, then starts the app again. */
 async function startApp(memberId = 'diego', role: Role = 'provider') {
   await jest.advanceTimersByTimeAsync(5_000);
-  const me = { member_id: memberId, role } as Me;
+  const me = { member_id: memberId, role, tenant: {} } as Me;
   const store = createStore({ session: { token: 'token', me, ended: null } });
   const queryClient = createQueryClient(store);
   await startPersistedCache(store, queryClient);

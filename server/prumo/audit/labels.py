@@ -187,6 +187,7 @@ CHOICE_LABELS = {
     "approved": _("Approved"),
     "cancelled": _("Cancelled"),
     "closed": _("Closed"),
+    "completed": _("Completed"),
     "converted": _("Turned into an order"),
     "daily": _("Daily"),
     "declined": _("Declined"),
@@ -214,4 +215,5 @@ CHOICE_LABELS = {
     "scheduled": _("Scheduled"),
     "staff": _("Staff"),
     "unpaid": _("Unpaid"),
+    "withdrawn": _("Withdrawn"),
 }
