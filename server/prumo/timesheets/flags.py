@@ -98,6 +98,8 @@ def load_shift_sites(
 def load_sites(tenant: Tenant, entries: Sequence[TimeEntry]) -> dict[UUID, list[Coordinates]]:
     """Map each entry with a check-in to its order's location and those of that day's shifts."""
     entries = [entry for entry in entries if entry.checkin_lat is not None]
+    if not entries:
+        return {}
     order_sites = load_order_sites(tenant, entries)
     shift_sites = load_shift_sites(tenant, entries)
     sites = {entry.id: [*shift_sites[entry.member_id, entry.date]] for entry in entries}

@@ -10,6 +10,18 @@ from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryStatus, TimeEntry
 
 IS_PAID = Q(status=EntryStatus.APPROVED) & (Q(paid_externally=True) | Q(payout__status="paid"))
+# The columns of related rows that an entry's labels and review flags read.
+JOINED_FIELDS = (
+    "member__name",
+    "member__kind",
+    "contract__customer",
+    "contract__piece_rate",
+    "contract__budget_hours",
+    "contract__budget_amount",
+    "contract__consumed_minutes",
+    "contract__consumed_value",
+    "order__number",
+)
 
 
 @dataclass(frozen=True)
@@ -36,7 +48,7 @@ def select_time_entries(actor: Membership) -> QuerySet[TimeEntry]:
 
 def select_labelled_time_entries(actor: Membership) -> QuerySet[TimeEntry]:
     entries = select_time_entries(actor).select_related("member", "contract", "order")
-    return entries.defer("order__description")
+    return entries.only(*(field.name for field in TimeEntry._meta.concrete_fields), *JOINED_FIELDS)
 
 
 def sum_minutes_by_date(

@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListX from 'lucide-react-native/icons/list-x';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useRole } from '../../hooks/session/useMe';
 import type { useEntrySelection } from '../../hooks/timesheets/useEntrySelection';
@@ -13,12 +14,15 @@ import { LinkButton } from '../ui/LinkButton';
 
 type Props = ReturnType<typeof useEntrySelection>;
 
-/** The header's actions. The stack's header is narrower than a tab's, so it shows an icon. */
+const LINK_MIN_WINDOW_WIDTH = 320;
+
+/** The header's actions. Where its label does not fit, the selection action is an icon. */
 export function EntryListActions(props: Props) {
   const { selection, hasSelection, hasReviewableEntry, isSelecting, selectUnflagged } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTab = useIsTabScreen();
+  const { width, fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   if (!useRole().isManager) return null;
 
@@ -29,19 +33,23 @@ export function EntryListActions(props: Props) {
         disabled: isSelecting || !isOnline,
         onPress: selectUnflagged,
       };
-  if (!isTab)
-    return (
-      hasReviewableEntry && <IconButton icon={hasSelection ? ListX : ListChecks} {...action} />
+  const selectionButton =
+    isTab && width / fontScale >= LINK_MIN_WINDOW_WIDTH ? (
+      <LinkButton {...action} />
+    ) : (
+      <IconButton icon={hasSelection ? ListX : ListChecks} {...action} />
     );
   return (
     <>
-      {hasReviewableEntry && <LinkButton {...action} />}
-      <IconButton
-        icon={Table}
-        filled
-        label={t('timesheets.weekSheet.title')}
-        onPress={() => navigation.navigate('WeekSheet')}
-      />
+      {hasReviewableEntry && selectionButton}
+      {isTab && (
+        <IconButton
+          icon={Table}
+          filled
+          label={t('timesheets.weekSheet.title')}
+          onPress={() => navigation.navigate('WeekSheet')}
+        />
+      )}
     </>
   );
 }

@@ -19,7 +19,7 @@ type Entry = Schemas['TimeEntry'];
 export type EntryDraft = Schemas['TimeEntryCreateRequest'];
 
 /** Undefined while they load, and for staff who log for someone else. */
-function useMemberRates(memberId: string): Schemas['MemberRate'][] | undefined {
+function useVisibleRates(memberId: string): Schemas['MemberRate'][] | undefined {
   const me = useMe();
   const isOwn = memberId === me.member_id;
   const { data: rates } = usePagedQuery('/members/{id}/rates', {
@@ -64,7 +64,7 @@ function useHasOtherDaily(memberId: string, date: string, clientId: string): boo
 export function useEntryPrice(draft: EntryDraft, clientId: string): EntryPrice | null {
   const me = useMe();
   const memberId = draft.member_id ?? me.member_id;
-  const rates = useMemberRates(memberId);
+  const rates = useVisibleRates(memberId);
   const hasOtherDaily = useHasOtherDaily(memberId, draft.date, clientId);
   const contract = useContractOptions().data?.find(({ id }) => id === draft.contract_id);
 

@@ -186,7 +186,7 @@ export const timesheets = {
       locating: 'You can save without waiting.',
       none: 'Optional. It shows where you are.',
       denied: 'No permission. You can still save.',
-      blocked: 'Allow it in Settings, or save anyway.',
+      blocked: 'Blocked. You can still save.',
       unavailable: 'No GPS signal. You can still save.',
     },
   },

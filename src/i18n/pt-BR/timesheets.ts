@@ -185,9 +185,9 @@ export const timesheets = {
       granted: 'Vai junto com este apontamento.',
       locating: 'Você pode salvar sem esperar.',
       none: 'Opcional. Mostra onde você está.',
-      denied: 'Sem permissão. Você pode salvar assim mesmo.',
-      blocked: 'Permita nos ajustes ou salve assim mesmo.',
-      unavailable: 'Sem sinal de GPS. Você pode salvar assim mesmo.',
+      denied: 'Sem permissão. Dá para salvar.',
+      blocked: 'Bloqueada. Dá para salvar.',
+      unavailable: 'Sem GPS. Dá para salvar.',
     },
   },
   detail: {

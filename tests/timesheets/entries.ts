@@ -1,0 +1,36 @@
+import type { Schemas } from '../../src/api/types';
+
+export function buildEntry(values: Partial<Schemas['TimeEntry']> = {}): Schemas['TimeEntry'] {
+  return {
+    id: 'entry',
+    client_id: 'client',
+    member_id: 'diego',
+    member_name: 'Diego Souza',
+    contract_id: null,
+    contract_name: null,
+    order_id: null,
+    order_number: null,
+    date: '2026-03-04',
+    start: '08:00',
+    end: '12:00',
+    ends_next_day: false,
+    break_min: 0,
+    minutes: 240,
+    hours: '4.00',
+    kind: 'hourly',
+    kind_is_automatic: true,
+    quantity: null,
+    rate: '50.00',
+    value: '200.00',
+    notes: '',
+    checkin_lat: null,
+    checkin_lng: null,
+    status: 'pending',
+    reject_reason: '',
+    source: 'app',
+    version: 1,
+    is_settled: false,
+    flags: [],
+    ...values,
+  };
+}
