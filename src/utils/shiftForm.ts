@@ -34,7 +34,7 @@ export const shiftSchema = z
     error: () => t('calendar.repeat.noWeekday'),
   });
 
-export type ShiftValues = z.input<typeof shiftSchema>;
+type ShiftValues = z.input<typeof shiftSchema>;
 
 export function buildTimes(start: string, durationMinutes: number) {
   const end = convertMinutesToTime(convertTimeToMinutes(start) + durationMinutes);

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { t } from 'i18next';
 
 import type { Schemas } from '../api/types';
 import type { TimeEntryPrefill } from '../navigation/params/timesheets';
@@ -42,10 +41,6 @@ export function convertToInstants({ date, start, end }: LocalInterval, timeZone:
 
 export function formatTimeRange({ start, end }: Omit<LocalInterval, 'date'>): string {
   return `${start}–${end}`;
-}
-
-export function formatOrderNumber(order: { number: number } | null | undefined) {
-  return order ? t('common.orderNumber', { number: order.number }) : undefined;
 }
 
 export function getShiftPhase(shift: Shift, now: number): 'upcoming' | 'current' | 'past' {

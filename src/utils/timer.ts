@@ -2,7 +2,7 @@
 import type { TimeEntryPrefill } from '../navigation/params/timesheets';
 import { convertToZone } from './dates';
 
-export type TimerContext = {
+type TimerContext = {
   label: string;
   orderId: string | null;
   contractId: string | null;
@@ -29,7 +29,7 @@ export function createTimer(id: string, context: TimerContext, now: number): Tim
   return { ...context, id, startedAt: now, breaks: [], stoppedAt: null };
 }
 
-export function getPausedAt(timer: Timer): number | null {
+function getPausedAt(timer: Timer): number | null {
   return timer.breaks.find(({ endedAt }) => endedAt === null)?.startedAt ?? null;
 }
 

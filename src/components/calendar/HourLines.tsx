@@ -33,7 +33,7 @@ export const HourLines = memo(function HourLines() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  hour: { height: HOUR_HEIGHT, flexDirection: 'row' },
+  hour: { height: HOUR_HEIGHT, flexDirection: 'row', alignItems: 'flex-start' },
   label: { width: GUTTER_WIDTH, marginTop: -7, paddingRight: SPACING.sm },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

@@ -9,7 +9,8 @@ import { getAccent } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS } from '../../theme/tokens';
 import { HOUR_HEIGHT, type Block } from '../../utils/calendarLayout';
-import { formatOrderNumber, formatTimeRange, type Shift } from '../../utils/shifts';
+import { formatOrderNumber } from '../../utils/orders';
+import { formatTimeRange, type Shift } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
@@ -106,7 +107,7 @@ export function BlockText({ shift, grouping, width, height }: TextProps) {
       </AppText>
       {isTall && (
         <AppText {...textProps} variant="caption">
-          {formatOrderNumber(shift.order)}
+          {shift.order && formatOrderNumber(shift.order.number)}
         </AppText>
       )}
     </View>

@@ -13,9 +13,9 @@ import { useNow } from '../../hooks/useNow';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { addDays } from '../../utils/dates';
 import { formatDuration } from '../../utils/numbers';
+import { formatOrderTitle } from '../../utils/orders';
 import {
   buildShiftPrefill,
-  formatOrderNumber,
   formatTimeRange,
   getDurationMinutes,
   getShiftPhase,
@@ -93,7 +93,7 @@ export function ShiftDetail({ shift }: Props) {
           />
           {order && (
             <ListRow
-              title={joinDetails(formatOrderNumber(order), order.customer)}
+              title={formatOrderTitle(order)}
               subtitle={order.summary}
               leading={<IconBadge icon={ClipboardList} />}
               onPress={() => navigation.navigate('OrderDetail', { id: order.id })}

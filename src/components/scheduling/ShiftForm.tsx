@@ -7,8 +7,9 @@ import { useToday } from '../../hooks/session/useMe';
 import type { ShiftPrefill } from '../../navigation/params/scheduling';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { formatDuration } from '../../utils/numbers';
+import { formatOrderNumber } from '../../utils/orders';
 import { buildTimes } from '../../utils/shiftForm';
-import { formatOrderNumber, getDurationMinutes, type Shift } from '../../utils/shifts';
+import { getDurationMinutes, type Shift } from '../../utils/shifts';
 import { Notice } from '../feedback/Notice';
 import { DateTimeField } from '../form/DateTimeField';
 import { Field } from '../form/Field';
@@ -100,7 +101,7 @@ export function ShiftForm({ source }: Props) {
       />
       <OrderPicker
         optional
-        valueLabel={formatOrderNumber(shift?.order)}
+        valueLabel={shift?.order && formatOrderNumber(shift.order.number)}
         {...form.bind('order_id')}
         onChange={handleOrderChange}
       />

@@ -8,7 +8,8 @@ import { useNow } from '../../hooks/useNow';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { formatDayHeading } from '../../utils/dateFormats';
-import { formatOrderNumber, getShiftPhase, type Shift } from '../../utils/shifts';
+import { formatOrderNumber } from '../../utils/orders';
+import { getShiftPhase, type Shift } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
@@ -30,8 +31,8 @@ export const ShiftRow = memo(function ShiftRow({ shift, showsDate, showsMember }
   const phase = getShiftPhase(shift, useNow());
   const { location, order } = shift;
   const details = showsMember
-    ? joinDetails(location.name, formatOrderNumber(order))
-    : joinDetails(formatOrderNumber(order), order?.summary || location.address);
+    ? joinDetails(location.name, order && formatOrderNumber(order.number))
+    : joinDetails(order && formatOrderNumber(order.number), order?.summary || location.address);
   return (
     <ListRow
       title={showsMember ? shift.member_name : location.name}

@@ -7,7 +7,8 @@ import { useToday } from '../../hooks/session/useMe';
 import { useTimer } from '../../hooks/timer/useTimer';
 import { useNow } from '../../hooks/useNow';
 import { formatDayHeading } from '../../utils/dateFormats';
-import { formatOrderNumber, getShiftPhase, isShiftStartable } from '../../utils/shifts';
+import { formatOrderNumber } from '../../utils/orders';
+import { getShiftPhase, isShiftStartable } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
 import { StartTimerButton } from '../timer/StartTimerButton';
 import { TimerCard } from '../timer/TimerCard';
@@ -45,7 +46,10 @@ function NextShiftCard() {
         </AppText>
         <AppText variant="secondary" numberOfLines={2}>
           {shift
-            ? joinDetails(shift.location.address, formatOrderNumber(shift.order))
+            ? joinDetails(
+                shift.location.address,
+                shift.order && formatOrderNumber(shift.order.number),
+              )
             : t('calendar.home.idleMessage')}
         </AppText>
       </Column>

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeTimer, useTimer } from '../../hooks/timer/useTimer';
 import { useRuntime } from '../../runtime';
-import { formatOrderNumber, type Shift } from '../../utils/shifts';
+import { formatOrderNumber } from '../../utils/orders';
+import { type Shift } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
 import { createTimer } from '../../utils/timer';
 import { Button } from '../ui/Button';
@@ -28,7 +29,10 @@ export function StartTimerButton({ shift, order = shift?.order, label, ...button
 
   async function startTimer(): Promise<void> {
     const context = {
-      label: joinDetails(shift?.location.name ?? order?.customer, formatOrderNumber(order)),
+      label: joinDetails(
+        shift?.location.name ?? order?.customer,
+        order && formatOrderNumber(order.number),
+      ),
       orderId: order?.id ?? null,
       contractId: order?.contract_id ?? null,
       plannedEndAt: shift ? Date.parse(shift.ends_at) : null,
