@@ -1166,6 +1166,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /deletion-requests:
+    get:
+      operationId: deletion_requests_list
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - deletion-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeletionRequestList'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deletion-requests/{id}/payouts:
+    get:
+      operationId: deletion_requests_payouts_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - deletion-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deletion-requests/{id}/time-entries:
+    get:
+      operationId: deletion_requests_time_entries_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - deletion-requests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events:
     get:
       operationId: events_retrieve
@@ -1922,6 +2007,96 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedTenantList'
           description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/data:
+    get:
+      operationId: me_data_retrieve
+      description: The caller's account, and their data in this company.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/deletion-request:
+    get:
+      operationId: me_deletion_request_retrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnDeletionState'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: me_deletion_request_create
+      description: Ask for the caller's personal data to be deleted in every company.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeletionRequestCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/deletion-request/withdraw:
+    post:
+      operationId: me_deletion_request_withdraw_create
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: A refusal with a stable code.
           content:
@@ -6351,6 +6526,71 @@ components:
       - pending_entries
       - unpaid_entries
       - unpaid_payouts
+    DeletionRequest:
+      type: object
+      description: Anonymisation starts after `withdrawable_until`, and is done by
+        `due_on`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/DeletionStatus'
+          readOnly: true
+        requested_at:
+          type: string
+          format: date-time
+          readOnly: true
+        withdrawable_until:
+          type: string
+          format: date-time
+          readOnly: true
+        due_on:
+          type: string
+          format: date
+          readOnly: true
+        completed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - completed_at
+      - due_on
+      - id
+      - member_id
+      - member_name
+      - requested_at
+      - status
+      - withdrawable_until
+    DeletionRequestCreateRequest:
+      type: object
+      description: '`close_company` confirms that each company whose only admin is
+        the caller closes.'
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        close_company:
+          type: boolean
+      required:
+      - password
+    DeletionStatus:
+      type: string
+      enum:
+      - open
+      - withdrawn
+      - completed
     Device:
       type: object
       description: A response body built from a model instance.
@@ -8079,6 +8319,23 @@ components:
       - member_name
       - minutes
       - pending_count
+    OwnDeletionState:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        request:
+          allOf:
+          - $ref: '#/components/schemas/DeletionRequest'
+          readOnly: true
+          nullable: true
+        only_admin_of:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - only_admin_of
+      - request
     PaginatedAnnouncementList:
       type: object
       required:
@@ -8154,6 +8411,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CustomerRequest'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedDeletionRequestList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
         next_cursor:
           type: string
           nullable: true

@@ -66,11 +66,14 @@ def build_adjustment_table(payout: Payout) -> DocumentTable:
 
 
 def build_payout_document(payout: Payout) -> Document:
-    period = f"{format_full_date(payout.date_from)} – {format_full_date(payout.date_to)}"
     return Document(
         title=_("Payout statement"),
         recipient=payout.member.name,
-        details=[(_("Period"), period), (_("Status"), describe_status(payout))],
+        details=[
+            (_("Period start"), format_full_date(payout.date_from)),
+            (_("Period end"), format_full_date(payout.date_to)),
+            (_("Status"), describe_status(payout)),
+        ],
         total_label=_("Payout total"),
         total=format_currency(payout.amount),
         tables=[build_work_table(payout), build_adjustment_table(payout)],

@@ -17,7 +17,10 @@ RECIPIENT_CITY = "BRASIL"
 
 @dataclass
 class OwedWork:
-    """One member's approved work that is in no payout, and their entries awaiting approval."""
+    """One member's approved work that is in no payout, and their entries awaiting approval.
+
+    `first_date` also covers the pending entries, so that a period starting there warns of them.
+    """
 
     member: Membership
     amount: Decimal = Decimal(0)
@@ -102,7 +105,9 @@ def summarize_owed_work(
         first_date=Min("date"),
         last_date=Max("date"),
     )
-    pending_totals = entries_by_member.filter(status=EntryStatus.PENDING).annotate(count=Count("*"))
+    pending_totals = entries_by_member.filter(status=EntryStatus.PENDING).annotate(
+        count=Count("*"), first_date=Min("date")
+    )
     work_by_member = {key: OwedWork(value) for key, value in members_by_id.items()}
     for totals in approved_totals:
         work = work_by_member[totals["member_id"]]
@@ -110,7 +115,9 @@ def summarize_owed_work(
         work.first_date, work.last_date = totals["first_date"], totals["last_date"]
         work.entry_count = totals["entry_count"]
     for pending in pending_totals:
-        work_by_member[pending["member_id"]].pending_count = pending["count"]
+        work = work_by_member[pending["member_id"]]
+        work.pending_count = pending["count"]
+        work.first_date = min(pending["first_date"], work.first_date or datetime.date.max)
 
     return OwedSummary(
         members=[

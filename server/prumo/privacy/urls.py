@@ -1,5 +1,14 @@
+from django.urls import path
 from rest_framework.routers import SimpleRouter
 
-router = SimpleRouter(trailing_slash=False)
+from prumo.privacy.views import DeletionRequestViewSet, OwnDataViewSet
 
-urlpatterns = router.urls
+router = SimpleRouter(trailing_slash=False)
+router.register("deletion-requests", DeletionRequestViewSet)
+
+urlpatterns = [
+    *router.urls,
+    path("me/data", OwnDataViewSet.as_view({"get": "download"})),
+    path("me/deletion-request", OwnDataViewSet.as_view({"get": "retrieve", "post": "create"})),
+    path("me/deletion-request/withdraw", OwnDataViewSet.as_view({"post": "withdraw"})),
+]

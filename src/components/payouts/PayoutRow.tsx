@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo } from 'react';
 
 import type { Schemas } from '../../api/types';
@@ -9,7 +8,6 @@ import { formatCurrency } from '../../utils/numbers';
 import { describeWork } from '../../utils/payouts';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
-import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
 import { PayoutStatusPill } from './PayoutStatusPill';
 
@@ -23,7 +21,7 @@ export const PayoutRow = memo(function PayoutRow({ payout }: Props) {
     <ListRow
       title={isAdmin ? payout.member_name : period}
       subtitle={isAdmin ? period : describeWork(payout)}
-      leading={isAdmin ? <Avatar name={payout.member_name} /> : <IconBadge icon={HandCoins} />}
+      leading={isAdmin && <Avatar name={payout.member_name} />}
       trailing={
         <>
           <AppText variant="strong">{formatCurrency(payout.amount)}</AppText>

@@ -23,8 +23,8 @@ export const payouts = {
   summary: {
     payable: 'Owed to the team',
     receivable: 'You are owed',
-    withoutPayout: 'Not in a payout yet',
-    inPayouts: 'In unpaid payouts',
+    withoutPayout: 'Not in a payout',
+    inPayouts: 'In payouts',
   },
   pendingWarning: {
     title_one: '{{count}} pending entry',

@@ -1,1 +1,127 @@
-export const privacy = {};
+export const privacy = {
+  personalData: 'My data',
+  download: {
+    title: 'A copy of what is yours',
+    text: 'Your account and everything linked to you at {{company}}, in one file. Each company has its own file.',
+    action: 'Download my data',
+  },
+  effects: {
+    title: 'How deletion works',
+    erased: {
+      title: 'What is erased',
+      text: 'In all your companies: name, email, password, sessions, Pix key, check-in locations, notes, comments, notifications, assistant history and future shifts.',
+    },
+    kept: {
+      title: 'What stays',
+      text: 'Hours and amounts, under “Removed user”. The company can first export your time and payment records, which it has to keep.',
+    },
+    deadline: {
+      title: 'When',
+      text: 'You have 7 days to withdraw. After that it is final, and it is done within 15 days of the request. No admin can block it.',
+    },
+  },
+  request: {
+    open: 'Request data deletion',
+    title: 'Delete my data',
+    submit: 'Confirm request',
+    sent: 'Deletion request sent',
+    password: 'Confirm with your password',
+    onlyAdmin:
+      'You are the only admin of {{companies}}. Name another admin, or confirm the closure.',
+    nameSuccessor: 'Name an admin',
+    closeCompany: 'Close the company',
+    closeCompanyHint: 'The whole team loses access when your data is deleted.',
+  },
+  own: {
+    status: 'Deletion requested',
+    dueOn: 'Your data will be deleted by',
+    withdrawableUntil: 'You can withdraw until {{instant}}. Download your data before then.',
+    withdraw: 'Withdraw request',
+    withdrawn: 'Request withdrawn',
+  },
+  requests: {
+    title: 'Data deletion',
+    notice:
+      'Deletion runs by itself, 7 days after the request. Hours and amounts stay, without the name.',
+    open: { status: 'In progress', subtitle: 'Requested {{instant}}' },
+    completed: { status: 'Done', subtitle: 'Deleted {{instant}}' },
+    exportBy: 'Export the records that the company has to keep by {{instant}}.',
+    records: { 'time-entries': 'Time entries', payouts: 'Payouts' },
+    unpaid_zero: '{{amount}} is still unpaid. The Pix key will be erased too.',
+    unpaid_one:
+      '{{amount}} is still unpaid, and {{count}} entry is pending. The Pix key will be erased too.',
+    unpaid_other:
+      '{{amount}} is still unpaid, and {{count}} entries are pending. The Pix key will be erased too.',
+    settle: 'Settle payment',
+    empty: {
+      title: 'No deletion requests',
+      message:
+        'When someone asks in their Profile, you are notified and can export their records here.',
+    },
+  },
+  policy: {
+    title: 'Privacy',
+    headline: 'Only what the work needs',
+    summary:
+      'The company you work for uses Prumo to plan, approve and pay for work, and is the controller of your data (LGPD). The app has no ads and no usage tracking.',
+    sections: {
+      collected: 'What is stored, and for how long',
+      shared: 'Who has access',
+      rights: 'Your rights',
+    },
+    topics: {
+      account: {
+        title: 'Account',
+        text: 'Name, email, language and an irreversible hash of your password. Until you request deletion.',
+      },
+      work: {
+        title: 'Work',
+        text: 'Time entries, shifts, orders, comments and stock requests. On deletion, notes and comments are erased; hours and amounts stay, without your name.',
+      },
+      location: {
+        title: 'Location',
+        text: 'One point per time entry, only with your permission and while the form is open. Never in the background. Until you request deletion.',
+      },
+      payment: {
+        title: 'Payment',
+        text: 'Your hourly and daily rates and your payouts stay with the company. Your Pix key stays until you remove it.',
+      },
+      devices: {
+        title: 'Devices',
+        text: 'The device’s name and notification address, until you sign out or go 30 days without using it. The phone keeps the last screens until you sign out, and unsent records until they are sent.',
+      },
+      assistant: {
+        title: 'Assistant',
+        text: 'Your questions and the answers, for 90 days or until you clear them. They are processed on Prumo’s server, with no outside service.',
+      },
+      imports: {
+        title: 'Imported spreadsheets',
+        text: 'The file is not stored. Rows with errors stay for 7 days.',
+      },
+      activity: {
+        title: 'Activity',
+        text: 'Who changed what, your notifications and the announcements you read. On deletion only the change history stays, without your personal data.',
+      },
+      company: {
+        title: 'Your company',
+        text: 'Admins and office staff see your time entries, with value and location. Only admins see your Pix key and payouts. Colleagues on an order see your name and comments. Other companies see nothing.',
+      },
+      maps: {
+        title: 'Google Maps',
+        text: 'When a map opens, Google receives the area shown and technical data about the device, such as its IP address.',
+      },
+      crashes: {
+        title: 'Firebase Crashlytics',
+        text: 'If the app fails, Google receives a technical report with the device model and an installation identifier, without your name, email or records.',
+      },
+      access: {
+        title: 'See and correct',
+        text: 'Download everything in Profile, My data. You change your name and Pix key in Profile.',
+      },
+      deletion: {
+        title: 'Delete',
+        text: 'Ask in Profile, My data; it is done within 15 days. If you no longer have access, contact the company.',
+      },
+    },
+  },
+};

@@ -23,8 +23,8 @@ export const payouts = {
   summary: {
     payable: 'Devido à equipe',
     receivable: 'Você tem a receber',
-    withoutPayout: 'Aprovado em aberto',
-    inPayouts: 'Em repasses gerados',
+    withoutPayout: 'Em aberto',
+    inPayouts: 'Já em repasse',
   },
   pendingWarning: {
     title_one: '{{count}} apontamento pendente',

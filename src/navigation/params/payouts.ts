@@ -5,4 +5,5 @@ export type PayoutRoutes = {
   PayoutEditor: { member_id: string } | { id: string } | undefined;
   PixKey: undefined;
   Settlement: undefined;
+  DeletionRequestEditor: undefined;
 };

@@ -23,6 +23,13 @@ def test_owed_totals_approved_work_and_counts_pending_entries(admin, provider):
     ]
 
 
+def test_first_date_reaches_an_older_pending_entry(admin, provider):
+    create_entry(provider, day=2, status=EntryStatus.PENDING)
+    create_entry(provider, day=9)
+
+    assert get_owed(admin)["members"][0]["first_date"] == "2026-03-02"
+
+
 def test_owed_keeps_to_the_period(admin, provider):
     create_entry(provider, day=2)
     create_entry(provider, day=9)

@@ -1,0 +1,61 @@
+"""A person's own copy of their account and of their data in one tenant, as JSON."""
+
+import json
+from collections.abc import AsyncIterator, Iterator
+from itertools import islice
+from typing import Any
+
+from asgiref.sync import sync_to_async
+from django.core.serializers.json import DjangoJSONEncoder
+from django.http import StreamingHttpResponse
+from django.utils import timezone
+from django.utils.http import content_disposition_header
+
+from prumo.core.csv_export import BATCH_SIZE, iterate_in_batches
+from prumo.core.models import Membership, User
+from prumo.privacy.tables import PERSONAL_TABLES, PersonalTable
+
+ORDERING = ("created_at", "id")
+
+
+def encode_json(value: Any) -> str:
+    return json.dumps(value, cls=DjangoJSONEncoder, ensure_ascii=False)
+
+
+def iterate_rows(table: PersonalTable, member: Membership) -> Iterator[dict[str, Any]]:
+    all_fields = [field.attname for field in table.model._meta.concrete_fields]
+    fields = dict.fromkeys([*ORDERING, *(table.exported_fields or all_fields)])
+    rows = table.select_rows(member).order_by(*ORDERING).values_list(*fields, named=True)
+    for row in iterate_in_batches(tenant_id=member.tenant_id, queryset=rows):
+        yield row._asdict()
+
+
+def iterate_json_fragments(member: Membership, user: User) -> Iterator[str]:
+    """Yield one JSON object, with a key per table and a line per row."""
+    account = {"name": user.name, "email": user.email, "language": user.language}
+    yield f'{{\n"generated_at": {encode_json(timezone.now())},\n'
+    yield f'"company": {encode_json(member.tenant.name)},\n"account": {encode_json(account)}'
+    for table in PERSONAL_TABLES:
+        yield f',\n"{table.name}": ['
+        for index, row in enumerate(iterate_rows(table, member)):
+            yield f"{',' if index else ''}\n  {encode_json(row)}"
+        yield "]"
+    yield "\n}\n"
+
+
+def build_download_response(member: Membership, user: User) -> StreamingHttpResponse:
+    fragments = iterate_json_fragments(member, user)
+
+    @sync_to_async
+    def join_next_batch() -> str:
+        return "".join(islice(fragments, BATCH_SIZE))
+
+    async def stream_chunks() -> AsyncIterator[bytes]:
+        while chunk := await join_next_batch():
+            yield chunk.encode()
+
+    return StreamingHttpResponse(
+        stream_chunks(),
+        content_type="application/json; charset=utf-8",
+        headers={"Content-Disposition": content_disposition_header(True, "prumo.json")},
+    )
