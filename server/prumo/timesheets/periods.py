@@ -76,8 +76,10 @@ def load_periods(
         ([member_id for member_id, _ in days], [date for _, date in days]),
         output_field=BooleanField(),
     )
+    # The plain date filter keeps the scan bounded when the planner chooses a hash join.
+    dates = {date for _, date in days}
     rows = (
-        TimeEntry.objects.filter(is_on_requested_day, tenant_id=tenant_id)
+        TimeEntry.objects.filter(is_on_requested_day, tenant_id=tenant_id, date__in=dates)
         .exclude(status=EntryStatus.REJECTED)
         .order_by("date", "start")
         .values_list(*WorkPeriod._fields)

@@ -8,6 +8,7 @@ from django.utils.translation import gettext as _
 
 from prumo.audit.services import Change, delete_record, log_changes, take_snapshot
 from prumo.contracts.services import lock_contract
+from prumo.core.bulk import insert_records
 from prumo.core.errors import RuleError
 from prumo.core.locks import lock_members
 from prumo.core.models import Membership
@@ -43,7 +44,7 @@ def insert_entries(*, actor: Membership, entries: Sequence[TimeEntry]) -> None:
     """Store and audit drafts that `validate_drafts` accepted under their members' locks."""
     if not entries:
         return
-    TimeEntry.objects.bulk_create(entries)
+    insert_records(entries)
     changes = [Change(entry, None, take_snapshot(entry)) for entry in entries]
     log_changes(actor=actor, action=EntryAction.CREATED, changes=changes)
     notify_approvers(actor=actor, entries=entries)
