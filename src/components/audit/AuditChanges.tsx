@@ -11,6 +11,8 @@ import { Column, Row } from '../ui/Stack';
 
 type Props = { row: Schemas['AuditLogDetail'] };
 
+const MAX_INLINE_LENGTH = 30;
+
 /** Both sides of an edit, or the one side that a creation or a deletion has. */
 export function AuditChanges({ row: { before, after, changes } }: Props) {
   const { t } = useTranslation();
@@ -21,7 +23,7 @@ export function AuditChanges({ row: { before, after, changes } }: Props) {
       <ListCard>
         <CardHeader title={t(`audit.sections.${after ? 'created' : 'deleted'}`)} />
         {changes.map((change) => (
-          <DetailRow
+          <SnapshotRow
             key={change.label}
             label={change.label}
             value={change.after ?? change.before ?? t('audit.emptyValue')}
@@ -43,6 +45,17 @@ export function AuditChanges({ row: { before, after, changes } }: Props) {
         </Column>
       ))}
     </ListCard>
+  );
+}
+
+function SnapshotRow({ label, value }: { label: string; value: string }) {
+  const styles = useStyles();
+  if (value.length <= MAX_INLINE_LENGTH) return <DetailRow label={label} value={value} />;
+  return (
+    <Column gap="xs" style={styles.change}>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText>{value}</AppText>
+    </Column>
   );
 }
 
