@@ -7,7 +7,7 @@ import { formatDuration, sumDecimals } from './numbers';
 import { joinDetails } from './text';
 
 export type Adjustment = Schemas['AdjustmentInputRequest'];
-export type AdjustmentDirection = 'deduction' | 'addition';
+type AdjustmentDirection = 'deduction' | 'addition';
 type OwedWork = Schemas['OwedWork'];
 
 export const ADJUSTMENT_MAX_COUNT = 20;

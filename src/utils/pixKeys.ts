@@ -1,5 +1,5 @@
 export const PIX_KEY_TYPES = ['taxId', 'phone', 'email', 'random'] as const;
-export type PixKeyType = (typeof PIX_KEY_TYPES)[number];
+type PixKeyType = (typeof PIX_KEY_TYPES)[number];
 
 /** `key` is in the server's normalised form. */
 export function detectPixKeyType(key: string): PixKeyType {

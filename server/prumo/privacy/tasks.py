@@ -1,4 +1,5 @@
 import logging
+import traceback
 from uuid import UUID
 
 from celery import shared_task
@@ -35,7 +36,8 @@ def process_deletion_requests() -> None:
                 send_completion_mail(email=user.email, language=user.language)
         except Exception as error:
             # The error's text is not logged, because it can contain personal data.
-            logger.error("Deletion step failed: user_id=%s error=%s", user_id, type(error))
+            frames = "".join(traceback.format_tb(error.__traceback__))
+            logger.error("Deletion failed: user_id=%s error=%s\n%s", user_id, type(error), frames)
 
 
 celery_app.conf.beat_schedule["process-deletion-requests"] = {

@@ -71,6 +71,12 @@ def test_deductions_cannot_exceed_the_work(admin, provider):
     assert post_payout(admin, provider, adjustments=[ADVANCE]).json()["code"] == "payout_negative"
 
 
+def test_advance_may_cover_the_whole_payout(admin, provider):
+    create_entry(provider, value=Decimal("50.00"))
+
+    assert post_payout(admin, provider, adjustments=[ADVANCE]).json()["amount"] == "0.00"
+
+
 def test_payroll_member_gets_no_payout(admin):
     member = MemberFactory(tenant=admin.tenant, paid_through_payroll=True)
     create_entry(member)
