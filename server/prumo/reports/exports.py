@@ -67,7 +67,7 @@ def export_hours_by_person(actor: Membership, period: Period) -> Export:
     rows = list_work_by_person(actor, period)
     return Export(
         [_("Person"), *get_work_header()],
-        [[row.member.name, *get_work_cells(row.work)] for row in rows],
+        [[row.name, *get_work_cells(row.work)] for row in rows],
     )
 
 

@@ -53,8 +53,8 @@ class WorkTotalsSerializer(OutputSerializer):
 
 
 class PersonWorkSerializer(OutputSerializer):
-    member_id = serializers.UUIDField(source="member.id")
-    name = serializers.CharField(source="member.name")
+    member_id = serializers.UUIDField()
+    name = serializers.CharField()
     work = WorkTotalsSerializer()
 
 

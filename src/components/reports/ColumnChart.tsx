@@ -12,7 +12,7 @@ import { Column, Row } from '../ui/Stack';
 
 type Props = {
   title: string;
-  series: { label: string; color: ColorName }[];
+  series: { label: string; color: ColorName; isFaded?: boolean }[];
   /** Each column has one value per series. */
   columns: { label: string; values: number[] }[];
   /** Draws a column's values beside each other, for values that do not add up. */
@@ -62,9 +62,11 @@ export function ColumnChart(props: Props) {
         </View>
       </Row>
       <Row wrap>
-        {series.map(({ label, color }) => (
+        {series.map(({ label, color, isFaded }) => (
           <Row key={label} gap="xs">
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            <View
+              style={[styles.swatch, isFaded && styles.faded, { backgroundColor: colors[color] }]}
+            />
             <AppText variant="secondary">{label}</AppText>
           </Row>
         ))}
@@ -88,11 +90,12 @@ function Plot({ series, columns, sideBySide, scale }: Props & { scale: ValueScal
       {columns.map(({ values }, columnIndex) => (
         <View key={columnIndex} style={styles.slot}>
           <View style={[styles.bars, sideBySide ? styles.sideBySide : styles.stacked]}>
-            {series.map(({ label, color }, index) => (
+            {series.map(({ label, color, isFaded }, index) => (
               <View
                 key={label}
                 style={[
                   sideBySide && styles.separateBar,
+                  isFaded && styles.faded,
                   { height: getBarHeight(values[index]), backgroundColor: colors[color] },
                 ]}
               />
@@ -149,5 +152,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'column-reverse',
     justifyContent: 'space-between',
   },
+  faded: { opacity: 0.4 },
   swatch: { width: 8, height: 8, borderRadius: RADIUS.pill },
 }));

@@ -42,8 +42,8 @@ export function WorkChart({ title, columns }: ChartProps) {
     <ColumnChart
       title={title}
       series={[
-        { label: t('reports.work.approvedHours'), color: 'success' },
-        { label: t('reports.work.pendingHours'), color: 'warning' },
+        { label: t('reports.work.approvedHours'), color: 'brandText' },
+        { label: t('reports.work.pendingHours'), color: 'brandText', isFaded: true },
       ]}
       columns={columns.map(({ label, work }) => ({ label, values: getChartHours(work) }))}
     />

@@ -4,7 +4,9 @@ from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
+from operator import add
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet, Sum
 
@@ -18,7 +20,7 @@ from prumo.timesheets.models import EntryStatus, TimeEntry
 from prumo.timesheets.selectors import select_time_entries
 
 
-@dataclass(frozen=True)
+@dataclass
 class WorkTotals:
     approved_count: int = 0
     approved_minutes: int = 0
@@ -28,7 +30,7 @@ class WorkTotals:
     pending_value: Decimal = Decimal("0.00")
 
     def __add__(self, other: "WorkTotals") -> "WorkTotals":
-        return WorkTotals(**{name: value + vars(other)[name] for name, value in vars(self).items()})
+        return WorkTotals(*map(add, vars(self).values(), vars(other).values()))
 
     @property
     def approved_hours(self) -> Decimal:
@@ -41,7 +43,8 @@ class WorkTotals:
 
 @dataclass(frozen=True)
 class PersonWork:
-    member: Membership
+    member_id: UUID
+    name: str
     work: WorkTotals
 
 
@@ -74,22 +77,19 @@ def group_work(entries: QuerySet[TimeEntry], field_name: str) -> dict[Any, WorkT
         .annotate(entry_count=Count("*"), total_minutes=Sum("minutes"), total_value=Sum("value"))
     )
     totals: dict[Any, WorkTotals] = defaultdict(WorkTotals)
-    for key, status, count, minutes, value in groups:
+    for key, status, *figures in groups:
+        work = totals[key]
         if status == EntryStatus.APPROVED:
-            totals[key] += WorkTotals(
-                approved_count=count, approved_minutes=minutes, approved_value=value
-            )
+            work.approved_count, work.approved_minutes, work.approved_value = figures
         else:
-            totals[key] += WorkTotals(
-                pending_count=count, pending_minutes=minutes, pending_value=value
-            )
+            work.pending_count, work.pending_minutes, work.pending_value = figures
     return totals
 
 
 def list_work_by_person(actor: Membership, period: Period) -> list[PersonWork]:
     totals = group_work(select_report_entries(actor, period), "member_id")
-    members = select_members(actor).only("name")
-    return [PersonWork(member, totals[member.id]) for member in members if member.id in totals]
+    members = select_members(actor).values_list("id", "name")
+    return [PersonWork(key, name, totals[key]) for key, name in members if key in totals]
 
 
 def list_work_by_contract(actor: Membership, period: Period) -> list[ContractWork]:
@@ -100,7 +100,7 @@ def list_work_by_contract(actor: Membership, period: Period) -> list[ContractWor
 
 
 def list_work_by_bucket(actor: Membership, period: Period) -> list[BucketWork]:
-    totals = dict.fromkeys(list_buckets(period), WorkTotals())
+    totals = {bucket: WorkTotals() for bucket in list_buckets(period)}
     for date, work in group_work(select_report_entries(actor, period), "date").items():
         totals[find_bucket(period, date)] += work
     return [BucketWork(bucket, work) for bucket, work in totals.items()]
