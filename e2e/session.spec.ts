@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { text } from 'node:stream/consumers';
 
-import { fillField, findText, openMoreTile, pressButton } from './support/actions';
+import { fillField, findText, openMoreTile, pickDateTime, pressButton } from './support/actions';
 import { callApi, type Member } from './support/api';
 import { expect, test } from './support/fixtures';
 import { launchWithLink, openLink } from './support/links';
@@ -75,4 +76,41 @@ test('a member of two companies switches between them', async ({
 
   await expect(findText(page, /, Diego$/)).toBeVisible();
   await expect(findText(page, 'Clima Norte')).toBeVisible();
+});
+
+async function logEntryOffline(page: Page) {
+  await pressButton(page, 'Registrar atividade');
+  await page.context().setOffline(true);
+  await pickDateTime(page, 'Início', '08:00');
+  await pickDateTime(page, 'Fim', '12:00');
+  await pressButton(page, 'Salvar');
+  await expect(findText(page, /, Diego$/)).toBeVisible();
+}
+
+test('signing out offline warns of an unsent entry and keeps it', async ({ company, openApp }) => {
+  const page = await openApp(company.provider);
+  await logEntryOffline(page);
+  await openMoreTile(page, 'Diego Souza');
+  await pressButton(page, 'Sair');
+  await expect(findText(page, '1 registro ainda não foi enviado')).toBeVisible();
+  await pressButton(page, 'Sair');
+  await page.context().setOffline(false);
+  await signIn(page, company.provider);
+
+  await expect
+    .poll(async () => (await callApi(company.admin, 'GET', '/time-entries')).results)
+    .toHaveLength(1);
+});
+
+test('a deactivated provider can share an unsent entry', async ({ company, openApp }) => {
+  const page = await openApp(company.provider);
+  await logEntryOffline(page);
+  await callApi(company.admin, 'PATCH', `/members/${company.provider.id}`, { active: false });
+  await page.context().setOffline(false);
+  await expect(findText(page, NO_ACCESS)).toBeVisible();
+  await pressButton(page, /^1 registro não enviado/);
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Compartilhar');
+
+  expect(await text(await (await download).createReadStream())).toContain('08:00');
 });

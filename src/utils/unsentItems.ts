@@ -3,10 +3,8 @@ import { t } from 'i18next';
 import type { QueueItem } from '../offline/queueItem';
 import { formatFullDate } from './dateFormats';
 
-/** The text that the person typed: an entry's notes, or a comment. */
-export function getTypedText({ body }: QueueItem): string {
-  const { notes, text } = body as { notes?: string; text?: string };
-  return notes ?? text ?? '';
+export function getNotes({ body }: QueueItem): string {
+  return (body as { notes?: string }).notes ?? '';
 }
 
 export function describeUnsentItem(item: QueueItem): string {
@@ -18,7 +16,7 @@ export function describeUnsentItem(item: QueueItem): string {
 
 export function formatUnsentItems(items: QueueItem[]): string {
   return items
-    .map((item) => [item.summary, getTypedText(item), describeUnsentItem(item)])
+    .map((item) => [item.summary, getNotes(item), describeUnsentItem(item)])
     .map((lines) => lines.filter(Boolean).join('\n'))
     .join('\n\n');
 }

@@ -6,7 +6,8 @@ of the mail server delays its mail without losing it.
 
 import logging
 from collections.abc import Callable
-from datetime import timedelta
+from datetime import datetime, timedelta
+from smtplib import SMTPRecipientsRefused
 from typing import Any, TypeVar
 
 from django.core.mail import send_mail
@@ -18,9 +19,12 @@ from django.utils.translation import gettext as _
 from prumo.accounts import codes
 from prumo.accounts.branding import build_invitation_url, choose_text_color
 from prumo.accounts.models import Invitation, MailedCode, PasswordReset
+from prumo.core.events import publish_event
 from prumo.core.models import User
+from prumo.core.roles import ADMIN_ONLY, Audience
 
-RETRY_INTERVAL = timedelta(minutes=1)
+MIN_RETRY_INTERVAL = timedelta(minutes=1)
+MAX_RETRY_INTERVAL = timedelta(hours=1)
 
 MailedCodeT = TypeVar("MailedCodeT", bound=MailedCode)
 
@@ -81,30 +85,48 @@ def send_reset_mail(reset: PasswordReset, code: str) -> None:
         )
 
 
+def calculate_next_send_time(row: MailedCode) -> datetime:
+    """Waiting as long as the row's age doubles the interval after each failure."""
+    now = timezone.now()
+    return now + min(max(now - row.created_at, MIN_RETRY_INTERVAL), MAX_RETRY_INTERVAL)
+
+
 def send_due_codes(
     rows: QuerySet[MailedCodeT], code_length: int, send: Callable[[MailedCodeT, str], None]
-) -> None:
+) -> list[MailedCodeT]:
+    """Give each due row a new code, call `send` with it, and return the rows that were sent."""
     now = timezone.now()
     due_rows = rows.filter(next_send_at__lte=now, expires_at__gt=now)
+    sent_rows = []
     for row in due_rows.order_by("next_send_at"):
         code = codes.generate_code(code_length)
         digest = codes.hash_code(code)
         # Only one worker's update matches, and no lock is held while the mail server answers.
         is_claimed = due_rows.filter(id=row.id).update(
-            code_digest=digest, next_send_at=timezone.now() + RETRY_INTERVAL
+            code_digest=digest, next_send_at=calculate_next_send_time(row)
         )
         if not is_claimed:
             continue
         try:
             send(row, code)
-        except (OSError, ValueError) as error:
-            # The error's text is not logged, because it can contain the recipient's address.
-            logger.warning("Mail not sent, will retry: id=%s error=%s", row.id, type(error))
+        except (SMTPRecipientsRefused, ValueError):
+            logger.warning("Recipient refused, will retry: %s id=%s", type(row).__name__, row.id)
+        except OSError as error:
+            # Every remaining row would wait for the same timeout.
+            logger.warning("Mail server failed, will retry: error=%s", type(error).__name__)
+            break
         else:
             rows.filter(id=row.id, code_digest=digest).update(next_send_at=None)
+            sent_rows.append(row)
+    return sent_rows
 
 
 def send_due_mail() -> None:
     send_due_codes(PasswordReset.objects.all(), codes.RESET_CODE_LENGTH, send_reset_mail)
     invitations = Invitation.objects.select_related("member", "tenant")
-    send_due_codes(invitations, codes.INVITATION_CODE_LENGTH, send_invitation_mail)
+    for sent in send_due_codes(invitations, codes.INVITATION_CODE_LENGTH, send_invitation_mail):
+        publish_event(
+            tenant_id=sent.tenant_id,
+            entity=sent.member.entity,
+            ids_by_audience={Audience(ADMIN_ONLY): [sent.member_id]},
+        )

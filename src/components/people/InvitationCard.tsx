@@ -44,9 +44,7 @@ export function InvitationCard({ member }: Props) {
         <AppText variant="heading" role="heading">
           {t('people.invitation.title')}
         </AppText>
-        <AppText variant="secondary">
-          {t(`people.invitation.${isValid ? 'waiting' : status}`)}
-        </AppText>
+        <AppText variant="secondary">{t(`people.invitation.${status}`)}</AppText>
       </Column>
       <Row gap="sm" wrap>
         <Button

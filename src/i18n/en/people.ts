@@ -48,7 +48,8 @@ export const people = {
   },
   invitation: {
     title: 'Invitation',
-    waiting: 'Not accepted yet, and valid for 7 days. You can already book shifts and log hours.',
+    sending: 'The mail has not left yet. If it takes long, check the address.',
+    sent: 'Not accepted yet, and valid for 7 days. You can already book shifts and log hours.',
     expired: 'The invitation expired. Send another so that this person can sign in.',
     revoked: 'There is no valid invitation. Send one so that this person can sign in.',
     send: 'Send invitation',
@@ -77,9 +78,9 @@ export const people = {
     since: 'From {{date}}',
     current: 'Current',
     scheduled: 'Scheduled',
-    repriced_zero: 'pending to re-price',
-    repriced_one: 'pending to re-price',
-    repriced_other: 'pending to re-price',
+    repriced_zero: 'entries to re-price',
+    repriced_one: 'entry to re-price',
+    repriced_other: 'entries to re-price',
     saved: 'Rates saved',
   },
   history: {

@@ -49,8 +49,8 @@ export const people = {
   },
   invitation: {
     title: 'Convite',
-    waiting:
-      'Ainda não foi aceito, e vale por 7 dias. Você já pode agendar turnos e apontar horas.',
+    sending: 'O e-mail ainda não saiu. Se demorar, confira o endereço.',
+    sent: 'Ainda não foi aceito, e vale por 7 dias. Você já pode agendar turnos e apontar horas.',
     expired: 'O convite venceu. Envie outro para a pessoa poder entrar.',
     revoked: 'Não há convite válido. Envie um para a pessoa poder entrar.',
     send: 'Enviar convite',
@@ -79,9 +79,9 @@ export const people = {
     since: 'A partir de {{date}}',
     current: 'Em vigor',
     scheduled: 'Programado',
-    repriced_zero: 'pendentes a recalcular',
-    repriced_one: 'pendente a recalcular',
-    repriced_other: 'pendentes a recalcular',
+    repriced_zero: 'apontamentos a recalcular',
+    repriced_one: 'apontamento a recalcular',
+    repriced_other: 'apontamentos a recalcular',
     saved: 'Valores salvos',
   },
   history: {

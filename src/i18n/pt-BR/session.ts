@@ -26,7 +26,7 @@ export const session = {
   },
   reset: {
     title: 'Redefinir senha',
-    message: 'Enviamos um código para o e-mail da sua conta.',
+    message: 'Vamos enviar um código para o e-mail da sua conta.',
     email: 'E-mail da conta',
     send: 'Enviar código',
     sentTitle: 'Confira seu e-mail',

@@ -50,7 +50,7 @@ export function PersonDetailScreen({ navigation, route }: Props) {
           <ScrollBody>
             <PersonOverview member={member} />
             {isAdmin && <InvitationCard member={member} />}
-            {isAdmin && <RatesCard member={member} />}
+            {isAdmin && member.email !== '' && <RatesCard member={member} />}
             <MonthlyHistory memberId={id} />
           </ScrollBody>
         </Screen>

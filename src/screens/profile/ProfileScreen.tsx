@@ -13,17 +13,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PersonHero } from '../../components/people/PersonHero';
 import { PreferencesCard } from '../../components/profile/PreferencesCard';
 import { UnsentItemsCard } from '../../components/session/UnsentItemsCard';
-import { AppText } from '../../components/ui/AppText';
-import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
-import { HeroCard } from '../../components/ui/HeroCard';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { Column, Row } from '../../components/ui/Stack';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useMe } from '../../hooks/session/useMe';
 import { useSignOut } from '../../hooks/session/useSignOut';
@@ -61,26 +58,20 @@ export function ProfileScreen({ navigation }: Props) {
   return (
     <Screen title={t('profile.title')}>
       <ScrollBody refreshable={false}>
-        <HeroCard>
-          <Row>
-            <Avatar name={me.name} size={56} />
-            <Column gap="none" grow>
-              <AppText variant="figure" role="heading">
-                {me.name}
-              </AppText>
-              <AppText variant="secondary">{me.email}</AppText>
-            </Column>
+        <PersonHero
+          name={me.name}
+          email={me.email}
+          role={me.role}
+          action={
             <IconButton
               icon={Pencil}
               label={t('profile.name.title')}
               onPress={() => navigation.navigate('NameEditor')}
             />
-          </Row>
-          <Row gap="sm" wrap>
-            <StatusPill label={t(`common.roles.${me.role}`)} tone="brand" />
-            <StatusPill label={me.tenant.name} tone="neutral" />
-          </Row>
-        </HeroCard>
+          }
+        >
+          <StatusPill label={me.tenant.name} tone="neutral" />
+        </PersonHero>
         <UnsentItemsCard memberId={me.member_id} />
         <ListCard>{renderRows(ACCOUNT_ROWS)}</ListCard>
         <PreferencesCard />

@@ -12,6 +12,7 @@ import { EmailField } from '../../components/form/TextField';
 import { ForgotPasswordLink } from '../../components/session/ForgotPasswordLink';
 import { SessionPage } from '../../components/session/SessionPage';
 import { SubmitButton } from '../../components/session/SubmitButton';
+import { UnsentItemsCard } from '../../components/session/UnsentItemsCard';
 import { UnsentItemsNotice } from '../../components/session/UnsentItemsNotice';
 import { Button } from '../../components/ui/Button';
 import { LinkButton } from '../../components/ui/LinkButton';
@@ -79,7 +80,8 @@ function SignInForm({ tenant }: { tenant: Tenant }) {
         variant="secondary"
         onPress={() => navigation.navigate('AcceptInvitation')}
       />
-      {endedSession && <UnsentItemsNotice memberId={endedSession.memberId} />}
+      {hasExpired && <UnsentItemsCard memberId={endedSession.memberId} />}
+      {endedSession && !hasExpired && <UnsentItemsNotice memberId={endedSession.memberId} />}
     </SessionPage>
   );
 }

@@ -13,7 +13,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import type { ScreenProps } from '../../navigation/types';
 import { useMemberQueueItems } from '../../offline/useQueue';
 import { useRuntime } from '../../runtime';
-import { describeUnsentItem, formatUnsentItems, getTypedText } from '../../utils/unsentItems';
+import { describeUnsentItem, formatUnsentItems, getNotes } from '../../utils/unsentItems';
 
 type Props = ScreenProps<'UnsentItems'>;
 
@@ -51,7 +51,7 @@ export function UnsentItemsScreen({ route }: Props) {
             title={item.summary}
             subtitle={describeUnsentItem(item)}
           >
-            {getTypedText(item) ? <AppText selectable>{getTypedText(item)}</AppText> : null}
+            {getNotes(item) ? <AppText selectable>{getNotes(item)}</AppText> : null}
           </ListRow>
         )}
       />

@@ -1,4 +1,6 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
+from unittest.mock import patch
 
 import pytest
 import time_machine
@@ -6,6 +8,7 @@ from django.conf import settings
 from django.core import mail
 from django.core.management import CommandError, call_command
 
+from prumo.accounts.mail import send_due_mail
 from prumo.accounts.tests.helpers import NEW_PASSWORD, receive_code, sign_in
 from prumo.audit.models import AuditLog
 from prumo.core.models import Membership, Tenant
@@ -165,6 +168,25 @@ def test_company_name_stays_text_in_the_mail(admin):
 
     assert "<b>" not in mail.outbox[0].alternatives[0].content
     assert "\n" not in mail.outbox[0].subject
+
+
+def test_refused_recipient_does_not_delay_other_mail(admin, invited_member):
+    invite(admin, email="next@example.com")
+
+    with patch("prumo.accounts.mail.send_mail", side_effect=[SMTPRecipientsRefused({}), 1]):
+        send_due_mail()
+
+    members = Membership.objects.filter(user=None).order_by("created_at")
+    assert [get_status(admin, member) for member in members] == ["sending", "sent"]
+
+
+def test_retries_back_off(invited_member):
+    with patch("prumo.accounts.mail.send_mail", side_effect=TimeoutError) as send_mail:
+        for minute in range(60):
+            with time_machine.travel(timedelta(minutes=minute, seconds=minute)):
+                send_due_mail()
+
+    assert send_mail.call_count < 10
 
 
 def test_audit_log_holds_no_secret(code):

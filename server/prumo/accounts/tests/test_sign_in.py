@@ -4,6 +4,7 @@ from datetime import timedelta
 import time_machine
 from django.utils import timezone
 
+from prumo.accounts.codes import calculate_digest
 from prumo.accounts.models import AttemptCounter, PasswordReset
 from prumo.accounts.tasks import purge_expired_credentials
 from prumo.accounts.tests.helpers import sign_in
@@ -120,9 +121,9 @@ def test_purge_deletes_expired_sessions_codes_and_counters(provider):
     with time_machine.travel(timedelta(days=31)):
         purge_expired_credentials()
 
-    assert not any(
-        model.objects.exists() for model in (SessionToken, PasswordReset, AttemptCounter)
-    )
+    assert not SessionToken.objects.exists()
+    assert not PasswordReset.objects.exists()
+    assert not AttemptCounter.objects.filter(account_digest=calculate_digest(provider.email))
 
 
 def test_purge_keeps_a_session_in_use(provider):

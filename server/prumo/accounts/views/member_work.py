@@ -20,6 +20,7 @@ from prumo.core.roles import ADMIN_ONLY, ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
 from prumo.orders.models import OPEN_ORDER_STATUSES, ServiceOrder
 from prumo.payouts.models import Payout, PayoutStatus
+from prumo.payouts.selectors import select_unpaid_entries
 from prumo.scheduling.models import Shift
 from prumo.timesheets.models import EntryStatus, TimeEntry
 
@@ -64,9 +65,9 @@ class MemberWorkViewSet(TenantViewSet[Membership]):
         member = self.get_object()
         of_member = Q(tenant_id=member.tenant_id, member=member)
         entries = TimeEntry.objects.filter(of_member)
-        unpaid_entries = entries.filter(
-            IS_APPROVED, payout=None, paid_externally=False, member__paid_through_payroll=False
-        )
+        unpaid_entries = select_unpaid_entries(
+            tenant_id=member.tenant_id, member_ids=[member.id]
+        ).filter(IS_APPROVED, member__paid_through_payroll=False)
         unpaid_payouts = Payout.objects.filter(of_member, status=PayoutStatus.UNPAID)
         future_shifts = Shift.objects.filter(of_member, starts_at__gt=timezone.now())
         open_orders = ServiceOrder.objects.filter(

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Role } from '../../api/types';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { HeroCard } from '../ui/HeroCard';
+import { Column, Row } from '../ui/Stack';
+import { StatusPill } from '../ui/StatusPill';
+
+type Props = {
+  name: string;
+  email: string | null;
+  role: Role;
+  /** An IconButton beside the name. */
+  action?: ReactNode;
+  /** More pills, after the role's. */
+  children?: ReactNode;
+};
+
+export function PersonHero({ name, email, role, action, children }: Props) {
+  const { t } = useTranslation();
+  return (
+    <HeroCard>
+      <Row>
+        <Avatar name={name} size={52} />
+        <Column gap="none" grow>
+          <AppText variant="figure" role="heading">
+            {name}
+          </AppText>
+          {email ? (
+            <AppText variant="secondary" selectable>
+              {email}
+            </AppText>
+          ) : null}
+        </Column>
+        {action}
+      </Row>
+      <Row gap="sm" wrap>
+        <StatusPill label={t(`common.roles.${role}`)} tone="brand" />
+        {children}
+      </Row>
+    </HeroCard>
+  );
+}
