@@ -2,7 +2,15 @@ import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import { chooseOption, fillField, findText, openTab, pickDateTime, pickOption, pressButton } from './support/actions';
+import {
+  chooseOption,
+  fillField,
+  findText,
+  openTab,
+  pickDateTime,
+  pickOption,
+  pressButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { launchWithLink } from './support/links';
 import { receiveMail } from './support/mail';

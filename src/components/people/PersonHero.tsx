@@ -12,13 +12,11 @@ type Props = {
   name: string;
   email: string | null;
   role: Role;
-  /** An IconButton beside the name. */
-  action?: ReactNode;
   /** More pills, after the role's. */
   children?: ReactNode;
 };
 
-export function PersonHero({ name, email, role, action, children }: Props) {
+export function PersonHero({ name, email, role, children }: Props) {
   const { t } = useTranslation();
   return (
     <HeroCard>
@@ -34,7 +32,6 @@ export function PersonHero({ name, email, role, action, children }: Props) {
             </AppText>
           ) : null}
         </Column>
-        {action}
       </Row>
       <Row gap="sm" wrap>
         <StatusPill label={t(`common.roles.${role}`)} tone="brand" />

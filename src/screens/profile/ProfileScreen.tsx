@@ -56,20 +56,18 @@ export function ProfileScreen({ navigation }: Props) {
       />
     ));
   return (
-    <Screen title={t('profile.title')}>
+    <Screen
+      title={t('profile.title')}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('profile.name.title')}
+          onPress={() => navigation.navigate('NameEditor')}
+        />
+      }
+    >
       <ScrollBody refreshable={false}>
-        <PersonHero
-          name={me.name}
-          email={me.email}
-          role={me.role}
-          action={
-            <IconButton
-              icon={Pencil}
-              label={t('profile.name.title')}
-              onPress={() => navigation.navigate('NameEditor')}
-            />
-          }
-        >
+        <PersonHero name={me.name} email={me.email} role={me.role}>
           <StatusPill label={me.tenant.name} tone="neutral" />
         </PersonHero>
         <UnsentItemsCard memberId={me.member_id} />
