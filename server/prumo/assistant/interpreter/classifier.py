@@ -1,56 +1,42 @@
-"""Classifies a question by intent. It trains on the model-written questions in `examples/`."""
+"""Classifies a question by intent, with the weights that `training.py` produces."""
 
+import json
+import subprocess
+import sys
+from dataclasses import dataclass
 from functools import cache
-from pathlib import Path
 from threading import Lock, Thread
-from typing import Any
+
+from django.conf import settings
 
 from prumo.assistant.intents import Intent
-from prumo.assistant.interpreter.concepts import extract_concept_features
-from prumo.assistant.interpreter.text import normalize_text
+from prumo.assistant.interpreter.features import extract_features
 
-EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
 # A one-against-rest margin is 1 for a typical member of the class and -1 for a non-member.
 MIN_MARGIN = -0.6
 
 training_lock = Lock()
 
 
-@cache
-def load_examples() -> list[tuple[str, Intent]]:
-    return [
-        (normalize_text(question), intent)
-        for intent in Intent
-        for question in (EXAMPLES_DIRECTORY / f"{intent}.txt").read_text("utf-8").splitlines()
-    ]
+@dataclass(frozen=True)
+class LinearModel:
+    """`intercepts` and each list in `weights` follow the order of `intents`."""
+
+    intents: list[str]
+    intercepts: list[float]
+    weights: dict[str, list[float]]
 
 
 @cache
-def train_model() -> Any:
-    # Importing scikit-learn takes seconds, so only a process that answers questions does it.
-    from sklearn.feature_extraction.text import CountVectorizer, TfidfVectorizer
-    from sklearn.pipeline import FeatureUnion, make_pipeline
-    from sklearn.svm import LinearSVC
-
-    features = FeatureUnion(
-        [
-            (
-                "characters",
-                TfidfVectorizer(analyzer="char_wb", ngram_range=(2, 5), sublinear_tf=True),
-            ),
-            ("words", TfidfVectorizer(ngram_range=(1, 2))),
-            ("concepts", CountVectorizer(analyzer=extract_concept_features)),
-        ],
-        transformer_weights={"concepts": 0.3},
-    )
-    questions, intents = zip(*load_examples(), strict=True)
-    classifier = LinearSVC(class_weight="balanced", random_state=0)
-    return make_pipeline(features, classifier).fit(questions, [str(intent) for intent in intents])
+def run_training() -> LinearModel:
+    """A child process keeps scikit-learn's import time and memory out of the API worker."""
+    command = [sys.executable, "-m", "prumo.assistant.interpreter.training"]
+    return LinearModel(**json.loads(subprocess.check_output(command, cwd=settings.BASE_DIR)))  # noqa: S603
 
 
-def get_model() -> Any:
+def get_model() -> LinearModel:
     with training_lock:
-        return train_model()
+        return run_training()
 
 
 def start_training() -> None:
@@ -61,7 +47,9 @@ def start_training() -> None:
 
 def classify_intent(normalized_text: str) -> Intent:
     model = get_model()
-    margins = model.decision_function([normalized_text])[0]
-    if margins.max() < MIN_MARGIN:
-        return Intent.UNSUPPORTED
-    return Intent(model.classes_[margins.argmax()])
+    margins = list(model.intercepts)
+    for feature, value in extract_features(normalized_text).items():
+        for index, weight in enumerate(model.weights.get(feature, ())):
+            margins[index] += weight * value
+    margin, intent = max(zip(margins, model.intents, strict=True))
+    return Intent(intent) if margin >= MIN_MARGIN else Intent.UNSUPPORTED

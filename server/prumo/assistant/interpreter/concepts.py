@@ -25,7 +25,7 @@ def find_concepts(normalized_text: str) -> list[str]:
     ]
 
 
-def extract_concept_features(normalized_text: str) -> list[str]:
+def list_concept_features(normalized_text: str) -> list[str]:
     """List the concepts in the text, and those of its first word, where a command shows."""
     sentence = COURTESY_PATTERN.sub("", normalized_text)
     concepts = find_concepts(normalized_text) or ["none"]

@@ -1,0 +1,33 @@
+import math
+import re
+from collections.abc import Iterable
+from itertools import pairwise
+
+from prumo.assistant.interpreter.concepts import list_concept_features
+
+CHARACTER_NGRAM_SIZES = (3, 4, 5)
+CHARACTER_WEIGHT = 1.5
+WORD_WEIGHT = 0.7
+CONCEPT_WEIGHT = 0.35
+
+
+def scale_to_length(names: Iterable[str], length: float) -> dict[str, float]:
+    unique_names = dict.fromkeys(names)
+    return {name: length / math.sqrt(len(unique_names)) for name in unique_names}
+
+
+def extract_features(normalized_text: str) -> dict[str, float]:
+    """Character n-grams absorb typos, word pairs carry phrasing, and concepts carry synonyms."""
+    words = re.sub(r"\d+", "0", normalized_text).split()
+    character_ngrams = (
+        f" {word} "[start : start + size]
+        for word in words
+        for size in CHARACTER_NGRAM_SIZES
+        for start in range(len(word) + 3 - size)
+    )
+    word_ngrams = [*words, *map(" ".join, pairwise(["^", *words]))]
+    return {
+        **scale_to_length(character_ngrams, CHARACTER_WEIGHT),
+        **scale_to_length((f"word:{ngram}" for ngram in word_ngrams), WORD_WEIGHT),
+        **{f"concept:{name}": CONCEPT_WEIGHT for name in list_concept_features(normalized_text)},
+    }
