@@ -1,8 +1,10 @@
 #!/usr/bin/env bash
 # Starts the API, the worker, an SMTP server and the exported preview for Playwright.
+# With --sample, the database holds the test logins and the sample data.
 source "$(dirname "$0")/environment.sh"
 
 python -m devtools.database --reset
+if [ "${1:-}" = --sample ]; then dev/scripts/sample.sh; fi
 copy_canvaskit
 expo export dev/preview --platform web --no-minify --output-dir dist >/dev/null
 rm -rf "$MAIL_DIRECTORY"
