@@ -53,8 +53,7 @@ DATABASE_ROLE = "prumo_app"
 
 
 def build_database_settings(url: str) -> dict[str, Any]:
-    database: dict[str, Any] = env.db_url_config(url)
-    database["CONN_HEALTH_CHECKS"] = True
+    database: dict[str, Any] = env.db_url_config(url, engine="config.postgresql")
     database["OPTIONS"] = {
         **database.get("OPTIONS", {}),
         "options": f"-c role={DATABASE_ROLE} -c jit=off",
@@ -105,6 +104,7 @@ SPECTACULAR_SETTINGS = {
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # Prefixes every Redis key and channel, so that several deployments can share one Redis.
@@ -118,7 +118,12 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "formatters": {
+        "plain": {
+            "class": "config.log_format.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django": {"handlers": [], "level": "ERROR"}},

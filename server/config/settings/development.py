@@ -5,11 +5,8 @@ SECRET_KEY = "development-only"  # noqa: S105
 ALLOWED_HOSTS = ["*"]
 PUBLIC_URL = env.str("PUBLIC_URL", f"http://localhost:{env.int('API_PORT', 8000)}")
 
-DATABASES = {
-    "default": build_database_settings(
-        env.str("DATABASE_URL", "postgres://postgres@127.0.0.1:5432/prumo")
-    )
-}
+DATABASE_URL = env.str("DATABASE_URL", "postgres://postgres@127.0.0.1:5432/prumo")
+DATABASES = {"default": build_database_settings(DATABASE_URL)}
 REDIS_URL = CELERY_BROKER_URL = env.str("REDIS_URL", "redis://127.0.0.1:6379/0")
 
 vars().update(env.email_url("EMAIL_URL", "consolemail://"))

@@ -1,0 +1,24 @@
+from typing import Any
+
+from django.db.backends.postgresql import base
+from psycopg import OperationalError
+
+
+class DatabaseWrapper(base.DatabaseWrapper):
+    """Replaces all broken connections of the pool when it finds the first.
+
+    CONN_HEALTH_CHECKS sleeps 1, 2, 4… seconds between broken connections, so after a restart of
+    PostgreSQL the first requests would reach the pool's timeout.
+    """
+
+    def get_new_connection(self, conn_params: dict[str, Any]) -> Any:
+        connection = super().get_new_connection(conn_params)
+        if self.pool is None:
+            return connection
+        try:
+            self.pool.check_connection(connection)
+        except OperationalError:
+            self.pool.putconn(connection)
+            self.pool.check()
+            return super().get_new_connection(conn_params)
+        return connection
