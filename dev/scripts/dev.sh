@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Usage: dev.sh preview|server. Starts the API, the worker and the scheduler, and Metro for `preview`.
+# Usage: dev.sh preview|phone|server. Starts the API, the worker, the scheduler and (unless `server`) Metro.
 source "$(dirname "$0")/environment.sh"
 
 python -m devtools.database
@@ -16,5 +16,11 @@ if [ "$1" = preview ]; then
   export EXPO_PUBLIC_API_URL="http://localhost:$API_PORT"
   echo "Preview: http://localhost:$PREVIEW_PORT"
   commands+=("expo start dev/preview --web --localhost --port $PREVIEW_PORT")
+elif [ "$1" = phone ]; then
+  export EXPO_PUBLIC_API_URL="http://${API_HOST:-localhost}:$API_PORT"
+  metro_host=localhost
+  if [ -n "${API_HOST:-}" ]; then metro_host=lan; fi
+  echo "Open in the development build: http://${API_HOST:-localhost}:$PREVIEW_PORT"
+  commands+=("expo start dev/phone --dev-client --scheme prumo --host $metro_host --port $PREVIEW_PORT")
 fi
 exec concurrently --kill-others --names api,worker,scheduler,metro "${commands[@]}"
