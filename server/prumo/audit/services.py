@@ -10,6 +10,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from prumo.audit.models import AuditLog
+from prumo.core.bulk import insert_records
 from prumo.core.events import publish_event
 from prumo.core.models import Membership, Record, Tenant, TenantRecord
 from prumo.core.roles import Audience
@@ -51,7 +52,7 @@ def log_changes(*, actor: Membership | None, action: str, changes: Sequence[Chan
         return
     first_record = changes[0].record
     tenant_id = first_record.id if isinstance(first_record, Tenant) else first_record.tenant_id
-    AuditLog.objects.bulk_create(
+    rows = [
         AuditLog(
             tenant_id=tenant_id,
             member_id=actor.id if actor else None,
@@ -63,7 +64,8 @@ def log_changes(*, actor: Membership | None, action: str, changes: Sequence[Chan
             after=change.after,
         )
         for change in changes
-    )
+    ]
+    insert_records(rows)
     ids_by_audience: dict[Audience, list[UUID]] = defaultdict(list)
     for change in changes:
         ids_by_audience[change.record.get_audience()].append(change.record.id)

@@ -107,6 +107,10 @@ def add_contract_consumption(*, tenant_id: UUID, consumptions: Mapping[UUID, Con
         contract.consumed_minutes += consumptions[contract.id].minutes
         contract.consumed_value += consumptions[contract.id].value
         notify_budget_reached(contract)
-    Contract.objects.bulk_update(
-        contracts, ["consumed_minutes", "consumed_value", "notified_percent"]
+    # An upsert on the primary key: `bulk_update` builds one CASE branch per row and column.
+    Contract.objects.bulk_create(
+        contracts,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["consumed_minutes", "consumed_value", "notified_percent"],
     )

@@ -1,4 +1,0 @@
-export type ImportRoutes = {
-  Imports: undefined;
-  ImportDetail: { id: string };
-};
