@@ -6,19 +6,21 @@ import Clock from 'lucide-react-native/icons/clock';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Wallet from 'lucide-react-native/icons/wallet';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Role } from '../api/types';
 import { Icon } from '../components/ui/Icon';
 import { useMe } from '../hooks/session/useMe';
-import { useMeRefresh } from '../hooks/session/useMeRefresh';
+import { FinanceScreen } from '../screens/finance/FinanceScreen';
+import { CalendarScreen } from '../screens/scheduling/CalendarScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/home/MoreScreen';
+import { OrdersTabScreen } from '../screens/orders/OrdersScreen';
+import { TimeEntriesScreen } from '../screens/timesheets/TimeEntriesScreen';
 import { useTheme } from '../theme/ThemeProvider';
 import { TYPOGRAPHY } from '../theme/tokens';
-import type { Domain } from './domain';
-import { DOMAINS } from './domains';
 import type { TabParamList } from './types';
 
 type TabName = keyof TabParamList;
@@ -26,19 +28,13 @@ type TabName = keyof TabParamList;
 const Tabs = createBottomTabNavigator<TabParamList>();
 const TAB_BAR_HEIGHT = 58;
 
-const TAB_SCREENS: NonNullable<Domain['tabs']> = Object.assign(
-  { HomeTab: HomeScreen, MoreTab: MoreScreen },
-  ...DOMAINS.map((domain) => domain.tabs),
-);
-const SESSION_HOOKS = DOMAINS.flatMap((domain) => domain.sessionHooks ?? []);
-
-const TAB_ICONS: Record<TabName, LucideIcon> = {
-  HomeTab: House,
-  HoursTab: Clock,
-  CalendarTab: CalendarDays,
-  FinanceTab: Wallet,
-  OrdersTab: ClipboardList,
-  MoreTab: LayoutGrid,
+const TABS: Record<TabName, { icon: LucideIcon; screen: ComponentType }> = {
+  HomeTab: { icon: House, screen: HomeScreen },
+  HoursTab: { icon: Clock, screen: TimeEntriesScreen },
+  CalendarTab: { icon: CalendarDays, screen: CalendarScreen },
+  FinanceTab: { icon: Wallet, screen: FinanceScreen },
+  OrdersTab: { icon: ClipboardList, screen: OrdersTabScreen },
+  MoreTab: { icon: LayoutGrid, screen: MoreScreen },
 };
 
 const TABS_BY_ROLE: Record<Role, TabName[]> = {
@@ -52,8 +48,6 @@ export function RoleTabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { role } = useMe();
-  useMeRefresh();
-  SESSION_HOOKS.forEach((runHook) => runHook());
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
@@ -61,13 +55,14 @@ export function RoleTabs() {
         title: t(`home.tabs.${route.name}`),
         tabBarIcon: ({ focused }) => (
           <Icon
-            icon={TAB_ICONS[route.name]}
+            icon={TABS[route.name].icon}
             size={22}
             color={focused ? 'brandText' : 'textSecondary'}
           />
         ),
         tabBarActiveTintColor: colors.brandText,
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
           ...TYPOGRAPHY.caption,
@@ -78,10 +73,9 @@ export function RoleTabs() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       })}
     >
-      {TABS_BY_ROLE[role].map((name) => {
-        const TabScreen = TAB_SCREENS[name];
-        return TabScreen && <Tabs.Screen key={name} name={name} component={TabScreen} />;
-      })}
+      {TABS_BY_ROLE[role].map((name) => (
+        <Tabs.Screen key={name} name={name} component={TABS[name].screen} />
+      ))}
     </Tabs.Navigator>
   );
 }

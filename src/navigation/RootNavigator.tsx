@@ -11,15 +11,15 @@ import { SignInScreen } from '../screens/session/SignInScreen';
 import { TenantEntryScreen } from '../screens/session/TenantEntryScreen';
 import { useAppSelector } from '../state/store';
 import { useTheme } from '../theme/ThemeProvider';
-import type { ScreenMap } from './domain';
-import { DOMAINS } from './domains';
 import { navigationRef } from './navigationRef';
 import { RoleTabs } from './RoleTabs';
+import { MEMBER_SCREENS, PUBLIC_SCREENS, type ScreenMap } from './screens';
+import { SessionTasks } from './SessionTasks';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-function renderScreens(screens: ScreenMap = {}): ReactElement[] {
+function renderScreens(screens: ScreenMap): ReactElement[] {
   return Object.entries(screens).map(([name, component]) => (
     <Stack.Screen
       key={name}
@@ -59,10 +59,10 @@ export function RootNavigator() {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={startHandlingLinks}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {renderScreens(me ? { Tabs: RoleTabs } : signedOutScreen)}
-          {me && DOMAINS.flatMap((domain) => renderScreens(domain.screens))}
-          {DOMAINS.flatMap((domain) => renderScreens(domain.publicScreens))}
+          {renderScreens(me ? { Tabs: RoleTabs, ...MEMBER_SCREENS } : signedOutScreen)}
+          {renderScreens(PUBLIC_SCREENS)}
         </Stack.Navigator>
+        {me && <SessionTasks />}
       </NavigationContainer>
     </MeContext>
   );

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import type { ShiftPrefill } from '../navigation/params/scheduling';
+import type { ShiftPrefill } from '../navigation/types';
 import { addDays, convertMinutesToTime, convertTimeToMinutes, type ZonedDateTime } from './dates';
 import { getDurationMinutes, getWeekdayIndex, type Shift } from './shifts';
 import { optionalChoice, requiredChoice } from './validation';

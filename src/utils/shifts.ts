@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { Schemas } from '../api/types';
-import type { TimeEntryPrefill } from '../navigation/params/timesheets';
+import type { TimeEntryPrefill } from '../navigation/types';
 import { addDays, convertTimeToMinutes, convertToInstant, type Period } from './dates';
 
 export type Shift = Schemas['Shift'];

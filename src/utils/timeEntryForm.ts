@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { Schemas } from '../api/types';
-import type { TimeEntryPrefill } from '../navigation/params/timesheets';
+import type { TimeEntryPrefill } from '../navigation/types';
 import type { Coordinates } from '../services/location';
 import { formatDecimalInput } from './numbers';
 import { calculateWorkedMinutes, type EntryInterval } from './timeEntryValue';

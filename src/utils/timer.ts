@@ -1,5 +1,5 @@
 /** The work timer's rules. Every instant is in milliseconds since the epoch. */
-import type { TimeEntryPrefill } from '../navigation/params/timesheets';
+import type { TimeEntryPrefill } from '../navigation/types';
 import { convertToZone } from './dates';
 
 type TimerContext = {

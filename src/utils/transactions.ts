@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { t } from 'i18next';
 
 import type { Schemas } from '../api/types';
-import type { TransactionFilters } from '../navigation/params/finance';
+import type { TransactionFilters } from '../navigation/types';
 import { formatCurrency } from './numbers';
 import { joinDetails } from './text';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { ShiftPrefill } from '../../navigation/params/scheduling';
+import type { ShiftPrefill } from '../../navigation/types';
 import { Fab } from '../ui/Fab';
 
 export function CreateShiftButton(prefill: ShiftPrefill) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useBalanceHistory } from '../../hooks/finance/useLedger';
-import type { TransactionFilters } from '../../navigation/params/finance';
+import type { TransactionFilters } from '../../navigation/types';
 import type { Period } from '../../utils/dates';
 import { hasFilters } from '../../utils/transactions';
 import { QueryView } from '../feedback/QueryView';

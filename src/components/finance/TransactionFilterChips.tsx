@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCategoryNames } from '../../hooks/finance/useLedger';
-import type { TransactionFilters } from '../../navigation/params/finance';
+import type { TransactionFilters } from '../../navigation/types';
 import { ContractPicker } from '../pickers/ContractPicker';
 import { Picker } from '../pickers/Picker';
 import { Chip, ChipRow } from '../ui/Chip';

@@ -8,7 +8,7 @@ import type { Schemas } from '../../api/types';
 import { useTransactions, useTransactionTotals } from '../../hooks/finance/useLedger';
 import { useToday } from '../../hooks/session/useMe';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { TransactionFilters } from '../../navigation/params/finance';
+import type { TransactionFilters } from '../../navigation/types';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { OfflineHint } from '../feedback/OfflineHint';
 import { PagedList } from '../layout/PagedList';

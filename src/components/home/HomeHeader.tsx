@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +7,7 @@ import { useMe } from '../../hooks/session/useMe';
 import { SPACING } from '../../theme/tokens';
 import { convertToZone } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
@@ -19,7 +19,7 @@ function getPartOfDay(timeZone: string): 'morning' | 'afternoon' | 'evening' {
   return time < '12:00' ? 'morning' : 'afternoon';
 }
 
-export function HomeHeader({ children }: { children: ReactNode }) {
+export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, tenant } = useMe();
@@ -40,7 +40,7 @@ export function HomeHeader({ children }: { children: ReactNode }) {
         label={t('home.assistant')}
         onPress={() => navigation.navigate('Assistant')}
       />
-      {children}
+      <NotificationBell />
     </Row>
   );
 }

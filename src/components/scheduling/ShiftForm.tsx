@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrderOptions } from '../../hooks/orders/useOrderOptions';
 import { useShiftForm } from '../../hooks/scheduling/useShiftForm';
 import { useToday } from '../../hooks/session/useMe';
-import type { ShiftPrefill } from '../../navigation/params/scheduling';
+import type { ShiftPrefill } from '../../navigation/types';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { formatDuration } from '../../utils/numbers';
 import { formatOrderNumber } from '../../utils/orders';

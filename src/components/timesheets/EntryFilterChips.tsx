@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRole } from '../../hooks/session/useMe';
 import { useTimeEntrySummary } from '../../hooks/timesheets/useTimeEntries';
-import type { TimeEntryFilters } from '../../navigation/params/timesheets';
+import type { TimeEntryFilters } from '../../navigation/types';
 import { ContractPicker } from '../pickers/ContractPicker';
 import { MemberPicker } from '../pickers/MemberPicker';
 import { OrderPicker } from '../pickers/OrderPicker';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { useTimeEntrySummary } from '../../hooks/timesheets/useTimeEntries';
-import type { TimeEntryFilters } from '../../navigation/params/timesheets';
+import type { TimeEntryFilters } from '../../navigation/types';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';

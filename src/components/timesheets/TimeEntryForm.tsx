@@ -9,7 +9,7 @@ import { useCheckIn } from '../../hooks/timesheets/useCheckIn';
 import { useEntryPrice, type EntryDraft } from '../../hooks/timesheets/useEntryPrice';
 import { useSaveTimeEntry } from '../../hooks/timesheets/useSaveTimeEntry';
 import { useForm } from '../../hooks/useForm';
-import type { TimeEntryPrefill } from '../../navigation/params/timesheets';
+import type { TimeEntryPrefill } from '../../navigation/types';
 import { addDays } from '../../utils/dates';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';

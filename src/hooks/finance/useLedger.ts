@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api/types';
-import type { TransactionFilters } from '../../navigation/params/finance';
+import type { TransactionFilters } from '../../navigation/types';
 import type { Period } from '../../utils/dates';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';

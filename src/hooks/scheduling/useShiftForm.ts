@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../components/feedback/FeedbackContext';
-import type { ShiftPrefill } from '../../navigation/params/scheduling';
+import type { ShiftPrefill } from '../../navigation/types';
 import { convertToZone } from '../../utils/dates';
 import { buildShiftValues, shiftSchema } from '../../utils/shiftForm';
 import { convertToInstants, type Shift } from '../../utils/shifts';

@@ -1,5 +1,5 @@
 import type { QueryParams } from '../../api/types';
-import type { TimeEntryFilters } from '../../navigation/params/timesheets';
+import type { TimeEntryFilters } from '../../navigation/types';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { usePagedQuery } from '../api/usePagedQuery';

@@ -4,8 +4,7 @@ import { RecordLoader } from '../../components/layout/RecordLoader';
 import { ShiftForm } from '../../components/scheduling/ShiftForm';
 import { useOrder } from '../../hooks/orders/useOrders';
 import { useShift } from '../../hooks/scheduling/useShifts';
-import type { ShiftPrefill } from '../../navigation/params/scheduling';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps, ShiftPrefill } from '../../navigation/types';
 
 type Props = ScreenProps<'ShiftEditor'>;
 
