@@ -1,9 +1,11 @@
-from typing import Any, TypeVar
+from functools import cached_property
+from typing import Any, TypeAlias, TypeVar
 
 from django.db.models import Model
 from rest_framework import serializers
 
 ModelT = TypeVar("ModelT", bound=Model)
+Field: TypeAlias = "serializers.Field[Any, Any, Any, Any]"
 
 
 class InputSerializer(serializers.Serializer[Any]):
@@ -14,21 +16,31 @@ class CreateSerializer(InputSerializer):
     client_id = serializers.UUIDField(required=False)
 
 
-class ReadOnlyFieldsMixin(serializers.Serializer[Any]):
-    """Marks every field read-only, which makes it required in the generated TypeScript type."""
+class OutputSerializer(serializers.Serializer[Any]):
+    """A response body built from any object or mapping."""
 
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+    def get_fields(self) -> dict[str, Field]:
+        """Mark every field read-only, which makes it required in the generated TypeScript type."""
         fields = super().get_fields()
         for field in fields.values():
             field.read_only = True
         return fields
 
+    @cached_property
+    def field_sources(self) -> list[tuple[str, Field, str]]:
+        return [(name, field, str(field.source)) for name, field in self.fields.items()]
 
-class OutputSerializer(ReadOnlyFieldsMixin):
-    """A response body built from any object or mapping."""
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        """Read stored attributes directly: DRF's general lookup is half the cost of a list."""
+        attributes = instance if isinstance(instance, dict) else getattr(instance, "__dict__", {})
+        data = {}
+        for name, field, source in self.field_sources:
+            value = attributes[source] if source in attributes else field.get_attribute(instance)
+            data[name] = None if value is None else field.to_representation(value)
+        return data
 
 
-class ModelOutputSerializer(ReadOnlyFieldsMixin, serializers.ModelSerializer[ModelT]):
+class ModelOutputSerializer(OutputSerializer, serializers.ModelSerializer[ModelT]):
     """A response body built from a model instance."""
 
 

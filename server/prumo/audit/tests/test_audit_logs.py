@@ -1,5 +1,4 @@
 import datetime
-from uuid import uuid4
 
 import pytest
 
@@ -60,7 +59,12 @@ def test_row_of_a_time_entry_names_its_owner(admin, provider):
         (Entity.TIME_ENTRY, "start", "08:00:00", "08:00"),
         (Entity.TIME_ENTRY, "minutes", 270, "4h 30"),
         (Entity.TIME_ENTRY, "kind", "piecework", "Empreitada"),
-        (Entity.TIME_ENTRY, "contract_id", str(uuid4()), "Registro excluído"),
+        (
+            Entity.TIME_ENTRY,
+            "contract_id",
+            "00000000-0000-4000-8000-000000000000",
+            "Registro excluído",
+        ),
         (Entity.TRANSACTION, "paid", False, "Não"),
         (Entity.TENANT, "logo_checksum", "9f86d081", "Imagem enviada"),
         (Entity.TENANT, "time_zone", "America/Sao_Paulo", "São Paulo"),
