@@ -5,6 +5,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 django_stubs_ext.monkeypatch()
 
@@ -113,6 +114,39 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_PREFIX}:",
     "max_retries": 0,
     "socket_connect_timeout": 1,
+}
+
+# crontab() is every minute. Times are UTC.
+CELERY_BEAT_SCHEDULE = {
+    "send-account-mail": {
+        "task": "prumo.accounts.tasks.send_account_mail",
+        "schedule": crontab(),
+    },
+    "resume-stalled-imports": {
+        "task": "prumo.imports.tasks.resume_stalled_imports",
+        "schedule": crontab(),
+    },
+    # Hourly, because each tenant's day starts in its own time zone.
+    "send-overdue-notifications": {
+        "task": "prumo.finance.tasks.send_overdue_notifications",
+        "schedule": crontab(minute="5"),
+    },
+    "process-deletion-requests": {
+        "task": "prumo.privacy.tasks.process_deletion_requests",
+        "schedule": crontab(minute="10"),
+    },
+    "purge-expired-credentials": {
+        "task": "prumo.accounts.tasks.purge_expired_credentials",
+        "schedule": crontab(minute="15"),
+    },
+    "purge-expired-import-rows": {
+        "task": "prumo.imports.tasks.purge_expired_import_rows",
+        "schedule": crontab(minute="20"),
+    },
+    "purge-assistant-history": {
+        "task": "prumo.assistant.tasks.purge_assistant_history",
+        "schedule": crontab(hour="6", minute="25"),
+    },
 }
 
 LOGGING = {

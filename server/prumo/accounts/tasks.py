@@ -2,7 +2,6 @@ from celery import shared_task
 from django.db import transaction
 from django.utils import timezone
 
-from config import celery_app
 from prumo.accounts.mail import send_due_mail
 from prumo.accounts.models import AttemptCounter, Invitation, PasswordReset
 from prumo.core.authentication import SESSION_IDLE_TIMEOUT
@@ -27,13 +26,3 @@ def purge_expired_credentials() -> None:
 def enqueue_account_mail() -> None:
     """Start sending after commit. If Redis is down, the next periodic run sends the mail."""
     transaction.on_commit(lambda: send_account_mail.delay(), robust=True)
-
-
-celery_app.conf.beat_schedule["send-account-mail"] = {
-    "task": "prumo.accounts.tasks.send_account_mail",
-    "schedule": 60,
-}
-celery_app.conf.beat_schedule["purge-expired-credentials"] = {
-    "task": "prumo.accounts.tasks.purge_expired_credentials",
-    "schedule": 60 * 60,
-}

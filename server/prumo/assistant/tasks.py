@@ -1,7 +1,5 @@
 from celery import shared_task
-from celery.schedules import crontab
 
-from config import celery_app
 from prumo.assistant.services import purge_old_messages
 from prumo.core.models import Tenant
 from prumo.core.tenancy import tenant_transaction
@@ -12,9 +10,3 @@ def purge_assistant_history() -> None:
     for tenant_id in Tenant.objects.values_list("id", flat=True):
         with tenant_transaction(tenant_id):
             purge_old_messages(tenant_id=tenant_id)
-
-
-celery_app.conf.beat_schedule["purge-assistant-history"] = {
-    "task": "prumo.assistant.tasks.purge_assistant_history",
-    "schedule": crontab(hour="6", minute="20"),
-}

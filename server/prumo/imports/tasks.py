@@ -7,7 +7,6 @@ from celery.exceptions import OperationalError as BrokerError
 from django.db import OperationalError
 from django.utils import timezone
 
-from config import celery_app
 from prumo.core.models import Tenant
 from prumo.core.tenancy import tenant_transaction
 from prumo.imports.models import UNFINISHED_STATUSES, TimeEntryImport
@@ -61,13 +60,3 @@ def purge_expired_import_rows() -> None:
     for tenant_id in Tenant.objects.values_list("id", flat=True):
         with tenant_transaction(tenant_id):
             purge_rejected_rows(tenant_id=tenant_id)
-
-
-celery_app.conf.beat_schedule["resume-stalled-imports"] = {
-    "task": "prumo.imports.tasks.resume_stalled_imports",
-    "schedule": 60,
-}
-celery_app.conf.beat_schedule["purge-expired-import-rows"] = {
-    "task": "prumo.imports.tasks.purge_expired_import_rows",
-    "schedule": 60 * 60,
-}

@@ -5,7 +5,6 @@ from uuid import UUID
 from celery import shared_task
 from django.db import transaction
 
-from config import celery_app
 from prumo.core.models import User
 from prumo.privacy.mail import send_completion_mail, send_request_mail
 from prumo.privacy.services.requests import process_deletion_request
@@ -38,9 +37,3 @@ def process_deletion_requests() -> None:
             # The error's text is not logged, because it can contain personal data.
             frames = "".join(traceback.format_tb(error.__traceback__))
             logger.error("Deletion failed: user_id=%s error=%s\n%s", user_id, type(error), frames)
-
-
-celery_app.conf.beat_schedule["process-deletion-requests"] = {
-    "task": "prumo.privacy.tasks.process_deletion_requests",
-    "schedule": 60 * 60,
-}
