@@ -99,7 +99,10 @@ def match_contract(row: ParsedRow, contracts_by_name: dict[str, list[Contract]])
 
 def add_rule_errors(row: ParsedRow, errors: Sequence[RuleError]) -> None:
     for error in errors:
-        row.errors.append(RowError(error.code, next(iter(error.fields), None), error.message))
+        message = error.message
+        if error.code == "end_before_start":
+            message += " " + _("For work past midnight, write Yes in the column “Ends next day”.")
+        row.errors.append(RowError(error.code, next(iter(error.fields), None), message))
 
 
 def attach_draft(row: MatchedRow) -> None:

@@ -16,6 +16,7 @@ MINUTES_PER_DAY = 24 * 60
 MAX_QUANTITY = Decimal("999999999.99")
 # Without a unit, these breaks are more likely hours than minutes.
 AMBIGUOUS_BREAKS = (1, 2, 3)
+NO_BREAK_LABELS = {"sem", "semintervalo", "sempausa", "nao", "nenhum", "no", "nobreak"}
 # In the ends_next_day column: true when the end is before the start.
 AUTOMATIC_NEXT_DAY = "auto"
 
@@ -125,6 +126,8 @@ def find_duration_minutes(text: str) -> int | None:
 
 
 def parse_break(text: str) -> int:
+    if fold_label(text) in NO_BREAK_LABELS:
+        return 0
     minutes = find_duration_minutes(fold_text(text))
     if minutes is None or minutes > MINUTES_PER_DAY:
         raise CellError(_("is not a clear duration. Write it as 30 min or 1h30."))

@@ -24,6 +24,8 @@ class Column(StrEnum):
     QUANTITY = "quantity"
     NOTES = "notes"
     ENDS_NEXT_DAY = "ends_next_day"
+    # Stands in for CONTRACT in a file that has neither CONTRACT nor PROJECT.
+    CUSTOMER = "customer"
     # Columns of other trackers' exports.
     END_DATE = "end_date"
     PROJECT = "project"
@@ -46,21 +48,28 @@ TEMPLATE_COLUMNS = (*REQUIRED_COLUMNS, Column.QUANTITY, Column.NOTES, Column.END
 HEADER_NAMES = {
     Column.EMAIL: "email, email address, user email, endereço de email, email do colaborador, "
     "email do funcionário, email do prestador, email do técnico, email do usuário",
-    Column.DATE: "date, data, start date, data de início, data inicial, work date, day, dia",
-    Column.START: "start time, hora de início, horário de início, hora início, hora inicial, "
-    "start, início, entrada, hora de entrada, clock in, time in, begin, from, de",
-    Column.END: "end time, stop time, hora de término, horário de término, hora de fim, hora fim, "
-    "hora final, end, fim, término, saída, hora de saída, clock out, time out, finish, to, até",
+    Column.DATE: "date, data, start date, data de início, data inicial, work date, "
+    "data do serviço, data do trabalho, data do apontamento, day, dia",
+    Column.START: "start time, hora de início, horário de início, hora início, horário início, "
+    "hora inicial, horário inicial, start, início, entrada, hora de entrada, horário de entrada, "
+    "hora entrada, horário entrada, clock in, time in, begin, from, de",
+    Column.END: "end time, stop time, hora de término, horário de término, hora término, "
+    "horário término, hora de fim, horário de fim, hora fim, horário fim, hora final, "
+    "horário final, end, fim, término, saída, hora de saída, horário de saída, hora saída, "
+    "horário saída, clock out, time out, finish, to, até",
     Column.BREAK_MIN: "break min, break minutes, intervalo min, minutos de intervalo, pausa min, "
-    "break, intervalo, pausa, almoço, lunch",
+    "break, intervalo, pausa, break time, tempo de intervalo, tempo de pausa, descanso, "
+    "intervalo de almoço, almoço, lunch break, lunch",
     Column.KIND: "kind, tipo de apontamento, entry type, tipo, modalidade, type",
-    Column.CONTRACT: "contract, contrato, contract code, código do contrato",
+    Column.CONTRACT: "contract, contrato, contract code, código do contrato, "
+    "contrato/cliente, cliente/contrato",
     Column.QUANTITY: "quantity, quantidade, qty, qtd, qtde, quant, peças",
     Column.NOTES: "notes, observações, observação, obs, notas, note, description, descrição, "
     "comments, comentários",
     Column.ENDS_NEXT_DAY: "ends next day, termina no dia seguinte, next day, dia seguinte",
     Column.END_DATE: "end date, stop date, data de término, data final, data de fim",
     Column.PROJECT: "project, projeto",
+    Column.CUSTOMER: "customer, cliente, client",
     Column.DURATION: "duration, duração",
 }
 RANKED_COLUMNS_BY_HEADER = {
@@ -119,11 +128,8 @@ def match_header(titles: Sequence[str]) -> Header:
         (*match, index) for index, title in enumerate(titles) if (match := match_title(title))
     )
     indexes: dict[Column, int] = {}
-    repeated_titles = []
     for column, _rank, index in matches:
-        first_index = indexes.setdefault(column, index)
-        if first_index != index and fold_label(titles[first_index]) == fold_label(titles[index]):
-            repeated_titles.append(titles[index])
+        indexes.setdefault(column, index)
 
     project_index = indexes.pop(Column.PROJECT, None)
     has_duration = indexes.pop(Column.DURATION, None) is not None
@@ -131,4 +137,12 @@ def match_header(titles: Sequence[str]) -> Header:
     if Column.CONTRACT not in indexes and project_index is not None:
         indexes[Column.CONTRACT] = project_index
         is_tracker_export = has_duration or Column.END_DATE in indexes
+    if (customer_index := indexes.pop(Column.CUSTOMER, None)) is not None:
+        indexes.setdefault(Column.CONTRACT, customer_index)
+    repeated_titles = [
+        titles[index]
+        for _column, _rank, index in matches
+        for used_index in indexes.values()
+        if used_index != index and fold_label(titles[used_index]) == fold_label(titles[index])
+    ]
     return Header(titles, indexes, repeated_titles, is_tracker_export)

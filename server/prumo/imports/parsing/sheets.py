@@ -8,6 +8,7 @@ import zipfile
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import partial
 from itertools import islice, zip_longest
 from typing import Any
 
@@ -25,8 +26,9 @@ MAX_COLUMN_COUNT = 100
 EXCEL_MAX_ROW_COUNT = 1_048_576
 HEADER_SEARCH_ROW_COUNT = 30
 
-ENCODINGS = ["utf-8", "utf-8-sig", "cp1252", "utf-16"]
+ENCODINGS = ["utf-8", "utf-8-sig", "cp1252", "utf-16", "utf-16-le", "utf-16-be"]
 DELIMITERS = ",;\t|"
+LINE_BREAK = re.compile(r"[\r\n]")
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both .xls files and encrypted .xlsx files.
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -61,12 +63,16 @@ def decode_text(data: bytes) -> str:
 
 
 def iterate_csv_rows(text: str, delimiter: str) -> Iterator[NumberedRow]:
+    read_rows = partial(csv.reader, delimiter=delimiter, skipinitialspace=True)
     lines = io.StringIO(text, newline="")
-    # Without `strict`, an unclosed quote silently swallows the following rows.
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    row_number = 0
+    row_number = row_offset = 0
     try:
-        for row_number, cells in enumerate(reader, start=1):
+        for cells in read_rows(lines):
+            # Text after a closing quote is harmless, but an unclosed quote swallows later rows.
+            row_text, row_offset = text[row_offset : lines.tell()], lines.tell()
+            if LINE_BREAK.search(row_text.rstrip("\r\n")):
+                next(read_rows(io.StringIO(row_text, newline=""), strict=True))
+            row_number += 1
             if any(cells):
                 yield row_number, cells[:MAX_COLUMN_COUNT]
     except csv.Error as error:

@@ -17,6 +17,8 @@ from prumo.imports.parsing.sheets import HEADER_SEARCH_ROW_COUNT, NumberedRow, S
 from prumo.imports.parsing.text import fold_label, fold_text
 
 MAX_ROW_COUNT = 2_000
+# Higher, because people fill a kind or a formula far below their last entry.
+MAX_SKIPPED_ROW_COUNT = 20_000
 DATE_COLUMNS = (Column.DATE, Column.END_DATE)
 INVISIBLE_CHARACTERS = re.compile("[\x00\u200b-\u200f\u2060\ufeff]")
 EMPTY_MARKERS = {"-", "--", "–", "—", "n/a", "na", "null", "none", "nan"}
@@ -102,12 +104,15 @@ def clean_cell(column: Column, text: str) -> str:
     return "" if cleaned_text.lower() in EMPTY_MARKERS else cleaned_text
 
 
-def is_entry_row(cells: dict[str, str]) -> bool:
-    """False for totals, footers, repeated headers, and dates on which nobody worked."""
+def is_entry_row(cells: dict[str, str], texts: list[str]) -> bool:
+    """False for totals, footers, repeated headers, and dates on which nobody worked.
+
+    `texts` is the whole row, since the label of a total is often in an ignored column.
+    """
     if "@" in cells[Column.EMAIL]:
         return True
     has_time = any(char.isdigit() for char in cells[Column.START] + cells[Column.END])
-    return has_time and not any(TOTAL_LABEL.match(text) for text in cells.values())
+    return has_time and not any(TOTAL_LABEL.match(text.strip()) for text in texts)
 
 
 def collect_rows(candidate: Candidate) -> tuple[list[SourceRow], list[int]]:
@@ -121,14 +126,14 @@ def collect_rows(candidate: Candidate) -> tuple[list[SourceRow], list[int]]:
             column: clean_cell(column, texts[index]) if index < len(texts) else ""
             for column, index in header.indexes.items()
         }
-        if is_entry_row(cells):
+        if is_entry_row(cells, texts):
             has_extra_cells = is_csv and any(map(str.strip, texts[len(header.titles) :]))
             rows.append(
                 SourceRow(row_number=row_number, cells=cells, has_extra_cells=has_extra_cells)
             )
         elif any(cells.values()):
             skipped_row_numbers.append(row_number)
-        if max(len(rows), len(skipped_row_numbers)) > MAX_ROW_COUNT:
+        if len(rows) > MAX_ROW_COUNT or len(skipped_row_numbers) > MAX_SKIPPED_ROW_COUNT:
             message = _("The file is over the limit of 2,000 rows. Split it into smaller files.")
             raise RuleError("too_many_rows", message, field="file")
     if not rows:
@@ -161,6 +166,8 @@ def add_end_date(cells: dict[str, str]) -> None:
 def adapt_tracker_cells(cells: dict[str, str]) -> None:
     if fold_label(cells[Column.CONTRACT]) in NO_PROJECT_LABELS:
         cells[Column.CONTRACT] = ""
+    if cells.get(Column.NOTES) == "-":  # Toggl's empty description.
+        cells[Column.NOTES] = ""
     if Column.END_DATE not in cells:  # Kimai writes an overnight entry as 22:00 to 02:00.
         cells.setdefault(Column.ENDS_NEXT_DAY, AUTOMATIC_NEXT_DAY)
 

@@ -87,6 +87,11 @@ def test_break_spellings_give_the_same_minutes(text):
     assert parse_break(text) == 90
 
 
+@pytest.mark.parametrize("text", ["Sem intervalo", "não", "No"])
+def test_break_denied_in_words_is_zero(text):
+    assert parse_break(text) == 0
+
+
 @pytest.mark.parametrize("text", ["1", "1,5", "0.5", "-30", "almoço"])
 def test_break_with_an_unclear_unit_is_refused(text):
     with pytest.raises(CellError):

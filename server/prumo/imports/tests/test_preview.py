@@ -73,6 +73,12 @@ def test_row_lists_all_its_errors(importer):
     ]
 
 
+def test_overnight_row_names_the_column_to_fill(importer):
+    preview = importer.preview_file(build_csv("ana@example.com,2026-03-04,22:00,02:00,0,,"))
+
+    assert "“Ends next day”" in preview["rows"][0]["errors"][0]["message"]
+
+
 def test_preview_stores_nothing(importer):
     importer.preview_file(read_sample("clean.csv"))
 

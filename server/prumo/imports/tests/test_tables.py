@@ -51,7 +51,7 @@ def build_one_row_workbook(epoch=None, **values):
 
 
 @pytest.mark.parametrize("delimiter", [",", ";", "\t"])
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "cp1252", "utf-16"])
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "cp1252", "utf-16", "utf-16-le"])
 def test_encoding_and_delimiter_are_detected(encoding, delimiter):
     text = f"{HEADER}\r\n{VALID_ROW}Manutenção".replace(",", delimiter)
 
@@ -68,6 +68,12 @@ def test_totals_row_is_skipped_and_reported():
     table = read_table(build_csv(VALID_ROW, "Total,,,4:00,30,,"))
 
     assert (len(table.rows), table.skipped_row_numbers) == (1, [3])
+
+
+def test_totals_row_labelled_in_an_extra_column_is_skipped():
+    data = build_csv(f"Ana,{VALID_ROW}", "TOTAL,,,,4:00,30,,", header=f"Nome,{HEADER}")
+
+    assert read_table(data).skipped_row_numbers == [3]
 
 
 def test_date_order_can_be_overridden():
@@ -87,6 +93,35 @@ def test_unquoted_decimal_comma_is_a_row_error():
     data = build_csv(f"{VALID_ROW},2,5", header=f"{HEADER},quantity")
 
     assert [error.code for error in parse_file(data)[0].errors] == ["extra_cells"]
+
+
+@pytest.mark.parametrize(
+    ("cell", "expected_notes"),
+    [('"Troca, cabo" ', "Troca, cabo"), ('"Urgente" hoje', "Urgente hoje"), ('"A\nB"', "A\nB")],
+)
+def test_quoted_cell_is_read_as_a_spreadsheet_reads_it(cell, expected_notes):
+    data = build_csv(f"{VALID_ROW},{cell}", VALID_ROW, header=f"{HEADER},notes")
+
+    assert [row.notes for row in parse_file(data)] == [expected_notes, ""]
+
+
+def test_unclosed_quote_does_not_swallow_rows_up_to_the_next_quote():
+    data = build_csv(f'{VALID_ROW}"Aurora', VALID_ROW, f'{VALID_ROW}"Torre"')
+
+    with pytest.raises(ApiError) as error:
+        read_table(data)
+
+    assert error.value.code == "unreadable_file"
+
+
+def test_prefilled_rows_do_not_count_towards_the_row_limit():
+    assert len(parse_file(build_csv(VALID_ROW, *[",,,,0,hourly,"] * 2_500))) == 1
+
+
+def test_customer_column_stands_in_for_the_contract():
+    data = build_csv(f"{VALID_ROW}Aurora", header=HEADER.replace("contract", "Cliente"))
+
+    assert parse_file(data)[0].contract_name == "Aurora"
 
 
 def test_toggl_export_uses_the_project_as_contract():
