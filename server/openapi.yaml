@@ -2016,7 +2016,15 @@ paths:
   /me/data:
     get:
       operationId: me_data_retrieve
-      description: The caller's account, and their data in this company.
+      description: 'The caller''s account and data: in this company, or with `grant`
+        in every company.'
+      parameters:
+      - in: query
+        name: grant
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
       tags:
       - me
       security:
@@ -2028,6 +2036,34 @@ paths:
               schema:
                 type: object
                 additionalProperties: {}
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/data/grant:
+    post:
+      operationId: me_data_grant_create
+      description: Exchange the password for the `grant` of `GET /me/data`, valid
+        for 5 minutes.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DownloadGrant'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -6639,6 +6675,15 @@ components:
       required:
       - platform
       - token
+    DownloadGrant:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        grant:
+          type: string
+          readOnly: true
+      required:
+      - grant
     Entity:
       type: string
       enum:
@@ -8333,7 +8378,11 @@ components:
           items:
             type: string
           readOnly: true
+        company_count:
+          type: integer
+          readOnly: true
       required:
+      - company_count
       - only_admin_of
       - request
     PaginatedAnnouncementList:
@@ -8677,6 +8726,17 @@ components:
       required:
       - current_password
       - new_password
+    PasswordConfirmationRequest:
+      type: object
+      description: A request body or query string. `validated_data` holds a service's
+        keyword arguments.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - password
     PasswordResetConfirmRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's

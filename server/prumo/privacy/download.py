@@ -1,4 +1,4 @@
-"""A person's own copy of their account and of their data in one tenant, as JSON."""
+"""A person's own copy of their account and of their data in each tenant, as JSON."""
 
 import json
 from collections.abc import AsyncIterator, Iterator
@@ -30,21 +30,29 @@ def iterate_rows(table: PersonalTable, member: Membership) -> Iterator[dict[str,
         yield row._asdict()
 
 
-def iterate_json_fragments(member: Membership, user: User) -> Iterator[str]:
+def iterate_company_fragments(member: Membership) -> Iterator[str]:
     """Yield one JSON object, with a key per table and a line per row."""
-    account = {"name": user.name, "email": user.email, "language": user.language}
-    yield f'{{\n"generated_at": {encode_json(timezone.now())},\n'
-    yield f'"company": {encode_json(member.tenant.name)},\n"account": {encode_json(account)}'
+    yield f'{{\n"name": {encode_json(member.tenant.name)}'
     for table in PERSONAL_TABLES:
         yield f',\n"{table.name}": ['
         for index, row in enumerate(iterate_rows(table, member)):
             yield f"{',' if index else ''}\n  {encode_json(row)}"
         yield "]"
-    yield "\n}\n"
+    yield "\n}"
 
 
-def build_download_response(member: Membership, user: User) -> StreamingHttpResponse:
-    fragments = iterate_json_fragments(member, user)
+def iterate_json_fragments(user: User, members: list[Membership]) -> Iterator[str]:
+    account = {"name": user.name, "email": user.email, "language": user.language}
+    yield f'{{\n"generated_at": {encode_json(timezone.now())},\n'
+    yield f'"account": {encode_json(account)},\n"companies": ['
+    for index, member in enumerate(members):
+        yield ", " if index else ""
+        yield from iterate_company_fragments(member)
+    yield "]\n}\n"
+
+
+def build_download_response(user: User, members: list[Membership]) -> StreamingHttpResponse:
+    fragments = iterate_json_fragments(user, members)
 
     @sync_to_async
     def join_next_batch() -> str:

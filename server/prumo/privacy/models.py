@@ -1,9 +1,10 @@
 import datetime
 
 from django.db import models
+from django.utils import timezone
 
 from prumo.core.entities import Entity
-from prumo.core.models import Membership, TenantRecord
+from prumo.core.models import Membership, Record, TenantRecord
 from prumo.core.roles import ADMIN_ONLY, Audience
 
 WITHDRAWAL_PERIOD = datetime.timedelta(days=7)
@@ -50,3 +51,20 @@ class DeletionRequest(TenantRecord):
     @property
     def due_on(self) -> datetime.date:
         return (self.requested_at + COMPLETION_PERIOD).astimezone(self.tenant.zone_info).date()
+
+
+class DeletionMailKind(models.TextChoices):
+    REQUESTED = "requested"
+    COMPLETED = "completed"
+
+
+class DeletionMail(Record):
+    """An unsent mail. It holds its own `email`, because it outlives the account."""
+
+    kind = models.CharField(max_length=10, choices=DeletionMailKind)
+    email = models.EmailField(unique=True)
+    language = models.CharField(max_length=5)
+    next_send_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return self.kind

@@ -1,7 +1,8 @@
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from prumo.accounts.selectors import get_account, has_other_admin
 from prumo.core.models import Membership, User
+from prumo.core.roles import Role
 from prumo.privacy.models import DeletionRequest, DeletionStatus
 
 
@@ -32,14 +33,19 @@ def find_own_request(actor: Membership) -> DeletionRequest | None:
 
 
 def select_account_members(user: User) -> QuerySet[Membership]:
-    """The account's memberships, and the invitations sent to it before its deletion request."""
-    is_covered = Q(user=user)
-    if user.deletion_requested_at:
-        is_covered |= Q(email=user.email, created_at__lte=user.deletion_requested_at)
+    """Leaves out unaccepted invitations: their admins must not learn that the account exists."""
     # Tenant order keeps the locks of two accounts from crossing.
-    return Membership.objects.filter(is_covered).select_related("tenant").order_by("tenant_id")
+    return Membership.objects.filter(user=user).select_related("tenant").order_by("tenant_id")
+
+
+def find_reader_language(member: Membership) -> str | None:
+    """Return the language of the tenant's oldest active admin other than `member`."""
+    admins = Membership.objects.filter(
+        tenant_id=member.tenant_id, role=Role.ADMIN, active=True, user__isnull=False
+    )
+    other_admins = admins.exclude(id=member.id).order_by("created_at", "id")
+    return other_admins.values_list("user__language", flat=True).first()
 
 
 def is_only_admin(member: Membership) -> bool:
-    can_administer = member.is_admin and member.active and member.user_id is not None
-    return can_administer and not has_other_admin(member)
+    return member.is_admin and member.active and not has_other_admin(member)

@@ -5,10 +5,21 @@ from prumo.core.serializers import InputSerializer, ModelOutputSerializer, Outpu
 from prumo.privacy.models import DeletionRequest, DeletionStatus
 
 
-class DeletionRequestCreateSerializer(InputSerializer):
+class PasswordConfirmationSerializer(InputSerializer):
+    password = NameField(trim_whitespace=False)
+
+
+class DownloadGrantSerializer(OutputSerializer):
+    grant = serializers.CharField()
+
+
+class DownloadQuerySerializer(InputSerializer):
+    grant = NameField(required=False)
+
+
+class DeletionRequestCreateSerializer(PasswordConfirmationSerializer):
     """`close_company` confirms that each company whose only admin is the caller closes."""
 
-    password = NameField(trim_whitespace=False)
     close_company = serializers.BooleanField(required=False)
 
 
@@ -38,3 +49,4 @@ class DeletionRequestSerializer(ModelOutputSerializer[DeletionRequest]):
 class OwnDeletionStateSerializer(OutputSerializer):
     request = DeletionRequestSerializer(allow_null=True)
     only_admin_of = serializers.ListField(child=serializers.CharField())
+    company_count = serializers.IntegerField()

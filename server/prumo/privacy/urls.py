@@ -9,6 +9,7 @@ router.register("deletion-requests", DeletionRequestViewSet)
 urlpatterns = [
     *router.urls,
     path("me/data", OwnDataViewSet.as_view({"get": "download"})),
+    path("me/data/grant", OwnDataViewSet.as_view({"post": "create_grant"})),
     path("me/deletion-request", OwnDataViewSet.as_view({"get": "retrieve", "post": "create"})),
     path("me/deletion-request/withdraw", OwnDataViewSet.as_view({"post": "withdraw"})),
 ]

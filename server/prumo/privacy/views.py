@@ -11,6 +11,7 @@ from prumo.accounts.services.passwords import verify_password
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
 from prumo.privacy.download import build_download_response
+from prumo.privacy.grants import create_download_grant, verify_download_grant
 from prumo.privacy.models import DeletionRequest
 from prumo.privacy.records import build_payment_records_response, build_time_records_response
 from prumo.privacy.selectors import (
@@ -22,16 +23,21 @@ from prumo.privacy.selectors import (
 from prumo.privacy.serializers import (
     DeletionRequestCreateSerializer,
     DeletionRequestSerializer,
+    DownloadGrantSerializer,
+    DownloadQuerySerializer,
     OwnDeletionStateSerializer,
+    PasswordConfirmationSerializer,
 )
 from prumo.privacy.services.requests import request_deletion, withdraw_deletion_request
-from prumo.privacy.tasks import enqueue_request_confirmation
+from prumo.privacy.tasks import enqueue_deletion_mail
 
 CSV_RESPONSES = {(200, "text/csv"): OpenApiTypes.STR}
 
 
 class OwnDataViewSet(TenantViewSet[DeletionRequest]):
-    allowed_roles = dict.fromkeys(["retrieve", "create", "withdraw", "download"], ALL_ROLES)
+    allowed_roles = dict.fromkeys(
+        ["retrieve", "create", "withdraw", "create_grant", "download"], ALL_ROLES
+    )
 
     @extend_schema(responses=OwnDeletionStateSerializer)
     def retrieve(self, request: Request) -> Response:
@@ -39,6 +45,7 @@ class OwnDataViewSet(TenantViewSet[DeletionRequest]):
         state = {
             "request": find_own_request(self.actor),
             "only_admin_of": [member.tenant.name for member in members if is_only_admin(member)],
+            "company_count": len(members),
         }
         return Response(OwnDeletionStateSerializer(state).data)
 
@@ -53,7 +60,7 @@ class OwnDataViewSet(TenantViewSet[DeletionRequest]):
         user = get_account(self.actor)
         is_created = request_deletion(user=user, **values)
         if is_created:
-            enqueue_request_confirmation(user)
+            enqueue_deletion_mail()
         status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
         return Response(DeletionRequestSerializer(find_own_request(self.actor)).data, status_code)
 
@@ -62,10 +69,20 @@ class OwnDataViewSet(TenantViewSet[DeletionRequest]):
         withdraw_deletion_request(user=get_account(self.actor))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
-    @extend_schema(responses=OpenApiTypes.OBJECT)
+    @extend_schema(request=PasswordConfirmationSerializer, responses=DownloadGrantSerializer)
+    def create_grant(self, request: Request) -> Response:
+        """Exchange the password for the `grant` of `GET /me/data`, valid for 5 minutes."""
+        verify_password(member=self.actor, **self.validate_body(PasswordConfirmationSerializer))
+        return Response({"grant": create_download_grant(self.session)})
+
+    @extend_schema(parameters=[DownloadQuerySerializer], responses=OpenApiTypes.OBJECT)
     def download(self, request: Request) -> StreamingHttpResponse:
-        """The caller's account, and their data in this company."""
-        return build_download_response(self.actor, get_account(self.actor))
+        """The caller's account and data: in this company, or with `grant` in every company."""
+        user = get_account(self.actor)
+        if grant := self.validate_query(DownloadQuerySerializer).get("grant"):
+            verify_download_grant(session=self.session, grant=grant)
+            return build_download_response(user, list(select_account_members(user)))
+        return build_download_response(user, [self.actor])
 
 
 class DeletionRequestViewSet(mixins.ListModelMixin, TenantViewSet[DeletionRequest]):

@@ -2,6 +2,7 @@
 
 import datetime
 
+from django.conf import settings
 from django.db import transaction
 from django.utils import timezone, translation
 from django.utils.translation import gettext as _
@@ -19,13 +20,24 @@ from prumo.core.tenancy import tenant_transaction
 from prumo.notifications.registry import NotificationTemplate
 from prumo.notifications.services import notify_roles
 from prumo.payouts.selectors import summarize_owed_work
-from prumo.privacy.models import WITHDRAWAL_PERIOD, DeletionRequest, DeletionStatus
+from prumo.privacy.mail import cancel_mail, queue_mail
+from prumo.privacy.models import (
+    WITHDRAWAL_PERIOD,
+    DeletionMailKind,
+    DeletionRequest,
+    DeletionStatus,
+)
 from prumo.privacy.notification_templates import (
     DELETION_COMPLETED,
     DELETION_REQUESTED,
     DELETION_WITHDRAWN,
 )
-from prumo.privacy.selectors import find_open_request, is_only_admin, select_account_members
+from prumo.privacy.selectors import (
+    find_open_request,
+    find_reader_language,
+    is_only_admin,
+    select_account_members,
+)
 from prumo.privacy.services.erasure import erase_member
 
 
@@ -87,6 +99,7 @@ def request_deletion(*, user: User, close_company: bool = False) -> bool:
                 requested_at=user.deletion_requested_at,
                 closes_company=closes_company,
             )
+    queue_mail(user=user, kind=DeletionMailKind.REQUESTED)
     return True
 
 
@@ -102,6 +115,7 @@ def withdraw_deletion_request(*, user: User) -> None:
                 values = {"status": DeletionStatus.WITHDRAWN}
                 update_record(actor=member, record=request, values=values, action="withdrawn")
                 notify_admins(request, DELETION_WITHDRAWN)
+    cancel_mail(user)
     user.deletion_requested_at = None
     user.save(update_fields=["deletion_requested_at"])
 
@@ -112,12 +126,14 @@ def deactivate_colleagues(last_admin: Membership) -> None:
         set_member_active(actor=last_admin, member=colleague, active=False)
 
 
-def complete_request(request: DeletionRequest, removed_name: str) -> None:
+def complete_request(request: DeletionRequest) -> None:
     lock_admins(request.tenant_id)
     members = lock_members(tenant_id=request.tenant_id, member_ids=[request.member_id])
     request.member = members[request.member_id]
     if request.closes_company and not has_other_admin(request.member):
         deactivate_colleagues(request.member)
+    with translation.override(find_reader_language(request.member) or settings.LANGUAGE_CODE):
+        removed_name = _("Removed user")
     erase_member(member=request.member, removed_name=removed_name)
     values = {"status": DeletionStatus.COMPLETED, "completed_at": timezone.now()}
     update_record(actor=None, record=request, values=values, action="completed")
@@ -125,26 +141,24 @@ def complete_request(request: DeletionRequest, removed_name: str) -> None:
 
 
 @transaction.atomic
-def process_deletion_request(user: User) -> bool:
-    """Anonymise `user` in every tenant once the withdrawal period ends, and return whether it did.
+def process_deletion_request(user: User) -> None:
+    """Anonymise `user` in every tenant once the withdrawal period ends.
 
     A tenant that the account joined after its request is notified here.
     """
     lock_account(user)
     if user.deletion_requested_at is None:
-        return False
+        return
     is_due = timezone.now() >= user.deletion_requested_at + WITHDRAWAL_PERIOD
-    with translation.override(user.language):
-        removed_name = _("Removed user")
     for member in select_account_members(user):
         with tenant_transaction(member.tenant_id):
             request = find_open_request(member) or open_request(
                 member=member, requested_at=user.deletion_requested_at
             )
             if is_due:
-                complete_request(request, removed_name)
+                complete_request(request)
     if is_due:
         PasswordReset.objects.filter(email=user.email).delete()
         clear_account_attempts(user.email)
+        queue_mail(user=user, kind=DeletionMailKind.COMPLETED)
         user.delete()
-    return is_due

@@ -9,6 +9,7 @@ def create_request(member):
 
 ACCESS_RULES = [
     AccessRule("GET", "/me/data", ALL_ROLES),
+    AccessRule("POST", "/me/data/grant", ALL_ROLES),
     AccessRule("GET", "/me/deletion-request", ALL_ROLES),
     AccessRule("POST", "/me/deletion-request", ALL_ROLES),
     AccessRule("POST", "/me/deletion-request/withdraw", ALL_ROLES),

@@ -3,8 +3,9 @@ import datetime
 import time_machine
 from django.utils import timezone
 
+from prumo.core.roles import Role
 from prumo.core.tests.client import clear_connection_tenant, create_client
-from prumo.core.tests.factories import PASSWORD
+from prumo.core.tests.factories import PASSWORD, MemberFactory, TenantFactory
 from prumo.privacy.tasks import process_deletion_requests
 
 REMOVED_NAME = "Usuário removido"
@@ -28,3 +29,14 @@ def anonymize_member(member, **body):
     post_request(member, **body)
     run_job()
     member.refresh_from_db()
+
+
+def join_new_company(member):
+    """Add the account of `member` to a new tenant, and return that tenant's admin."""
+    admin = MemberFactory(tenant=TenantFactory(), role=Role.ADMIN)
+    MemberFactory(tenant=admin.tenant, user=member.user, name=member.name, email=member.email)
+    return admin
+
+
+def post_withdrawal(member):
+    return create_client(member).post("/me/deletion-request/withdraw")

@@ -5,13 +5,23 @@ from django.apps import apps
 from prumo.core.models import Membership
 from prumo.core.tests.client import create_client
 from prumo.core.tests.downloads import read_csv_records, read_stream
+from prumo.core.tests.factories import PASSWORD
 from prumo.payouts.tests.helpers import create_entry, post_payout
 from prumo.privacy.tables import PERSONAL_TABLES
-from prumo.privacy.tests.support import post_request
+from prumo.privacy.tests.support import join_new_company, post_request, travel_days
 
 
 def download_data(member):
     return read_stream(create_client(member).get("/me/data")).decode()
+
+
+def post_grant(client, password=PASSWORD):
+    return client.post("/me/data/grant", {"password": password}).json()
+
+
+def list_member_ids(response):
+    companies = json.loads(read_stream(response))["companies"]
+    return sorted(company["membership"][0]["id"] for company in companies)
 
 
 def export_records(admin, member, name):
@@ -35,11 +45,46 @@ def test_download_holds_the_account_and_own_entries(provider):
 
     data = json.loads(download_data(provider))
 
+    entries = data["companies"][0]["time_entries"]
     assert data["account"]["email"] == provider.email
-    assert [(entry["notes"], entry["checkin_lat"]) for entry in data["time_entries"]] == [
+    assert [(entry["notes"], entry["checkin_lat"]) for entry in entries] == [
         ('Quadro "B"', -23.5),
         ("", None),
     ]
+
+
+def test_download_with_a_grant_covers_every_company(provider):
+    join_new_company(provider)
+    client = create_client(provider)
+
+    response = client.get("/me/data", post_grant(client))
+
+    expected_ids = sorted(str(member.id) for member in provider.user.memberships.all())
+    assert list_member_ids(response) == expected_ids
+
+
+def test_download_without_a_grant_covers_only_the_sessions_company(provider):
+    join_new_company(provider)
+
+    assert list_member_ids(create_client(provider).get("/me/data")) == [str(provider.id)]
+
+
+def test_grant_needs_the_password(provider):
+    assert post_grant(create_client(provider), "wrong")["code"] == "wrong_password"
+
+
+def test_grant_of_another_session_is_refused(provider):
+    query = post_grant(create_client(provider))
+
+    assert create_client(provider).get("/me/data", query).json()["code"] == "invalid_grant"
+
+
+def test_grant_expires(provider):
+    client = create_client(provider)
+    query = post_grant(client)
+
+    with travel_days(1):
+        assert client.get("/me/data", query).json()["code"] == "invalid_grant"
 
 
 def test_download_of_an_admin_holds_nothing_about_colleagues(admin, provider):

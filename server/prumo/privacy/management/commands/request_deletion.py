@@ -7,7 +7,7 @@ from django.utils import translation
 from prumo.core.errors import RuleError
 from prumo.core.models import User
 from prumo.privacy.services.requests import request_deletion
-from prumo.privacy.tasks import enqueue_request_confirmation
+from prumo.privacy.tasks import enqueue_deletion_mail
 
 
 class Command(BaseCommand):
@@ -28,7 +28,7 @@ class Command(BaseCommand):
             raise CommandError(f"No account has email={email}")
         try:
             if request_deletion(user=user, close_company=close_company):
-                enqueue_request_confirmation(user)
+                enqueue_deletion_mail()
         except RuleError as error:
             raise CommandError(error.message) from error
         self.stdout.write(f"Deletion requested at {user.deletion_requested_at:%Y-%m-%d %H:%M} UTC")
