@@ -10,6 +10,8 @@ import { convertToApiError, type ApiError } from './errors';
 import type { Method, PathFor, RequestOptions, ResponseBody } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// A 5 MB file takes more than a minute on a weak mobile signal.
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 type CallOptions = {
   signal?: AbortSignal;
@@ -37,7 +39,6 @@ type Dependencies = { services: Services; store: AppStore; queryClient: QueryCli
 export function createApiClient({ services, store, queryClient }: Dependencies): ApiClient {
   const http = create({
     baseURL: services.apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     paramsSerializer: { indexes: null },
   });
@@ -70,7 +71,8 @@ export function createApiClient({ services, store, queryClient }: Dependencies):
   ): Promise<Body> {
     const token = options.token ?? getSessionToken();
     const { url, headers } = describeRequest(path, options);
-    if (options.body instanceof FormData) headers['Content-Type'] = 'multipart/form-data';
+    const isUpload = options.body instanceof FormData;
+    if (isUpload) headers['Content-Type'] = 'multipart/form-data';
     try {
       const response = await http.request<Body>({
         method,
@@ -78,6 +80,7 @@ export function createApiClient({ services, store, queryClient }: Dependencies):
         headers,
         data: options.body,
         signal: options.signal,
+        timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       });
       store.dispatch(setServerReachable(true));
       return response.data;

@@ -19,6 +19,8 @@ export type FormState = {
   submit: () => void;
   isSubmitting: boolean;
   isDirty: boolean;
+  /** The number of finished submissions, failed ones included. */
+  submitCount: number;
   /** The message of a failed submission. */
   error: string | undefined;
 };
@@ -52,6 +54,7 @@ export function useForm<Values extends FormikValues, Output>({
   const { t } = useTranslation();
   const { crashReporter } = useRuntime().services;
   const [failure, setFailure] = useState<{ error: ApiError; values: Values }>();
+  const [submitCount, setSubmitCount] = useState(0);
   const isSubmittingRef = useRef(false);
 
   const formik = useFormik<Values>({
@@ -98,6 +101,7 @@ export function useForm<Values extends FormikValues, Output>({
     setFailure(undefined);
     void submitForm().finally(() => {
       isSubmittingRef.current = false;
+      setSubmitCount((count) => count + 1);
     });
   }
 
@@ -113,6 +117,7 @@ export function useForm<Values extends FormikValues, Output>({
     submit,
     isSubmitting: formik.isSubmitting,
     isDirty: formik.dirty,
+    submitCount,
     error: getFormError(),
   };
 }

@@ -62,6 +62,7 @@ export function RoleTabs() {
         ),
         tabBarActiveTintColor: colors.brandText,
         tabBarInactiveTintColor: colors.textSecondary,
+        // Five scaled labels do not fit. This is already the default on iOS.
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {

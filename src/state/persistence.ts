@@ -8,12 +8,17 @@ const SESSION_KEY = '@prumo/session:v1';
 const TENANT_KEY = '@prumo/tenant:v1';
 const PREFERENCES_KEY = '@prumo/preferences:v1';
 
+/** A keystore can fail after an OS update. The app then starts signed out, instead of never. */
+function ignoreReadError<Value>(read: Promise<Value>): Promise<Value | null> {
+  return read.catch(() => null);
+}
+
 export async function loadState(tokenStore: TokenStore): Promise<Partial<RootState>> {
   const [storedToken, session, tenant, preferences] = await Promise.all([
-    tokenStore.getToken(),
-    readJson<Omit<SessionState, 'token'>>(SESSION_KEY),
-    readJson<RootState['tenant']>(TENANT_KEY),
-    readJson<Preferences>(PREFERENCES_KEY),
+    ignoreReadError(tokenStore.getToken()),
+    ignoreReadError(readJson<Omit<SessionState, 'token'>>(SESSION_KEY)),
+    ignoreReadError(readJson<RootState['tenant']>(TENANT_KEY)),
+    ignoreReadError(readJson<Preferences>(PREFERENCES_KEY)),
   ]);
   // The two stores are written separately, and the iOS keychain outlives an uninstall.
   const isSignedIn = session?.me && storedToken?.memberId === session.me.member_id;

@@ -59,11 +59,20 @@ function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** Hermes formats with the OS, which may ignore `hourCycle` and print `02:30 PM` or `24:30`. */
+function parseHour(hour: string, formattedText: string): string {
+  const dayPeriod = /[AP]M/i.exec(formattedText)?.[0].toUpperCase();
+  const hourOfDay = dayPeriod
+    ? (Number(hour) % 12) + (dayPeriod === 'PM' ? 12 : 0)
+    : Number(hour) % 24;
+  return String(hourOfDay).padStart(2, '0');
+}
+
 /** dayjs's timezone plugin is not used: it parses `toLocaleString` output, which Hermes rejects. */
 export function convertToZone(instant: string | number, timeZone: string): ZonedDateTime {
-  const [month, day, year, hour, minute] =
-    getZoneFormatter(timeZone).format(new Date(instant)).match(/\d+/g) ?? [];
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  const text = getZoneFormatter(timeZone).format(new Date(instant));
+  const [month, day, year, hour = '', minute] = text.match(/\d+/g) ?? [];
+  return { date: `${year}-${month}-${day}`, time: `${parseHour(hour, text)}:${minute}` };
 }
 
 export function convertToInstant({ date, time }: ZonedDateTime, timeZone: string): string {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { parseDecimalInput } from './numbers';
 
 export const NAME_MAX_LENGTH = 200;
-export const TEXT_MAX_LENGTH = 5_000;
+const TEXT_MAX_LENGTH = 5_000;
 const MAX_AMOUNT = '999999999.99';
 
 const requiredError = { error: () => t('common.validation.required') };

@@ -16,3 +16,19 @@ test('convertToInstant uses the offset after a daylight-saving change', () => {
 test('a Sunday belongs to the week that started on Monday', () => {
   expect(getWeekPeriod('2027-01-10')).toEqual({ date_from: '2027-01-04', date_to: '2027-01-10' });
 });
+
+test.each([
+  ['03/05/2026, 02:30\u202FPM', '14:30'],
+  ['03/05/2026, 12:30 AM', '00:30'],
+  ['03/05/2026, 12:30 PM', '12:30'],
+  ['03/05/2026, 24:30', '00:30'],
+])("convertToZone reads the OS's output %s as %s", (text, expectedTime) => {
+  const formatGetter = jest.spyOn(
+    Intl.DateTimeFormat.prototype as { format: unknown },
+    'format',
+    'get',
+  );
+  formatGetter.mockReturnValueOnce(() => text);
+
+  expect(convertToZone(0, 'America/Sao_Paulo').time).toBe(expectedTime);
+});

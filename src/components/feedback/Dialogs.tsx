@@ -2,6 +2,7 @@ import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { SheetFrame } from '../layout/Sheet';
 import { AppText } from '../ui/AppText';
@@ -10,6 +11,7 @@ import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import type { Confirmation, MenuAction } from './FeedbackContext';
+import { OfflineHint } from './OfflineHint';
 
 /** An overlay rather than a Modal, because iOS drops a Modal that opens while another closes. */
 function Dialog({ title, onClose, children }: ComponentProps<typeof SheetFrame>) {
@@ -58,6 +60,8 @@ export function ConfirmDialog({
 type MenuProps = { title: string; actions: MenuAction[]; onClose: () => void };
 
 export function MenuDialog({ title, actions, onClose }: MenuProps) {
+  const isOnline = useIsOnline();
+
   function handlePress(action: MenuAction): void {
     onClose();
     action.onPress();
@@ -67,7 +71,12 @@ export function MenuDialog({ title, actions, onClose }: MenuProps) {
     <Dialog title={title} onClose={onClose}>
       <ListCard>
         {actions.map((action) => (
-          <Touchable key={action.label} onPress={() => handlePress(action)} style={styles.action}>
+          <Touchable
+            key={action.label}
+            disabled={!isOnline && !action.worksOffline}
+            onPress={() => handlePress(action)}
+            style={styles.action}
+          >
             <Icon
               icon={action.icon}
               size={20}
@@ -83,6 +92,7 @@ export function MenuDialog({ title, actions, onClose }: MenuProps) {
           </Touchable>
         ))}
       </ListCard>
+      {actions.some((action) => !action.worksOffline) && <OfflineHint />}
     </Dialog>
   );
 }

@@ -12,6 +12,8 @@ export type MenuAction = {
   label: string;
   icon: LucideIcon;
   destructive?: boolean;
+  /** Keeps the action enabled without a connection. */
+  worksOffline?: boolean;
   onPress: () => void;
 };
 

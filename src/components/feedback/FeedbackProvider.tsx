@@ -30,8 +30,10 @@ export function FeedbackProvider({ children }: Props) {
     };
     return {
       showToast,
-      showMenu: (title, actions) =>
-        setDialog(<MenuDialog title={title} actions={actions} onClose={() => setDialog(null)} />),
+      showMenu: (title, actions) => {
+        Keyboard.dismiss();
+        setDialog(<MenuDialog title={title} actions={actions} onClose={() => setDialog(null)} />);
+      },
       confirm: (confirmation) =>
         new Promise((resolve) => {
           function handleAnswer(isConfirmed: boolean): void {
@@ -57,7 +59,8 @@ export function FeedbackProvider({ children }: Props) {
 
   return (
     <FeedbackContext value={feedback}>
-      <View aria-hidden={dialog !== null} style={styles.content}>
+      {/* If this view were flattened, each aria-hidden change would re-parent the native stack. */}
+      <View collapsable={false} aria-hidden={dialog !== null} style={styles.content}>
         {children}
       </View>
       {dialog}

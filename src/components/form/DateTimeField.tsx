@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { useToday } from '../../hooks/session/useMe';
 import { useRuntime } from '../../runtime';
@@ -14,12 +15,22 @@ type Props = FieldProps & { mode: 'date' | 'time'; value: string | null } & (
   );
 
 const DEFAULT_TIME = '08:00';
+// Below this window width, half a row cannot hold both a date and its icon.
+const MIN_DATE_ICON_WINDOW_WIDTH = 360;
 
 export const DateTimeField = memo(function DateTimeField(props: Props) {
   const { mode, value, onChange, ...fieldProps } = props;
   const { DateTimePicker } = useRuntime().services;
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = props.grow && width / fontScale < MIN_DATE_ICON_WINDOW_WIDTH;
+  const dateIcon = isNarrow ? undefined : Calendar;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
 
   function handleConfirm(pickedValue: string): void {
     setIsOpen(false);
@@ -30,9 +41,9 @@ export const DateTimeField = memo(function DateTimeField(props: Props) {
     <>
       <SelectField
         {...fieldProps}
-        icon={mode === 'date' ? Calendar : Clock}
+        icon={mode === 'date' ? dateIcon : Clock}
         valueLabel={value && mode === 'date' ? formatFullDate(value) : (value ?? undefined)}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         onClear={props.optional ? () => props.onChange(null) : undefined}
       />
       <DateTimePicker

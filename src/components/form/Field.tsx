@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { useScrollTarget } from './FieldScrollContext';
 
 export type FieldProps = {
   label: string;
@@ -40,11 +41,14 @@ export function Field({
 }
 
 export function FieldError({ error }: { error?: string }) {
+  const viewRef = useScrollTarget('fieldError', Boolean(error));
   if (!error) return null;
   return (
-    <AppText variant="secondary" color="danger" role="alert" aria-live="polite">
-      {error}
-    </AppText>
+    <View ref={viewRef} collapsable={false}>
+      <AppText variant="secondary" color="danger" role="alert" aria-live="polite">
+        {error}
+      </AppText>
+    </View>
   );
 }
 

@@ -72,7 +72,9 @@ export function FormScreen({
   );
   return (
     <Screen title={title} isEditor actions={actions} footer={footer}>
-      <ScrollBody refreshable={false}>{children}</ScrollBody>
+      <ScrollBody refreshable={false} submitCount={form.submitCount}>
+        {children}
+      </ScrollBody>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { useFieldStyles } from './Field';
+import { useScrollTarget } from './FieldScrollContext';
 
 export type InputBoxProps = Omit<
   TextInputProps,
@@ -39,8 +40,10 @@ export function InputBox({
   const fieldStyles = useFieldStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useScrollTarget('focusedInput', isFocused);
   return (
     <View
+      ref={boxRef}
       style={[
         fieldStyles.box,
         isFocused && fieldStyles.focusedBox,
@@ -80,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.textPrimary,
   },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  // Past maxHeight the input scrolls, which keeps its caret above the keyboard.
+  multiline: { minHeight: 88, maxHeight: 160, textAlignVertical: 'top' },
   button: { marginRight: -SPACING.md },
 }));

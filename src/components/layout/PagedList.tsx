@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PagedQuery } from '../../hooks/api/usePagedQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { Notice } from '../feedback/Notice';
 import { QueryFallback } from '../feedback/QueryView';
 import { SkeletonList } from '../feedback/SkeletonList';
 import { StateView, type StateViewProps } from '../feedback/StateView';
@@ -24,13 +25,15 @@ export function PagedList<Item extends { id: string }>({
   query,
   empty,
   onClearFilters,
+  header,
   ...listProps
 }: Props<Item>) {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh();
+  const items = query.error?.isRefusal ? undefined : query.data;
 
   function renderEmptyState(): ReactElement {
-    if (query.data === undefined) return <QueryFallback query={query} />;
+    if (items === undefined) return <QueryFallback query={query} />;
     if (!onClearFilters) return <StateView {...empty} />;
     return (
       <StateView
@@ -43,9 +46,19 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
+  function renderHeader(): ReactElement | null | undefined {
+    if (!items || !query.isRefetchError) return header;
+    return (
+      <>
+        {header}
+        <Notice tone="warning" message={t('common.errors.staleList')} />
+      </>
+    );
+  }
+
   function renderFooter(): ReactElement | null {
     if (query.isFetchingNextPage) return <SkeletonList rowCount={1} />;
-    if (!query.isFetchNextPageError) return null;
+    if (!items || !query.isFetchNextPageError) return null;
     return <Button label={t('common.retry')} variant="secondary" onPress={fetchNextPage} />;
   }
 
@@ -55,8 +68,9 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <GroupedList
-      items={query.data ?? NO_ITEMS}
+      items={items ?? NO_ITEMS}
       getItemKey={(item) => item.id}
+      header={renderHeader()}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
       onEndReached={fetchNextPage}

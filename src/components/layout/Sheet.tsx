@@ -1,18 +1,32 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
+import { FieldScrollContext } from '../form/FieldScrollContext';
+import { FieldScrollView } from '../form/FieldScrollView';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
-type FrameProps = { title: string; onClose: () => void; children: ReactNode };
+type FrameProps = {
+  title: string;
+  /** False when `children` hold a virtualised list, which scrolls by itself. */
+  scrollable?: boolean;
+  /** The main action, fixed under the content. */
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
 
-export function SheetFrame({ title, onClose, children }: FrameProps) {
+type Props = FrameProps & { isVisible: boolean; onShow?: () => void };
+
+export function SheetFrame({ title, scrollable = true, footer, onClose, children }: FrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -26,28 +40,52 @@ export function SheetFrame({ title, onClose, children }: FrameProps) {
           </AppText>
           <IconButton icon={X} color="textSecondary" label={t('common.close')} onPress={onClose} />
         </View>
-        {children}
+        {scrollable ? (
+          <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
+        ) : (
+          <View style={[styles.content, styles.shrinkingContent]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
       </View>
     </View>
   );
 }
 
-/** A bottom sheet above the keyboard. Content that can overflow brings its own scroll view. */
-export function Sheet({ isVisible, ...frameProps }: FrameProps & { isVisible: boolean }) {
+/** A bottom sheet above the keyboard. */
+export function Sheet({ isVisible, onShow, ...frameProps }: Props) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const navigation = use(NavigationContext);
+  const { title, onClose } = frameProps;
+
+  // A Modal would stay above the screen that a tapped notification or link opens.
+  useEffect(() => {
+    if (isVisible) return navigation?.addListener('blur', onClose);
+  }, [isVisible, navigation, onClose]);
+
   return (
     <Modal
       visible={isVisible}
       transparent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={frameProps.title}
-      onRequestClose={frameProps.onClose}
+      aria-label={title}
+      onShow={onShow}
+      onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <SheetFrame {...frameProps} />
-      </KeyboardAvoidingView>
+      {/* The sheet's fields are outside the scroll view of the screen that renders it. */}
+      <FieldScrollContext value={null}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.keyboardArea}
+        >
+          <SheetFrame {...frameProps} />
+        </KeyboardAvoidingView>
+      </FieldScrollContext>
     </Modal>
   );
 }
@@ -60,8 +98,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
     flexShrink: 1,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -72,8 +108,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -SPACING.md,
-    marginBottom: -SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   title: { flex: 1, fontSize: 18, lineHeight: 24 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  shrinkingContent: { flexShrink: 1 },
+  footer: { paddingTop: SPACING.md },
 }));

@@ -20,6 +20,7 @@ export function ContactRow({ contact }: { contact: string }) {
   const actions = findContactLinks(contact).map(({ channel, url }) => ({
     label: t(`orders.contact.${channel}`),
     icon: CHANNEL_ICONS[channel],
+    worksOffline: true,
     onPress: () => openURL(url).catch(() => showToast(t('orders.contact.failed'), 'danger')),
   }));
   const [firstAction] = actions;

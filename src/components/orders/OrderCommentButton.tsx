@@ -7,10 +7,10 @@ import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SIZES } from '../../theme/tokens';
 import { formatOrderTitle, type Order } from '../../utils/orders';
 import { useFeedback } from '../feedback/FeedbackContext';
+import { TextSheet } from '../form/TextSheet';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { TextSheet } from './TextSheet';
 
 type Props = { order: Order; showsLabel: boolean };
 

@@ -10,11 +10,11 @@ import { SPACING } from '../../theme/tokens';
 import { formatInstant } from '../../utils/dateFormats';
 import type { CommentBody, Order } from '../../utils/orders';
 import { joinDetails } from '../../utils/text';
+import { TextSheet } from '../form/TextSheet';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Stack';
-import { TextSheet } from './TextSheet';
 import { UnsentItemState } from './UnsentItemState';
 
 type Props = { order: Order; comments: Schemas['OrderComment'][] | undefined };

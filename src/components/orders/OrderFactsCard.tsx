@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useShifts } from '../../hooks/scheduling/useShifts';
 import { useRole, useToday } from '../../hooks/session/useMe';
@@ -65,9 +65,7 @@ export function OrderFactsCard({ order }: { order: Order }) {
           isVisible={isMapOpen}
           onClose={() => setIsMapOpen(false)}
         >
-          <ScrollView>
-            <LocationCard location={location} />
-          </ScrollView>
+          <LocationCard location={location} />
         </Sheet>
       )}
     </>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { useForm } from '../../hooks/useForm';
@@ -9,7 +8,6 @@ import { CurrencyField, TextField } from '../form/TextField';
 import { Sheet } from '../layout/Sheet';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Column } from '../ui/Stack';
 
 type Props = { onAdd: (adjustment: Adjustment) => void; onClose: () => void };
 
@@ -33,26 +31,26 @@ export function AdjustmentSheet({ onAdd, onClose }: Props) {
     },
   });
   return (
-    <Sheet title={t('payouts.adjustments.create')} isVisible onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <Column>
-          <SegmentedControl
-            label={t('payouts.adjustments.direction')}
-            options={DIRECTIONS.map((value) => ({
-              value,
-              label: t(`payouts.adjustments.${value}.label`),
-            }))}
-            {...form.bind('direction')}
-          />
-          <TextField
-            label={t('payouts.adjustments.description')}
-            placeholder={t(`payouts.adjustments.${form.values.direction}.example`)}
-            {...form.bind('description')}
-          />
-          <CurrencyField label={t('payouts.adjustments.amount')} {...form.bind('amount')} />
-        </Column>
-      </ScrollView>
-      <Button label={t('payouts.adjustments.add')} onPress={form.submit} />
+    <Sheet
+      title={t('payouts.adjustments.create')}
+      isVisible
+      onClose={onClose}
+      footer={<Button label={t('payouts.adjustments.add')} onPress={form.submit} />}
+    >
+      <SegmentedControl
+        label={t('payouts.adjustments.direction')}
+        options={DIRECTIONS.map((value) => ({
+          value,
+          label: t(`payouts.adjustments.${value}.label`),
+        }))}
+        {...form.bind('direction')}
+      />
+      <TextField
+        label={t('payouts.adjustments.description')}
+        placeholder={t(`payouts.adjustments.${form.values.direction}.example`)}
+        {...form.bind('description')}
+      />
+      <CurrencyField label={t('payouts.adjustments.amount')} {...form.bind('amount')} />
     </Sheet>
   );
 }

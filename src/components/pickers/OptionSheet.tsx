@@ -39,7 +39,7 @@ const MIN_SEARCHABLE_COUNT = 7;
 /** A searchable sheet of options. It stays open on select, so it also serves multiple choice. */
 export function OptionSheet({ title, isVisible, onClose, ...listProps }: OptionSheetProps) {
   return (
-    <Sheet title={title} isVisible={isVisible} onClose={onClose}>
+    <Sheet title={title} isVisible={isVisible} scrollable={false} onClose={onClose}>
       <OptionList {...listProps} />
     </Sheet>
   );
@@ -89,7 +89,7 @@ function OptionList({
           </AppText>
         }
         keyboardShouldPersistTaps="handled"
-        style={isSearchable && styles.searchableList}
+        style={[styles.list, isSearchable && styles.searchableList]}
       />
       {footer}
     </>
@@ -97,6 +97,8 @@ function OptionList({
 }
 
 const styles = StyleSheet.create({
+  // Yoga would stretch the sheet to the whole screen for a list that grows.
+  list: { flexGrow: 0 },
   searchableList: { height: 420 },
   empty: { paddingVertical: 32 },
 });

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { PagedQuery } from '../../hooks/api/usePagedQuery';
 import { QueryFallback } from '../feedback/QueryView';
@@ -50,8 +50,12 @@ export function Picker({
     ? (options.find((option) => option.id === value)?.title ?? valueLabel ?? undefined)
     : undefined;
   const optionalLabel = optional ? t('common.none') : undefined;
-  const open = () => setIsOpen(true);
   const close = () => setIsOpen(false);
+
+  function open(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
 
   function handleSelect(id: string | null): void {
     close();

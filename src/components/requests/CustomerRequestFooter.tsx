@@ -12,7 +12,7 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { OfflineHint } from '../feedback/OfflineHint';
-import { TextSheet } from '../orders/TextSheet';
+import { TextSheet } from '../form/TextSheet';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 

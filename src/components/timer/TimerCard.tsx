@@ -104,9 +104,16 @@ function TimerMenu() {
         {
           label: t('timer.logOtherActivity'),
           icon: Plus,
+          worksOffline: true,
           onPress: () => navigation.navigate('TimeEntryEditor'),
         },
-        { label: t('timer.discard.action'), icon: Trash, destructive: true, onPress: discardTimer },
+        {
+          label: t('timer.discard.action'),
+          icon: Trash,
+          destructive: true,
+          worksOffline: true,
+          onPress: discardTimer,
+        },
       ]}
     />
   );

@@ -32,6 +32,7 @@ function useEditorActions({ entry }: Props) {
     repeatAction: {
       label: t('timesheets.detail.repeat'),
       icon: Repeat,
+      worksOffline: true,
       onPress: () => navigation.navigate('TimeEntryEditor', { prefill: buildRepeatPrefill(entry) }),
     },
   };

@@ -77,8 +77,14 @@ function QueuedEntryRow({ item }: { item: Item }) {
 
   function showActions(): void {
     showMenu(title, [
-      { label: t('common.edit'), icon: Pencil, onPress: editEntry },
-      { label: t('common.discard'), icon: Trash, destructive: true, onPress: discardEntry },
+      { label: t('common.edit'), icon: Pencil, worksOffline: true, onPress: editEntry },
+      {
+        label: t('common.discard'),
+        icon: Trash,
+        destructive: true,
+        worksOffline: true,
+        onPress: discardEntry,
+      },
     ]);
   }
 

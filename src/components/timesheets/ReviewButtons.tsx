@@ -1,25 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { Schemas } from '../../api/types';
 import { useReviewEntries } from '../../hooks/timesheets/useReviewEntries';
-import { useForm } from '../../hooks/useForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { requiredText } from '../../utils/validation';
 import { useFeedback } from '../feedback/FeedbackContext';
-import { Notice } from '../feedback/Notice';
 import { OfflineHint } from '../feedback/OfflineHint';
-import { TextField } from '../form/TextField';
-import { Sheet } from '../layout/Sheet';
+import { TextSheet } from '../form/TextSheet';
 import { Button } from '../ui/Button';
-import { Chip, ChipRow } from '../ui/Chip';
 import { Row } from '../ui/Stack';
 
 type Props = { entries: readonly Schemas['TimeEntry'][]; onReviewed?: () => void };
 
-const rejectionSchema = z.object({ reason: requiredText });
 const COMMON_REASONS = ['wrongTime', 'wrongContract', 'duplicate', 'missingDetails'] as const;
 
 /** Reject, which asks for a reason, and Approve. */
@@ -29,16 +22,11 @@ export function ReviewButtons({ entries, onReviewed }: Props) {
   const isOnline = useIsOnline();
   const review = useReviewEntries(entries);
   const [isRejecting, setIsRejecting] = useState(false);
-  const form = useForm({
-    schema: rejectionSchema,
-    initialValues: { reason: '' },
-    onSubmit: async ({ reason }) => {
-      await review.mutateAsync({ verb: 'reject', reason });
-      setIsRejecting(false);
-      onReviewed?.();
-    },
-  });
-  const reasonField = form.bind('reason');
+
+  async function rejectEntries(reason: string): Promise<void> {
+    await review.mutateAsync({ verb: 'reject', reason });
+    onReviewed?.();
+  }
 
   function approveEntries(): void {
     review.mutate(
@@ -67,35 +55,17 @@ export function ReviewButtons({ entries, onReviewed }: Props) {
         />
       </Row>
       <OfflineHint />
-      <Sheet
+      <TextSheet
         title={t('timesheets.review.rejectTitle', { count: entries.length })}
+        label={t('timesheets.review.reason')}
+        hint={t('timesheets.review.reasonHint')}
+        suggestions={COMMON_REASONS.map((name) => t(`timesheets.review.reasons.${name}`))}
+        submitLabel={t('timesheets.review.confirmReject')}
+        destructive
         isVisible={isRejecting}
+        onSubmit={rejectEntries}
         onClose={() => setIsRejecting(false)}
-      >
-        <ChipRow>
-          {COMMON_REASONS.map((name) => t(`timesheets.review.reasons.${name}`)).map((reason) => (
-            <Chip
-              key={reason}
-              label={reason}
-              selected={reason === reasonField.value}
-              onPress={() => reasonField.onChange(reason)}
-            />
-          ))}
-        </ChipRow>
-        <TextField
-          label={t('timesheets.review.reason')}
-          hint={t('timesheets.review.reasonHint')}
-          multiline
-          {...reasonField}
-        />
-        {form.error && !reasonField.error && <Notice tone="danger" message={form.error} />}
-        <Button
-          label={t('timesheets.review.confirmReject')}
-          variant="danger"
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      </Sheet>
+      />
     </>
   );
 }

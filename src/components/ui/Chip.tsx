@@ -69,6 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 13,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -12,6 +12,9 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
 };
 
+// Above this scale the labels would break inside words, so the segments wrap instead.
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -19,8 +22,13 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
+  const shouldWrap = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, shouldWrap && styles.wrappingTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -55,6 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -20,7 +20,7 @@ import { formatQuantity } from '../../utils/stock';
 import { joinDetails } from '../../utils/text';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { OfflineHint } from '../feedback/OfflineHint';
-import { TextSheet } from '../orders/TextSheet';
+import { TextSheet } from '../form/TextSheet';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { LinkButton } from '../ui/LinkButton';

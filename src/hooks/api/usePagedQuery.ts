@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 
 import type { Entity, ListItem, ListPath, Page, RequestOptions } from '../../api/types';
 import { useRuntime } from '../../runtime';
+import { useIsOnline } from '../useIsOnline';
 
 const MAX_PAGE_SIZE = 200;
 
@@ -32,6 +33,7 @@ export function usePagedQuery<P extends ListPath>(
   { entities, enabled, keepPrevious, loadAll, id, query }: Options<P>,
 ): PagedQuery<ListItem<P>> {
   const { api } = useRuntime();
+  const isOnline = useIsOnline();
   const params = { ...(loadAll && { limit: MAX_PAGE_SIZE }), ...(query as object | undefined) };
   const result = useInfiniteQuery({
     queryKey: [path, 'pages', { id, params }],
@@ -46,7 +48,8 @@ export function usePagedQuery<P extends ListPath>(
     select: flattenPages<ListItem<P>>,
     meta: { entities },
     enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    // Offline, the new query stays paused, and the previous rows would pass for its result.
+    placeholderData: keepPrevious && isOnline ? keepPreviousData : undefined,
   });
 
   const shouldFetchNextPage =

@@ -86,6 +86,7 @@ export const common = {
     timeout: 'The server took too long. Try again.',
     unreachable: 'No connection to the server. Try again.',
     tooLarge: 'The upload is over the limit of 5 MB.',
+    staleList: 'This list may be out of date. Pull down to refresh.',
     download: 'Could not download the file. Try again.',
     itemInFlight: 'This is already being sent. Wait for the answer.',
   },

@@ -86,6 +86,7 @@ export const common = {
     timeout: 'O servidor demorou a responder. Tente de novo.',
     unreachable: 'Sem conexão com o servidor. Tente de novo.',
     tooLarge: 'O envio passa do limite de 5 MB.',
+    staleList: 'A lista pode estar desatualizada. Puxe para baixo para atualizar.',
     download: 'Não foi possível baixar o arquivo. Tente de novo.',
     itemInFlight: 'Este registro já está sendo enviado. Aguarde a resposta.',
   },

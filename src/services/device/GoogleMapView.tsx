@@ -32,6 +32,8 @@ export function GoogleMapView({ pin, onPinChange, onLoad }: MapViewProps) {
       }}
       scrollEnabled={isEditable}
       zoomEnabled={isEditable}
+      rotateEnabled={false}
+      pitchEnabled={false}
       toolbarEnabled={false}
       onPress={handleMove}
       onMapLoaded={onLoad}

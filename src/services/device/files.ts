@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
+import { removeAccents } from '../../utils/text';
 import type { FileService, PickedFile } from '../files';
 
 function createPickedFile(
@@ -20,7 +21,7 @@ function createPickedFile(
 }
 
 function createCacheFile(fileName: string): File {
-  return new File(Paths.cache, fileName.replace(/[^\w.-]+/g, '-'));
+  return new File(Paths.cache, removeAccents(fileName).replace(/[^\w.-]+/g, '-'));
 }
 
 export const files: FileService = {

@@ -8,4 +8,7 @@ const EFFECTS = {
   selection: selectionAsync,
 };
 
-export const haptics: Haptics = { play: (feedback) => void EFFECTS[feedback]() };
+// A phone without a vibrator may reject, which must not be reported as an error.
+export const haptics: Haptics = {
+  play: (feedback) => void Promise.allSettled([EFFECTS[feedback]()]),
+};

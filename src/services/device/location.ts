@@ -1,18 +1,26 @@
 import * as Location from 'expo-location';
 
-import type { LocationService } from '../location';
+import type { LocationService, PositionResult } from '../location';
+
+// expo-location has no timeout, and a phone indoors may never get a fix.
+const POSITION_TIMEOUT_MS = 20_000;
+
+function readPosition(): Promise<PositionResult> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      .then(({ coords: { latitude, longitude } }) =>
+        resolve({ status: 'granted', coordinates: { lat: latitude, lng: longitude } }),
+      )
+      .catch(() => resolve({ status: 'unavailable' }))
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 export const location: LocationService = {
   getPosition: async () => {
     const permission = await Location.requestForegroundPermissionsAsync();
-    if (!permission.granted) return { status: permission.canAskAgain ? 'denied' : 'blocked' };
-    try {
-      const { coords } = await Location.getCurrentPositionAsync({
-        accuracy: Location.Accuracy.High,
-      });
-      return { status: 'granted', coordinates: { lat: coords.latitude, lng: coords.longitude } };
-    } catch {
-      return { status: 'unavailable' };
-    }
+    if (permission.granted) return readPosition();
+    return { status: permission.canAskAgain ? 'denied' : 'blocked' };
   },
 };

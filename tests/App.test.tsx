@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { getInitialURL } from 'expo-linking';
+import { getItemAsync } from 'expo-secure-store';
+
+import { App } from '../App';
+import type { Me, Role } from '../src/api/types';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { createDeviceServices } from '../src/services/device';
+import { writeJson } from '../src/utils/storage';
+
+// Only the native side is replaced: the adapters in src/services/device are the real ones.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-secure-store');
+jest.mock('expo-linking', () => ({
+  getInitialURL: jest.fn(),
+  addEventListener: () => ({ remove: jest.fn() }),
+}));
+jest.mock('expo/fetch', () => ({ fetch: () => new Promise(() => {}) }));
+jest.mock('react-native-maps', () => ({}));
+
+const ME: Me = {
+  member_id: 'marina',
+  name: 'Marina Alves',
+  email: 'marina@example.com',
+  role: 'admin',
+  kind: 'employee',
+  rates: [],
+  tenant: {
+    name: 'Alfa',
+    code: 'alfa',
+    domain: null,
+    logo_url: null,
+    primary_color: '#2563EB',
+    time_zone: 'America/Sao_Paulo',
+  },
+};
+
+async function launchApp(role: Role = 'admin'): Promise<void> {
+  await writeJson('@prumo/session:v1', { me: { ...ME, role }, ended: null });
+  await writeJson('@prumo/tenant:v1', ME.tenant);
+  render(<App services={createDeviceServices('https://api.invalid')} />);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await AsyncStorage.clear();
+  // No request is answered, so each screen renders its loading state.
+  axios.defaults.adapter = () => new Promise(() => {});
+  jest
+    .mocked(getItemAsync)
+    .mockResolvedValue(JSON.stringify({ token: 'token', memberId: 'marina' }));
+  jest.mocked(getInitialURL).mockResolvedValue(null);
+});
+
+test.each<Role>(['admin', 'staff', 'provider'])('a stored %s session opens Home', async (role) => {
+  await launchApp(role);
+
+  expect(await screen.findByText(/, Marina$/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Horas', 'HoursTab'],
+  ['Agenda', 'CalendarTab'],
+  ['Financeiro', 'FinanceTab'],
+  ['Mais', 'MoreTab'],
+])('the tab %s renders %s', async (label, expectedRoute) => {
+  await launchApp();
+
+  await act(async () => fireEvent.press(screen.getByText(label)));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRoute);
+});
+
+test('an unreadable keychain opens the sign-in screen', async () => {
+  jest.mocked(getItemAsync).mockRejectedValue(new Error('Could not decrypt the value.'));
+
+  await launchApp();
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+test('an invitation link that launches the app opens the invitation', async () => {
+  jest.mocked(getInitialURL).mockResolvedValue('prumo://open?company=alfa&invitation=ABC123');
+
+  await launchApp();
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'AcceptInvitation',
+    params: { code: 'ABC123' },
+  });
+});

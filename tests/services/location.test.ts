@@ -1,0 +1,50 @@
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+
+import { location } from '../../src/services/device/location';
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+const requestPermission = requestForegroundPermissionsAsync as jest.Mock;
+const readPosition = getCurrentPositionAsync as jest.Mock;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  requestPermission.mockResolvedValue({ granted: true });
+});
+
+test('a granted permission returns the coordinates', async () => {
+  readPosition.mockResolvedValue({ coords: { latitude: -23.5, longitude: -46.6 } });
+
+  expect(await location.getPosition()).toEqual({
+    status: 'granted',
+    coordinates: { lat: -23.5, lng: -46.6 },
+  });
+});
+
+test.each([
+  [true, 'denied'],
+  [false, 'blocked'],
+])('a refusal with canAskAgain=%s is %s', async (canAskAgain, status) => {
+  requestPermission.mockResolvedValue({ granted: false, canAskAgain });
+
+  expect(await location.getPosition()).toEqual({ status });
+});
+
+test('disabled location services are unavailable', async () => {
+  readPosition.mockRejectedValue(new Error('Location services are disabled.'));
+
+  expect(await location.getPosition()).toEqual({ status: 'unavailable' });
+});
+
+test('a position request that times out is unavailable', async () => {
+  readPosition.mockReturnValue(new Promise(() => {}));
+
+  const result = location.getPosition();
+  await jest.runAllTimersAsync();
+
+  expect(await result).toEqual({ status: 'unavailable' });
+});
