@@ -12,12 +12,15 @@ from prumo.core.serializers import ModelOutputSerializer, OutputSerializer
 
 
 class AuditLogSerializer(ModelOutputSerializer[AuditLog]):
-    """`member_id` is null for the system. `owner_name` says whose entry, shift or request it is."""
+    """`member_id` is null for the system.
+
+    `owner_name` says whose entry, shift or request it is, unless `sentence` has the same name.
+    """
 
     member_id = serializers.UUIDField(allow_null=True)
     entity = EnumField(Entity, source="entity_type")
     sentence = serializers.SerializerMethodField()
-    owner_name = serializers.CharField(allow_null=True)
+    owner_name = serializers.SerializerMethodField()
     at = serializers.DateTimeField(source="created_at")
 
     class Meta:
@@ -37,6 +40,10 @@ class AuditLogSerializer(ModelOutputSerializer[AuditLog]):
 
     def get_sentence(self, row: AuditLog) -> str:
         return build_sentence(row)
+
+    def get_owner_name(self, row: Any) -> str | None:
+        is_own_record = row.member and row.member.name == row.owner_name
+        return None if is_own_record else row.owner_name
 
 
 class AuditFieldChangeSerializer(OutputSerializer):

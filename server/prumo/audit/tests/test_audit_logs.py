@@ -49,6 +49,14 @@ def test_row_of_a_time_entry_names_its_owner(admin, provider):
     assert detail["owner_name"] == provider.name
 
 
+def test_row_does_not_repeat_the_actor_as_the_owner(admin, provider):
+    entry = TimeEntryFactory(tenant=admin.tenant, member=provider)
+
+    detail = get_detail(admin, member=provider, entity_type=Entity.TIME_ENTRY, entity_id=entry.id)
+
+    assert detail["owner_name"] is None
+
+
 @pytest.mark.parametrize(
     ("entity", "name", "value", "expected_text"),
     [
