@@ -1,3 +1,4 @@
+import math
 from decimal import Decimal
 
 from django.db import models
@@ -7,6 +8,12 @@ from prumo.core.formatting import convert_minutes_to_hours
 from prumo.core.limits import NAME_MAX_LENGTH
 from prumo.core.models import NAME_COLLATION, ClientRecord
 from prumo.core.roles import ALL_ROLES, MANAGERS, Audience
+
+
+def calculate_budget_percent(consumed: Decimal | int, budget: Decimal) -> int:
+    """Rounds down within the budget and up past it, so that 100 means exactly `budget`."""
+    percent = consumed * 100 / budget
+    return math.ceil(percent) if consumed > budget else math.floor(percent)
 
 
 class ContractStatus(models.TextChoices):
@@ -48,16 +55,16 @@ class Contract(ClientRecord):
     def hours_percent(self) -> int | None:
         if not self.budget_hours:
             return None
-        return int(self.consumed_minutes * 100 / (self.budget_hours * 60))
+        return calculate_budget_percent(self.consumed_minutes, self.budget_hours * 60)
 
     @property
     def value_percent(self) -> int | None:
         if not self.budget_amount:
             return None
-        return int(self.consumed_value * 100 / self.budget_amount)
+        return calculate_budget_percent(self.consumed_value, self.budget_amount)
 
     @property
     def progress_percent(self) -> int | None:
-        """The larger share of the two budgets, rounded down. None without a budget."""
+        """The larger share of the two budgets. None without a budget."""
         percents = [self.hours_percent, self.value_percent]
         return max((percent for percent in percents if percent is not None), default=None)

@@ -11,9 +11,10 @@ from prumo.audit.services import create_record, update_record
 from prumo.contracts.models import Contract, ContractStatus
 from prumo.contracts.notification_templates import BUDGET_REACHED
 from prumo.core.errors import RuleError
+from prumo.core.events import publish_event
 from prumo.core.locks import lock_key
 from prumo.core.models import Membership
-from prumo.core.roles import ADMIN_ONLY
+from prumo.core.roles import ADMIN_ONLY, Audience, Role
 from prumo.notifications.services import notify_roles
 
 ALERT_PERCENTS = (80, 100)
@@ -88,7 +89,14 @@ def update_contract(*, actor: Membership, contract: Contract, **values: Any) -> 
 def close_contract(*, actor: Membership, contract: Contract) -> Contract:
     closed_on = contract.closed_on or actor.tenant.get_today()
     values = {"status": ContractStatus.CLOSED, "closed_on": closed_on}
-    return update_record(actor=actor, record=contract, values=values, action="closed")
+    update_record(actor=actor, record=contract, values=values, action="closed")
+    # The contract's own audience no longer includes the providers, whose pickers still list it.
+    publish_event(
+        tenant_id=contract.tenant_id,
+        entity=contract.entity,
+        ids_by_audience={Audience(frozenset({Role.PROVIDER})): [contract.id]},
+    )
+    return contract
 
 
 def reopen_contract(*, actor: Membership, contract: Contract) -> Contract:

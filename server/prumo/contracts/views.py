@@ -18,6 +18,7 @@ from prumo.contracts.serializers import (
 from prumo.contracts.services import (
     close_contract,
     create_contract,
+    lock_contract,
     reopen_contract,
     update_contract,
 )
@@ -59,8 +60,10 @@ class ContractViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVi
     def partial_update(self, request: Request, id: str) -> Response:
         contract = self.get_object()
         values = self.validate_body(ContractUpdateSerializer)
+        lock_contract(contract)
+        previous_piece_rate = contract.piece_rate
         update_contract(actor=self.actor, contract=contract, **values)
-        if "piece_rate" in values:
+        if contract.piece_rate != previous_piece_rate:
             scope = PieceRateScope(contract)
             if contract.piece_rate:
                 reprice_pending_entries(actor=self.actor, scope=scope)

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import type { Schemas } from '../../api/types';
@@ -84,20 +85,22 @@ export function ContractForm({ contract }: Props) {
         autoCapitalize="characters"
         {...form.bind('code')}
       />
-      <Row align="flex-start">
-        <DateTimeField
-          mode="date"
-          label={t('contracts.fields.startDate')}
-          grow
-          {...form.bind('start_date')}
-        />
-        <DateTimeField
-          mode="date"
-          label={t('contracts.fields.endDate')}
-          grow
-          optional
-          {...form.bind('end_date')}
-        />
+      <Row align="flex-start" wrap>
+        <View style={styles.dateField}>
+          <DateTimeField
+            mode="date"
+            label={t('contracts.fields.startDate')}
+            {...form.bind('start_date')}
+          />
+        </View>
+        <View style={styles.dateField}>
+          <DateTimeField
+            mode="date"
+            label={t('contracts.fields.endDate')}
+            optional
+            {...form.bind('end_date')}
+          />
+        </View>
       </Row>
       <Card>
         <AppText variant="heading" role="heading">
@@ -136,3 +139,5 @@ export function ContractForm({ contract }: Props) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ dateField: { flexGrow: 1, flexBasis: 160 } });

@@ -13,7 +13,7 @@ export const contracts = {
     closed: 'Closed',
   },
   empty: {
-    title: 'No contracts yet',
+    title: 'No open contracts',
     message: 'Add your contracts and follow how much of each budget is used.',
   },
   progress: '{{consumed}} of {{budget}}',

@@ -13,7 +13,7 @@ export const contracts = {
     closed: 'Encerrado',
   },
   empty: {
-    title: 'Nenhum contrato ainda',
+    title: 'Nenhum contrato aberto',
     message: 'Cadastre os contratos e acompanhe quanto do orçamento já foi consumido.',
   },
   progress: '{{consumed}} de {{budget}}',

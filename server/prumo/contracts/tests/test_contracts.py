@@ -1,9 +1,13 @@
 from decimal import Decimal
+from unittest.mock import patch
 from uuid import uuid4
+
+import pytest
 
 from prumo.audit.models import AuditLog
 from prumo.contracts.models import Contract
 from prumo.contracts.tests.factories import ContractFactory
+from prumo.core.roles import Role
 from prumo.core.tests.client import count_queries, create_client, run_concurrently
 
 BODY = {"customer": "Condomínio Aurora", "start_date": "2026-01-01"}
@@ -65,6 +69,25 @@ def test_provider_does_not_see_a_closed_contract(admin, provider):
     create_client(admin).post(f"/contracts/{contract.id}/close")
 
     assert create_client(provider).get("/contracts").json()["results"] == []
+
+
+def test_closing_sends_providers_a_live_event(admin):
+    contract = ContractFactory(tenant=admin.tenant)
+
+    with patch("prumo.contracts.services.publish_event") as publish_event:
+        create_client(admin).post(f"/contracts/{contract.id}/close")
+
+    (audience,) = publish_event.call_args.kwargs["ids_by_audience"]
+    assert audience.roles == {Role.PROVIDER}
+
+
+@pytest.mark.parametrize(
+    ("consumed_value", "expected_percent"), [("999.99", 99), ("1000.00", 100), ("1000.01", 101)]
+)
+def test_progress_is_100_only_at_the_exact_budget(consumed_value, expected_percent):
+    contract = Contract(budget_amount=Decimal(1000), consumed_value=Decimal(consumed_value))
+
+    assert contract.progress_percent == expected_percent
 
 
 def test_search_ignores_case_and_accents(admin):

@@ -35,6 +35,16 @@ def test_new_piece_rate_reprices_only_pending_entries(admin, contract, status, e
     assert entry.value == expected_value
 
 
+def test_unchanged_piece_rate_leaves_an_entry_priced_at_an_earlier_rate(admin, tenant):
+    contract = ContractFactory(tenant=tenant, piece_rate=Decimal("20.00"))
+    entry = create_piecework(contract, "pending")
+
+    create_client(admin).patch(f"/contracts/{contract.id}", {"piece_rate": "20.00"})
+
+    entry.refresh_from_db()
+    assert entry.value == 50
+
+
 def test_preview_counts_the_pending_entries(admin, contract):
     create_piecework(contract, "pending")
     create_piecework(contract, "approved")
