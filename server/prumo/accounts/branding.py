@@ -27,6 +27,12 @@ def build_logo_path(tenant: Tenant) -> str | None:
     return f"/tenants/{tenant.code}/logo?checksum={tenant.logo_checksum}"
 
 
+def get_initials(name: str) -> str:
+    """Return the first letters of the first and the last word, as the app shows them."""
+    letters = [word[0] for word in name.upper().split()]
+    return "".join(letters[:1] + letters[1:][-1:])
+
+
 def choose_text_color(background_color: str) -> str:
     """Return white or black, whichever meets WCAG's contrast on `background_color`."""
     red, green, blue = (

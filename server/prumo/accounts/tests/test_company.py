@@ -141,6 +141,18 @@ def test_page_passes_an_invitation_to_the_app(tenant):
     assert "&amp;invitation=AAAA-BBBB" in response.text
 
 
+def test_page_declares_its_language(tenant):
+    response = create_client(language="pt-BR").get("/", {"company": tenant.code})
+
+    assert '<html lang="pt-br">' in response.text
+
+
+def test_page_without_a_logo_shows_the_initials(tenant):
+    Tenant.objects.update(name="Clima do Norte")
+
+    assert ">CN<" in create_client().get("/", {"company": tenant.code}).text
+
+
 def test_page_escapes_the_company_name(tenant):
     Tenant.objects.update(name="<script>")
 

@@ -5,10 +5,16 @@ import re
 from django.http import HttpRequest, HttpResponse
 from django.http.request import split_domain_port
 from django.shortcuts import render
+from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 from django.views.decorators.http import require_safe
 
-from prumo.accounts.branding import build_link_query, build_logo_path, choose_text_color
+from prumo.accounts.branding import (
+    build_link_query,
+    build_logo_path,
+    choose_text_color,
+    get_initials,
+)
 from prumo.accounts.selectors import find_tenant
 from prumo.core.models import DEFAULT_PRIMARY_COLOR, Tenant
 
@@ -59,7 +65,13 @@ def show_landing_page(request: HttpRequest) -> HttpResponse:
     response = render(
         request,
         "accounts/landing.html",
-        {**context, "color": color, "text_color": choose_text_color(color)},
+        {
+            **context,
+            "language": get_language(),
+            "initials": get_initials(tenant.name if tenant else "Prumo"),
+            "color": color,
+            "text_color": choose_text_color(color),
+        },
         status=200 if tenant else 404,
     )
     for name, value in HEADERS.items():

@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="{{ request.LANGUAGE_CODE }}">
+<html lang="{{ language }}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -20,7 +20,7 @@
       p { margin: 0; color: var(--secondary); }
       a, .logo { background: {{ color }}; color: {{ text_color }}; font-weight: 700; }
       a { display: block; margin: 28px 0 20px; padding: 15px; border-radius: 14px; text-decoration: none; }
-      .logo { display: inline-block; width: 88px; height: 88px; border-radius: 24px; font-size: 38px; line-height: 88px; }
+      .logo { display: inline-block; width: 88px; height: 88px; border-radius: 24px; font-size: 34px; line-height: 88px; }
       img.logo { background: #fff; object-fit: contain; }
     </style>
   </head>
@@ -29,7 +29,7 @@
       {% if logo_path %}
       <img class="logo" src="{{ logo_path }}" alt="" />
       {% else %}
-      <span class="logo" aria-hidden="true">{{ title|first|upper }}</span>
+      <span class="logo" aria-hidden="true">{{ initials }}</span>
       {% endif %}
       <h1>{{ title }}</h1>
       <p>{{ message }}</p>
