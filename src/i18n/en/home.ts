@@ -40,8 +40,8 @@ export const home = {
       description: 'Payments and statements',
     },
     Announcements: {
-      title: 'Announcements',
-      description: 'Company news',
+      title: 'News',
+      description: 'Company announcements',
     },
     People: {
       title: 'People',

@@ -44,8 +44,8 @@ export const home = {
       description: 'Avisos da empresa',
     },
     People: {
-      title: 'Equipe',
-      description: 'Pessoas e perfis',
+      title: 'Pessoas',
+      description: 'Equipe e perfis',
     },
     Contracts: {
       title: 'Contratos',

@@ -68,7 +68,7 @@ export const profile = {
     correction: {
       question: 'Como corrijo um apontamento?',
       answer:
-        'Abra-o em Horas e edite, enquanto estiver pendente ou recusado. Depois de aprovado, só um administrador pode reabri-lo.',
+        'Abra-o em Horas e edite, enquanto estiver pendente ou rejeitado. Depois de aprovado, só um administrador pode reabri-lo.',
     },
     location: {
       question: 'O app acompanha minha localização?',
