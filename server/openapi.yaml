@@ -2533,6 +2533,11 @@ paths:
         stores nothing.
       parameters:
       - in: query
+        name: corrects_first_rates
+        schema:
+          type: boolean
+        description: Replaces the first rates, and ignores `rates_effective_from`.
+      - in: query
         name: daily_rate
         schema:
           type: string
@@ -5762,8 +5767,10 @@ components:
       - label
     AuditLog:
       type: object
-      description: '`member_id` is null for the system. `owner_name` says whose entry,
-        shift or request it is.'
+      description: |-
+        `member_id` is null for the system.
+
+        `owner_name` says whose entry, shift or request it is, unless `sentence` has the same name.
       properties:
         id:
           type: string
@@ -5791,8 +5798,8 @@ components:
           readOnly: true
         owner_name:
           type: string
-          readOnly: true
           nullable: true
+          readOnly: true
         before:
           readOnly: true
           nullable: true
@@ -5845,8 +5852,8 @@ components:
           readOnly: true
         owner_name:
           type: string
-          readOnly: true
           nullable: true
+          readOnly: true
         before:
           readOnly: true
           nullable: true
@@ -6219,8 +6226,7 @@ components:
         progress_percent:
           type: integer
           nullable: true
-          description: The larger share of the two budgets, rounded down. None without
-            a budget.
+          description: The larger share of the two budgets. None without a budget.
           readOnly: true
       required:
       - budget_amount
@@ -6552,16 +6558,15 @@ components:
           allOf:
           - $ref: '#/components/schemas/CountAndValue'
           readOnly: true
-        unpaid_payouts:
-          allOf:
-          - $ref: '#/components/schemas/CountAndValue'
+        unpaid_payout_count:
+          type: integer
           readOnly: true
       required:
       - future_shift_count
       - open_orders
       - pending_entries
       - unpaid_entries
-      - unpaid_payouts
+      - unpaid_payout_count
     DeletionRequest:
       type: object
       description: Anonymisation starts after `withdrawable_until`, and is done by
@@ -8914,6 +8919,9 @@ components:
           type: string
           format: date
           description: Defaults to today.
+        corrects_first_rates:
+          type: boolean
+          description: Replaces the first rates, and ignores `rates_effective_from`.
         name:
           type: string
           minLength: 1

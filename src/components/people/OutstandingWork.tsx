@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
+import { usePayouts } from '../../hooks/payouts/usePayouts';
 import { useCancelFutureShifts, useShiftPages } from '../../hooks/scheduling/useShifts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatCurrency } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { StateView } from '../feedback/StateView';
+import { PayoutRow } from '../payouts/PayoutRow';
 import { ShiftRow } from '../scheduling/ShiftRow';
 import { CardHeader, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
@@ -38,15 +39,14 @@ export function OutstandingWork({ memberId, preview }: Props) {
       icon: Wallet,
       onPress: () => navigation.navigate('PayoutEditor', { member_id: memberId }),
     },
-    {
-      name: 'unpaid_payouts' as const,
-      icon: HandCoins,
-      onPress: () => navigation.navigate('Payouts'),
-    },
   ].filter(({ name }) => preview[name].count > 0);
-  const { future_shift_count: shiftCount, open_orders: orders } = preview;
+  const {
+    future_shift_count: shiftCount,
+    open_orders: orders,
+    unpaid_payout_count: payoutCount,
+  } = preview;
 
-  if (shiftCount + orders.length + payRows.length === 0) {
+  if (shiftCount + orders.length + payRows.length + payoutCount === 0) {
     return (
       <StateView
         icon={CircleCheck}
@@ -87,7 +87,21 @@ export function OutstandingWork({ memberId, preview }: Props) {
           ))}
         </ListCard>
       )}
+      {payoutCount > 0 && <UnpaidPayouts memberId={memberId} />}
     </>
+  );
+}
+
+function UnpaidPayouts({ memberId }: { memberId: string }) {
+  const { t } = useTranslation();
+  const payouts = usePayouts({ member_id: memberId, status: 'unpaid' }).data;
+  return (
+    <ListCard>
+      <CardHeader title={t('people.deactivation.payouts')} />
+      {payouts?.map((payout) => (
+        <PayoutRow key={payout.id} payout={payout} />
+      ))}
+    </ListCard>
   );
 }
 

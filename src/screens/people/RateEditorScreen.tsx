@@ -6,10 +6,12 @@ import type { Schemas } from '../../api/types';
 import { useFeedback } from '../../components/feedback/FeedbackContext';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
+import { SwitchRow } from '../../components/form/SwitchRow';
 import { MemberLoader } from '../../components/people/MemberLoader';
 import { rateAmount, RateFields } from '../../components/people/RateFields';
 import { RateHistory } from '../../components/people/RateHistory';
 import { AppText } from '../../components/ui/AppText';
+import { ListCard } from '../../components/ui/Card';
 import { useRatePreview, useUpdateMember } from '../../hooks/members/useMembers';
 import { useToday } from '../../hooks/session/useMe';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -24,6 +26,7 @@ const schema = z.object({
   hourly_rate: rateAmount,
   daily_rate: rateAmount,
   rates_effective_from: z.string(),
+  corrects_first_rates: z.boolean(),
 });
 
 export function RateEditorScreen({ route }: Props) {
@@ -47,6 +50,7 @@ function RateForm({ member }: { member: Schemas['Member'] }) {
       hourly_rate: formatDecimalInput(member.hourly_rate, 2),
       daily_rate: formatDecimalInput(member.daily_rate, 2),
       rates_effective_from: today,
+      corrects_first_rates: false,
     },
     onSubmit: async (rates) => {
       await updateMember.mutateAsync({ id: member.id, ...rates });
@@ -56,6 +60,16 @@ function RateForm({ member }: { member: Schemas['Member'] }) {
   });
   const preview = useRatePreview(member.id, schema.safeParse(useDebouncedValue(form.values)).data);
 
+  function editRate(rate: Schemas['MemberRate'], isFirst: boolean): void {
+    form.setValues({
+      hourly_rate: formatDecimalInput(rate.hourly_rate, 2),
+      daily_rate: formatDecimalInput(rate.daily_rate, 2),
+      rates_effective_from: isFirst ? today : rate.effective_from,
+      corrects_first_rates: isFirst,
+    });
+  }
+
+  const hasRates = member.hourly_rate !== null;
   const summary = (
     <>
       <AppText variant="figure">{preview.data?.entry_count ?? '–'}</AppText>
@@ -71,7 +85,7 @@ function RateForm({ member }: { member: Schemas['Member'] }) {
       summary={summary}
     >
       <RateFields hourlyRate={form.bind('hourly_rate')} dailyRate={form.bind('daily_rate')} />
-      {member.hourly_rate !== null && (
+      {hasRates && !form.values.corrects_first_rates && (
         <DateTimeField
           mode="date"
           label={t('people.rates.effectiveFrom')}
@@ -79,7 +93,16 @@ function RateForm({ member }: { member: Schemas['Member'] }) {
           {...form.bind('rates_effective_from')}
         />
       )}
-      <RateHistory memberId={member.id} />
+      {hasRates && (
+        <ListCard>
+          <SwitchRow
+            label={t('people.rates.correctFirst')}
+            hint={t('people.rates.correctFirstHint')}
+            {...form.bind('corrects_first_rates')}
+          />
+        </ListCard>
+      )}
+      <RateHistory memberId={member.id} onSelect={editRate} />
     </FormScreen>
   );
 }

@@ -32,6 +32,9 @@ class RatesSerializer(InputSerializer):
 
 class RateChangeSerializer(RatesSerializer):
     rates_effective_from = DateField(required=False, help_text="Defaults to today.")
+    corrects_first_rates = serializers.BooleanField(
+        required=False, help_text="Replaces the first rates, and ignores `rates_effective_from`."
+    )
 
 
 class MemberValuesSerializer(InputSerializer):
@@ -121,4 +124,4 @@ class DeactivationPreviewSerializer(OutputSerializer):
     open_orders = OpenOrderSerializer(many=True)
     pending_entries = CountAndValueSerializer()
     unpaid_entries = CountAndValueSerializer()
-    unpaid_payouts = CountAndValueSerializer()
+    unpaid_payout_count = serializers.IntegerField()

@@ -9,6 +9,7 @@ from prumo.core.roles import Role
 from prumo.core.tests.client import count_queries, create_client, run_concurrently
 from prumo.core.tests.factories import MemberFactory
 from prumo.orders.tests.factories import AssignmentFactory
+from prumo.payouts.tests.factories import PayoutFactory
 from prumo.scheduling.tests.factories import ShiftFactory
 from prumo.timesheets.tests.factories import TimeEntryFactory
 
@@ -150,3 +151,10 @@ def test_deactivation_preview_totals_unpaid_work(admin, is_on_payroll, expected_
     TimeEntryFactory(tenant=admin.tenant, member=member, status="approved")
 
     assert preview_deactivation(admin, member)["unpaid_entries"]["value"] == expected_value
+
+
+def test_deactivation_preview_counts_only_unpaid_payouts(admin, provider):
+    for status in ("unpaid", "cancelled"):
+        PayoutFactory(tenant=admin.tenant, member=provider, status=status)
+
+    assert preview_deactivation(admin, provider)["unpaid_payout_count"] == 1

@@ -16,6 +16,11 @@ def set_hourly_rate(admin, member, rate, effective_from):
     return create_client(admin).patch(f"/members/{member.id}", body)
 
 
+def correct_first_hourly_rate(admin, member, rate):
+    body = {"hourly_rate": rate, "corrects_first_rates": True}
+    return create_client(admin).patch(f"/members/{member.id}", body)
+
+
 def get_history(admin, member):
     rows = create_client(admin).get(f"/members/{member.id}/rates").json()["results"]
     return [(row["effective_from"], row["hourly_rate"], row["daily_rate"]) for row in rows]
@@ -52,6 +57,42 @@ def test_second_change_on_one_date_replaces_the_first(admin, provider):
     set_hourly_rate(admin, provider, "65", "2026-03-01")
 
     assert [row[1] for row in get_history(admin, provider)] == ["65.00", "50.00"]
+
+
+def test_restoring_the_previous_rates_deletes_the_change(admin, provider):
+    set_hourly_rate(admin, provider, "60", "2026-03-01")
+
+    set_hourly_rate(admin, provider, "50", "2026-03-01")
+
+    assert get_history(admin, provider) == [("2026-01-01", "50.00", "300.00")]
+
+
+def test_deleted_change_reprices_its_pending_entries(admin, provider):
+    entry = create_entry(provider, "2026-03-02")
+    set_hourly_rate(admin, provider, "60", "2026-03-01")
+
+    set_hourly_rate(admin, provider, "50", "2026-03-01")
+
+    assert get_value(entry) == Decimal("200.00")
+
+
+def test_correcting_the_first_rates_keeps_later_changes(admin, provider):
+    set_hourly_rate(admin, provider, "60", "2026-03-01")
+
+    correct_first_hourly_rate(admin, provider, "45")
+
+    assert get_history(admin, provider) == [
+        ("2026-03-01", "60.00", "300.00"),
+        ("2026-01-01", "45.00", "300.00"),
+    ]
+
+
+def test_correcting_the_first_rates_reprices_earlier_entries(admin, provider):
+    entry = create_entry(provider, "2025-06-02")
+
+    correct_first_hourly_rate(admin, provider, "45")
+
+    assert get_value(entry) == Decimal("180.00")
 
 
 def test_unchanged_rates_add_no_row(admin, provider):

@@ -28,8 +28,8 @@ IS_APPROVED = Q(status=EntryStatus.APPROVED)
 IS_PENDING = Q(status=EntryStatus.PENDING)
 
 
-def summarize_rows(rows: QuerySet[Any], value_field: str) -> dict[str, Any]:
-    totals = rows.aggregate(count=Count("*"), total=Sum(value_field, default=0))
+def summarize_entries(entries: QuerySet[TimeEntry]) -> dict[str, Any]:
+    totals = entries.aggregate(count=Count("*"), total=Sum("value", default=0))
     return {"count": totals["count"], "value": totals["total"]}
 
 
@@ -76,8 +76,8 @@ class MemberWorkViewSet(TenantViewSet[Membership]):
         preview = {
             "future_shift_count": future_shifts.count(),
             "open_orders": open_orders.order_by("number"),
-            "pending_entries": summarize_rows(entries.filter(IS_PENDING), "value"),
-            "unpaid_entries": summarize_rows(unpaid_entries, "value"),
-            "unpaid_payouts": summarize_rows(unpaid_payouts, "amount"),
+            "pending_entries": summarize_entries(entries.filter(IS_PENDING)),
+            "unpaid_entries": summarize_entries(unpaid_entries),
+            "unpaid_payout_count": unpaid_payouts.count(),
         }
         return Response(DeactivationPreviewSerializer(preview).data)
