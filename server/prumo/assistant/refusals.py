@@ -1,7 +1,7 @@
 from django.utils.translation import gettext as _
 
 from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference
-from prumo.assistant.intents import Outcome
+from prumo.assistant.intents import Intent, Outcome
 from prumo.assistant.interpreter.concepts import find_concepts
 from prumo.assistant.interpreter.query import Query
 from prumo.assistant.suggestions import list_suggestions
@@ -10,10 +10,11 @@ from prumo.core.models import Membership
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES, MANAGERS
 
 
-def find_write_screen(actor: Membership, text: str) -> Reference:
+def find_write_screen(actor: Membership, text: str) -> Reference | None:
     """Return the first screen open to `actor` whose subject `text` mentions."""
     screens = [
-        ({"announcement"}, ALL_ROLES, Entity.ANNOUNCEMENT, _("Announcements")),
+        ({"pix_key"}, ALL_ROLES, Entity.PIX_KEY, _("Pix key")),
+        ({"announcement"}, ADMIN_ONLY, Entity.ANNOUNCEMENT, _("Announcements")),
         ({"invoice"}, ADMIN_ONLY, Entity.INVOICE, _("Invoices")),
         ({"stock", "material"}, ALL_ROLES, Entity.STOCK_ITEM, _("Warehouse")),
         ({"request"}, MANAGERS, Entity.CUSTOMER_REQUEST, _("Customer requests")),
@@ -34,16 +35,36 @@ def find_write_screen(actor: Membership, text: str) -> Reference:
     for screen_concepts, roles, entity, label in screens:
         if concepts & screen_concepts and actor.role in roles:
             return Reference(entity, None, label)
-    return Reference(Entity.TIME_ENTRY, None, _("Hours"))
+    return None
 
 
 def refuse_write(actor: Membership, query: Query) -> Answer:
+    screen = find_write_screen(actor, query.text)
+    if screen is None:
+        text = _("I can't do that here. I only look things up.")
+        return Answer(text, outcome=Outcome.WRITE_REFUSED)
     text = _("I can't do that here. I only look things up; you can make changes on this screen.")
-    return Answer(text, [find_write_screen(actor, query.text)], Outcome.WRITE_REFUSED)
+    return Answer(text, [screen], Outcome.WRITE_REFUSED)
 
 
-def refuse_forbidden() -> Answer:
-    return Answer(_("Your role does not have permission to see this."), outcome=Outcome.FORBIDDEN)
+def refuse_topic(topic: str) -> Answer:
+    text = _("Your role does not have permission to see %(topic)s.") % {"topic": topic}
+    return Answer(text, outcome=Outcome.FORBIDDEN)
+
+
+def refuse_intent(intent: Intent) -> Answer:
+    topics = {
+        Intent.AVAILABLE_TECHNICIANS: _("the team's availability"),
+        Intent.CUSTOMER_REQUESTS: _("the customers' requests"),
+        Intent.CONTRACT_PROGRESS: _("the progress of contracts"),
+        Intent.CASH_FLOW: _("the company's finances"),
+        Intent.INVOICES: _("the company's invoices"),
+    }
+    return refuse_topic(topics[intent])
+
+
+def refuse_colleagues() -> Answer:
+    return refuse_topic(_("other people's records"))
 
 
 def refuse_unsupported(actor: Membership, query: Query) -> Answer:
@@ -58,6 +79,11 @@ def refuse_invalid_period() -> Answer:
 
 def refuse_unknown_name(name: str) -> Answer:
     text = _("I found no person, contract or place named “%(name)s”.") % {"name": name}
+    return Answer(text, outcome=Outcome.UNSUPPORTED)
+
+
+def refuse_unknown_order(number: str) -> Answer:
+    text = _("I did not find order %(number)s among those you can see.") % {"number": number}
     return Answer(text, outcome=Outcome.UNSUPPORTED)
 
 

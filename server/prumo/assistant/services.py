@@ -11,7 +11,7 @@ from django.utils import timezone
 from prumo.assistant.dispatch import answer_query
 from prumo.assistant.intents import Intent, Outcome
 from prumo.assistant.interpreter.interpret import interpret_question
-from prumo.assistant.interpreter.periods import InvalidPeriodError
+from prumo.assistant.interpreter.period_patterns import InvalidPeriodError
 from prumo.assistant.interpreter.query import Query
 from prumo.assistant.models import AssistantMessage
 from prumo.assistant.refusals import refuse_invalid_period

@@ -3,7 +3,6 @@ from rest_framework import mixins, status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from prumo.assistant.interpreter.classifier import start_training
 from prumo.assistant.models import AssistantMessage
 from prumo.assistant.selectors import select_messages
 from prumo.assistant.serializers import (
@@ -35,5 +34,4 @@ class AssistantViewSet(mixins.ListModelMixin, TenantViewSet[AssistantMessage]):
     @extend_schema(responses=SuggestionsSerializer)
     def suggest(self, request: Request) -> Response:
         """Lists questions for the caller's role. The chat calls it on opening."""
-        start_training()
         return Response({"suggestions": list_suggestions(self.actor)})

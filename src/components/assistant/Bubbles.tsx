@@ -46,7 +46,11 @@ export const AnswerBubble = memo(function AnswerBubble({
         </AppText>
       )}
       <Row gap="sm" align="flex-start">
-        {message.outcome === 'forbidden' && <Icon icon={Lock} />}
+        {message.outcome === 'forbidden' && (
+          <View>
+            <Icon icon={Lock} />
+          </View>
+        )}
         <AppText selectable style={styles.sentence}>
           {lines
             .join('\n')
@@ -102,7 +106,7 @@ function ReferenceRow({
   );
 }
 
-/** The answer's place while it is on its way, or after the request failed with `errorMessage`. */
+/** Shown while the request is pending, or after it failed with `errorMessage`. */
 export function PendingBubble({
   errorMessage,
   onRetry,
@@ -138,13 +142,14 @@ export function PendingBubble({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bubble: {
-    maxWidth: '90%',
+    maxWidth: '94%',
     gap: SPACING.xs,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.sheet,
   },
   question: {
+    maxWidth: '85%',
     alignSelf: 'flex-end',
     borderBottomRightRadius: SPACING.xs,
     backgroundColor: colors.brand,
@@ -156,14 +161,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  linkedAnswer: { width: '90%', paddingBottom: SPACING.xs },
+  linkedAnswer: { width: '94%', paddingBottom: SPACING.xs },
   sentence: { flexShrink: 1 },
   reference: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   referenceLabel: { flex: 1 },
 }));

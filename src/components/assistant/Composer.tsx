@@ -37,7 +37,6 @@ export function Composer({ disabled, onSend }: Props) {
             onChange={setText}
             maxLength={QUESTION_MAX_LENGTH}
             returnKeyType="send"
-            submitBehavior="submit"
             onSubmitEditing={sendQuestion}
           />
         </Column>

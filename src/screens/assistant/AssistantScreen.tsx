@@ -1,7 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { AnswerBubble, PendingBubble, QuestionBubble } from '../../components/assistant/Bubbles';
 import { Composer } from '../../components/assistant/Composer';
@@ -21,10 +22,18 @@ export function AssistantScreen() {
   const { t } = useTranslation();
   const { confirm, runAction } = useFeedback();
   const conversation = useConversation();
-  const { history, messages, openQuestion, askQuestion } = conversation;
+  const { history, messages, openQuestion } = conversation;
+  const listRef = useRef<FlatList>(null);
   const roleSuggestions = useSuggestions();
   const suggestions = messages[0]?.suggestions.length ? messages[0].suggestions : roleSuggestions;
   const isDisabled = !useIsOnline() || conversation.isWaiting;
+
+  function askQuestion(text: string): void {
+    conversation.askQuestion(text);
+    // A long answer does not fit above the keyboard.
+    Keyboard.dismiss();
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
 
   async function clearHistory(): Promise<void> {
     const isConfirmed = await confirm({
@@ -64,6 +73,7 @@ export function AssistantScreen() {
     >
       {messages.length > 0 || openQuestion ? (
         <FlatList
+          ref={listRef}
           inverted
           data={messages}
           renderItem={({ item }) => (
@@ -76,6 +86,7 @@ export function AssistantScreen() {
           onEndReached={() =>
             history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })
           }
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.messages}
         />

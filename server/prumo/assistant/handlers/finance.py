@@ -1,9 +1,6 @@
-import re
-
-from django.db.models import Count, Sum
 from django.utils.translation import gettext as _
 
-from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference, build_answer
+from prumo.assistant.answers import Answer, Reference, build_answer
 from prumo.assistant.interpreter.periods import get_month_period
 from prumo.assistant.interpreter.query import Query
 from prumo.contracts.models import Contract, ContractStatus
@@ -11,17 +8,10 @@ from prumo.contracts.selectors import select_contracts
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_currency, format_duration, format_quantity
 from prumo.core.models import Membership
-from prumo.finance.models import InvoiceStatus
 from prumo.finance.selectors import (
-    build_overdue_filter,
     calculate_balance,
     calculate_totals,
-    select_invoices,
     select_transactions,
-)
-
-PAID_INVOICES_PATTERN = (
-    r"(?<!nao )(?<!nao foram )\b(pagas|recebidas|quitadas)|(?<!not )invoices paid|paid invoices"
 )
 
 
@@ -105,44 +95,3 @@ def answer_cash_flow(actor: Membership, query: Query) -> Answer:
     return build_answer(
         query, _("Cash flow"), sentence, [Reference(Entity.TRANSACTION, None, _("Ledger"))]
     )
-
-
-def answer_invoices(actor: Membership, query: Query) -> Answer:
-    """A period applies to the payment date of paid invoices, and to the due date of open ones."""
-    is_about_paid = re.search(PAID_INVOICES_PATTERN, query.text)
-    invoices = select_invoices(actor).filter(
-        status=InvoiceStatus.PAID if is_about_paid else InvoiceStatus.ISSUED,
-        **build_contract_filter(query),
-    )
-    if query.period:
-        lookup = "transaction__date__range" if is_about_paid else "due_on__range"
-        invoices = invoices.filter(**{lookup: (query.period.date_from, query.period.date_to)})
-    is_overdue = build_overdue_filter(actor.tenant.get_today())
-    totals = invoices.aggregate(
-        count=Count("id"),
-        total=Sum("transaction__amount" if is_about_paid else "amount", default=0),
-        overdue_count=Count("id", filter=is_overdue),
-        overdue=Sum("amount", filter=is_overdue, default=0),
-    )
-    values = {
-        **totals,
-        "total": format_currency(totals["total"]),
-        "overdue": format_currency(totals["overdue"]),
-    }
-    ordered_invoices = invoices if is_about_paid else invoices.order_by("due_on")
-    references = [
-        Reference(
-            Entity.INVOICE,
-            invoice.id,
-            f"{invoice.number} · {invoice.contract}",
-            format_currency(invoice.amount),
-        )
-        for invoice in ordered_invoices.select_related("contract")[: MAX_REFERENCE_COUNT + 1]
-    ]
-    if is_about_paid:
-        sentence = _("Paid invoices: %(count)s, with %(total)s received.") % values
-        return build_answer(query, _("Invoices by payment date"), sentence, references)
-    sentence = _(
-        "Open invoices: %(count)s, worth %(total)s. Overdue: %(overdue_count)s, worth %(overdue)s."
-    )
-    return build_answer(query, _("Invoices by due date"), sentence % values, references)

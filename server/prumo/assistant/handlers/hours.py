@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.db.models import QuerySet, Sum
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
@@ -9,6 +11,7 @@ from prumo.assistant.interpreter.query import Query
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_currency, format_day, format_duration
 from prumo.core.models import Membership
+from prumo.payouts.selectors import summarize_owed_work
 from prumo.timesheets.models import EntryStatus, TimeEntry
 from prumo.timesheets.selectors import EntryTotals, select_time_entries, summarize_entries
 
@@ -31,27 +34,34 @@ def default_to_current_month(actor: Membership, query: Query) -> None:
         query.period = get_month_period(today.year, today.month)
 
 
-def list_entry_references(query: Query, entries: QuerySet[TimeEntry]) -> list[Reference]:
+def format_figure(field: str, figure: Any) -> str:
+    return format_duration(figure) if field == "minutes" else format_currency(figure)
+
+
+def list_entry_references(
+    query: Query, entries: QuerySet[TimeEntry], *, field: str = "minutes"
+) -> list[Reference]:
     references = []
     for entry in entries.select_related("member", "contract")[: MAX_REFERENCE_COUNT + 1]:
         subject = entry.contract if "member" in query.subjects else entry.member
         label = " · ".join(
             map(str, filter(None, [format_day(entry.date), subject, entry.reject_reason]))
         )
-        references.append(
-            Reference(Entity.TIME_ENTRY, entry.id, label, format_duration(entry.minutes))
-        )
+        detail = format_figure(field, getattr(entry, field))
+        references.append(Reference(Entity.TIME_ENTRY, entry.id, label, detail))
     return references
 
 
 def list_references(
-    actor: Membership, query: Query, entries: QuerySet[TimeEntry], *, ranked_by: str
+    actor: Membership, query: Query, entries: QuerySet[TimeEntry], *, field: str
 ) -> list[Reference]:
     """Link one person's entries, or the people with the most approved `minutes` or `value`."""
     if "member" in query.subjects:
-        return list_entry_references(query, entries.exclude(status=EntryStatus.REJECTED))
+        return list_entry_references(
+            query, entries.exclude(status=EntryStatus.REJECTED), field=field
+        )
     approved_entries = entries.filter(status=EntryStatus.APPROVED)
-    totals = approved_entries.values_list("member_id").annotate(total=Sum(ranked_by))
+    totals = approved_entries.values_list("member_id").annotate(total=Sum(field))
     top_totals = dict(totals.order_by("-total")[:MAX_REFERENCE_COUNT])
     members = select_members(actor).in_bulk(top_totals)
     return [
@@ -59,7 +69,7 @@ def list_references(
             Entity.MEMBER,
             member_id,
             members[member_id].name,
-            format_duration(total) if ranked_by == "minutes" else format_currency(total),
+            format_figure(field, total),
         )
         for member_id, total in top_totals.items()
     ]
@@ -110,11 +120,25 @@ def answer_worked_hours(actor: Membership, query: Query) -> Answer:
         "approved": format_duration(summary.approved.minutes),
         "pending": format_duration(summary.pending.minutes),
     }
-    references = list_references(actor, query, entries, ranked_by="minutes")
+    if not summary.approved.count and not summary.pending.count:
+        sentence = _("No hours were logged.")
+    references = list_references(actor, query, entries, field="minutes")
     return build_answer(query, _("Hours worked"), sentence, references)
 
 
+def describe_owed_work(actor: Membership, member_id: str | None) -> str:
+    """The current month alone would omit earlier work that is still unpaid."""
+    member = select_members(actor).get(id=member_id) if member_id else None
+    if member and member.paid_through_payroll:
+        return ""
+    owed = summarize_owed_work(actor=actor, member=member)
+    return _("Approved and still unpaid, over all months: %(amount)s.") % {
+        "amount": format_currency(owed.amount + owed.unpaid_payout_amount)
+    }
+
+
 def answer_earnings(actor: Membership, query: Query) -> Answer:
+    is_unfiltered = not query.period and set(query.subjects) <= {"member"}
     default_to_current_month(actor, query)
     entries = select_entries(actor, query)
     summary = summarize_entries(entries)
@@ -127,5 +151,7 @@ def answer_earnings(actor: Membership, query: Query) -> Answer:
     # Payouts are visible to admins and to their own recipient.
     if actor.is_admin or query.get_subject_id("member") == str(actor.id):
         sentence += " " + _("Of the approved work, %(paid)s is already paid.") % values
-    references = list_references(actor, query, entries, ranked_by="value")
-    return build_answer(query, _("Value of the work"), sentence, references)
+        if is_unfiltered:
+            sentence += "\n" + describe_owed_work(actor, query.get_subject_id("member"))
+    references = list_references(actor, query, entries, field="value")
+    return build_answer(query, _("Value of the work"), sentence.strip(), references)

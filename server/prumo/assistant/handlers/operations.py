@@ -7,7 +7,13 @@ from django.utils.translation import gettext_lazy, ngettext
 
 from prumo.announcements.selectors import select_announcements
 from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference, build_answer
-from prumo.assistant.interpreter.names import Candidate, list_name_words, match_names
+from prumo.assistant.interpreter.concepts import find_concepts
+from prumo.assistant.interpreter.names import (
+    Candidate,
+    is_common_word,
+    list_name_words,
+    match_names,
+)
 from prumo.assistant.interpreter.query import Query
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_day, format_quantity
@@ -38,9 +44,6 @@ ORDER_STATUS_PATTERNS = {
     OrderStatus.SCHEDULED: r"agendad|scheduled",
 }
 UNASSIGNED_PATTERN = r"sem (tecnico|responsavel|ninguem)|unassigned|no technician|nobody"
-LOW_STOCK_PATTERN = (
-    r"baixo|acaband|minimo|repor|comprar|falta|zerad|\b(low|short|restock|reorder|buy)"
-)
 
 
 def filter_by_instant(
@@ -76,6 +79,14 @@ def filter_orders_by_status(
     return orders.filter(IS_OPEN), _("Open now")
 
 
+def describe_order(order: ServiceOrder) -> str:
+    status = _("Status: %(status)s.") % {"status": ORDER_STATUS_LABELS[order.status]}
+    names = order.assignments.order_by("member__name").values_list("member__name", flat=True)
+    if not names:
+        return status + " " + _("No technician is assigned.")
+    return status + " " + _("Assigned to: %(names)s.") % {"names": ", ".join(names)}
+
+
 def answer_service_orders(actor: Membership, query: Query) -> Answer:
     orders = select_orders(actor).filter(
         **{ORDER_LOOKUPS[name]: subject.id for name, subject in query.subjects.items()}
@@ -97,7 +108,7 @@ def answer_service_orders(actor: Membership, query: Query) -> Answer:
     if not count:
         sentence = _("I found no order.")
     elif "order" in query.subjects:
-        sentence = _("Status: %(status)s.") % {"status": references[0].detail}
+        sentence = describe_order(orders.get())
     return build_answer(query, _("Service orders"), sentence, references, detail=status_label)
 
 
@@ -135,7 +146,7 @@ def answer_stock_level(actor: Membership, query: Query) -> Answer:
     candidates = [
         Candidate(str(id), name, sku) for id, name, sku in items.values_list("id", "name", "sku")
     ]
-    matches, _unmatched_words = match_names(list_name_words(query.text), candidates)
+    matches, unmatched_words = match_names(list_name_words(query.text), candidates)
     if matches:
         references = list_item_references(items.filter(id__in=[match.id for match in matches]))
         quantities = [f"{item.label}: {item.detail}" for item in references[:MAX_REFERENCE_COUNT]]
@@ -143,8 +154,8 @@ def answer_stock_level(actor: Membership, query: Query) -> Answer:
 
     low_items = items.filter(IS_LOW)
     sentence = _("Items at or below their minimum: %(count)s.") % {"count": low_items.count()}
-    if not re.search(LOW_STOCK_PATTERN, query.text):
-        sentence = _("Your question names no item of the warehouse.") + " " + sentence
+    if any(find_concepts(word) or not is_common_word(word) for word in unmatched_words):
+        sentence = _("I found no item with that name.") + " " + sentence
     return build_answer(query, _("Low stock"), sentence, list_item_references(low_items))
 
 

@@ -1,21 +1,17 @@
 """Classifies a question by intent, with the weights that `training.py` produces."""
 
+import gzip
 import json
-import subprocess
-import sys
 from dataclasses import dataclass
 from functools import cache
-from threading import Lock, Thread
-
-from django.conf import settings
+from pathlib import Path
 
 from prumo.assistant.intents import Intent
 from prumo.assistant.interpreter.features import extract_features
 
+MODEL_PATH = Path(__file__).parent / "model.json.gz"
 # A one-against-rest margin is 1 for a typical member of the class and -1 for a non-member.
 MIN_MARGIN = -0.6
-
-training_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -25,28 +21,17 @@ class LinearModel:
     intents: list[str]
     intercepts: list[float]
     weights: dict[str, list[float]]
+    # Identifies the training samples, so that a test can detect an outdated model.
+    samples_digest: str
 
 
 @cache
-def run_training() -> LinearModel:
-    """A child process keeps scikit-learn's import time and memory out of the API worker."""
-    command = [sys.executable, "-m", "prumo.assistant.interpreter.training"]
-    return LinearModel(**json.loads(subprocess.check_output(command, cwd=settings.BASE_DIR)))  # noqa: S603
-
-
-def get_model() -> LinearModel:
-    with training_lock:
-        return run_training()
-
-
-def start_training() -> None:
-    """Train in the background, so that the model is ready by the first question."""
-    if not training_lock.locked():
-        Thread(target=get_model, daemon=True).start()
+def load_model() -> LinearModel:
+    return LinearModel(**json.loads(gzip.decompress(MODEL_PATH.read_bytes())))
 
 
 def classify_intent(normalized_text: str) -> Intent:
-    model = get_model()
+    model = load_model()
     margins = list(model.intercepts)
     for feature, value in extract_features(normalized_text).items():
         for index, weight in enumerate(model.weights.get(feature, ())):

@@ -4,9 +4,10 @@ from functools import cache
 from pathlib import Path
 
 COURTESY_PATTERN = re.compile(
-    r"^((por favor|voce|pode|poderia|consegue|quero|queria|preciso|gostaria de|que|me|oi|ola"
-    r"|da para|tem como|vamos|bora|favor|ja|ai|go ahead and"
-    r"|please|can you|could you|i want to|i need to|hi|hey) )+"
+    r"^((por favor|voce|pode|poderia|consegue|quero|queria|preciso|gostaria de|que|oi|ola"
+    r"|me(?! (passa|da um)\b)"
+    r"|da para|tem como|tem que|precisa|vamos|bora|favor|ai|por gentileza|seria bom|eu"
+    r"|go ahead and|i d like to|please|can you|could you|i want to|i need to|hi|hey) )+"
 )
 
 
@@ -26,11 +27,9 @@ def find_concepts(normalized_text: str) -> list[str]:
 
 
 def list_concept_features(normalized_text: str) -> list[str]:
-    """List the concepts in the text, and those of its first word, where a command shows."""
+    """List the concepts in the text, and those that open it, where a command shows."""
     sentence = COURTESY_PATTERN.sub("", normalized_text)
-    concepts = find_concepts(normalized_text) or ["none"]
-    return concepts + [
-        f"opening_{name}"
-        for name in ("command", "question", "display")
-        if load_concept_patterns()[name].match(sentence)
-    ]
+    concepts = find_concepts(normalized_text)
+    patterns = load_concept_patterns()
+    openings = [f"opening_{name}" for name in concepts if patterns[name].match(sentence)]
+    return (concepts or ["none"]) + openings

@@ -1,14 +1,16 @@
 import math
 import re
 from collections.abc import Iterable
-from itertools import pairwise
+from itertools import combinations, pairwise
 
 from prumo.assistant.interpreter.concepts import list_concept_features
+from prumo.assistant.interpreter.typos import correct_concept_typos
 
 CHARACTER_NGRAM_SIZES = (3, 4, 5)
-CHARACTER_WEIGHT = 1.5
-WORD_WEIGHT = 0.7
-CONCEPT_WEIGHT = 0.35
+CHARACTER_WEIGHT = 1.2
+WORD_WEIGHT = 1.0
+CONCEPT_WEIGHT = 0.25
+CONCEPT_PAIR_WEIGHT = 0.5
 
 
 def scale_to_length(names: Iterable[str], length: float) -> dict[str, float]:
@@ -26,8 +28,11 @@ def extract_features(normalized_text: str) -> dict[str, float]:
         for start in range(len(word) + 3 - size)
     )
     word_ngrams = [*words, *map(" ".join, pairwise(["^", *words]))]
+    concepts = list_concept_features(correct_concept_typos(normalized_text))
+    concept_pairs = map("+".join, combinations(concepts, 2))
     return {
         **scale_to_length(character_ngrams, CHARACTER_WEIGHT),
         **scale_to_length((f"word:{ngram}" for ngram in word_ngrams), WORD_WEIGHT),
-        **{f"concept:{name}": CONCEPT_WEIGHT for name in list_concept_features(normalized_text)},
+        **{f"concept:{name}": CONCEPT_WEIGHT for name in concepts},
+        **scale_to_length(concept_pairs, CONCEPT_PAIR_WEIGHT),
     }

@@ -1,22 +1,34 @@
 """Matches the words of a question against the names of records."""
 
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 
 from rapidfuzz import fuzz, process
 
 from prumo.assistant.interpreter.concepts import find_concepts
+from prumo.assistant.interpreter.corpus import load_common_words
 from prumo.assistant.interpreter.text import normalize_text
+from prumo.assistant.interpreter.typos import (
+    MIN_FUZZY_LENGTH,
+    MIN_SIMILARITY,
+    correct_concept_typos,
+)
 
-MIN_SIMILARITY = 80
-# One edit turns a shorter word into another word, as "ana" into "ano".
-MIN_FUZZY_LENGTH = 5
-
-PERIOD_WORDS = ("ontem", "amanha", "semana", "passada", "passado", "yesterday", "tomorrow")
 FILLER_WORDS = frozenset(
     """a o as os e de da do das dos em na no nas nos para por com sem que um uma se mais ja so
     essa esse esta este nessa nesse nesta neste dessa desse desta deste sobre entao agora mas
     the and of for in on at to this that about with""".split()  # noqa: SIM905
+)
+MIN_COMMON_WORD_SIMILARITY = 90
+CAPITALIZED_WORD_PATTERN = re.compile(r"(?<=[\w,] )[A-ZÀ-Ý][a-zà-ÿ]{2,}")
+# The positions in which a word is a name even in lower case.
+NAME_POSITION_PATTERN = re.compile(
+    r"\b(?:(?:horas|ganhos|escala|agenda|turnos?|ordens|contratos?|faturas?) d[oa]|did|does)"
+    r" (\w+)"
+    r"|\b[oa] (\w+) (?:ja )?(?:trabalh(?:a|ou)|fez|ganh(?:a|ou)|recebeu?|tirou|deve|vai|esta)\b"
+    r"|\b(?:[oa]|d[oae]) (\w+)(?: (?:em|n[oa]|n?es[st][ae]))?$"
+    r"|\b(\w+) s (?:hours|pay|earnings|shifts?|schedule|orders)\b"
 )
 
 
@@ -32,18 +44,6 @@ class Candidate:
         return normalize_text(f"{self.name} {self.alias}").split()
 
 
-def correct_period_typos(text: str, *, protected_words: set[str]) -> str:
-    def correct_word(word: str) -> str:
-        if len(word) < MIN_FUZZY_LENGTH or word in protected_words or word == "manha":
-            return word
-        match = process.extractOne(
-            word, PERIOD_WORDS, scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY
-        )
-        return match[0] if match else word
-
-    return " ".join(correct_word(word) for word in text.split())
-
-
 def list_name_words(text: str) -> list[str]:
     """List the words of `text` that can belong to a name, without those about the subject."""
     return [
@@ -53,12 +53,20 @@ def list_name_words(text: str) -> list[str]:
     ]
 
 
+def is_common_word(word: str) -> bool:
+    """Whether `word`, or the word that it misspells, is ordinary vocabulary and so not a name."""
+    return word.isdigit() or correct_concept_typos(word) in load_common_words()
+
+
 def score_word(word: str, name_words: list[str]) -> float:
     if word in name_words or word.removesuffix("s") in name_words:
         return 100
     if len(word) < MIN_FUZZY_LENGTH:
         return 0
-    match = process.extractOne(word, name_words, scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY)
+    # A common word, such as "faria", is rarely a typo of a name, such as "Maria".
+    is_common = word in load_common_words() and not find_concepts(word)
+    min_similarity = MIN_COMMON_WORD_SIMILARITY if is_common else MIN_SIMILARITY
+    match = process.extractOne(word, name_words, scorer=fuzz.ratio, score_cutoff=min_similarity)
     return match[1] if match else 0
 
 
@@ -81,3 +89,16 @@ def match_names(
             best_candidates.append(candidate)
     used_words = [word for candidate in best_candidates for word in candidate.words]
     return best_candidates, [word for word in words if not score_word(word, used_words)]
+
+
+def find_unknown_name(question: str, text: str, unmatched_words: list[str]) -> str | None:
+    """Return a word that is written or positioned as a name, and that matched no record.
+
+    `text` is the normalised `question` without its period.
+    """
+    positioned_words = map("".join, NAME_POSITION_PATTERN.findall(" ".join(text.split())))
+    for word in [*CAPITALIZED_WORD_PATTERN.findall(question), *positioned_words]:
+        normalized_word = normalize_text(word)
+        if normalized_word in unmatched_words and not is_common_word(normalized_word):
+            return str(word)
+    return None

@@ -1,15 +1,13 @@
-"""Finds the period that a normalised question names, in Portuguese or English."""
+"""Converts a matched period expression into dates."""
 
 import calendar
 import re
-from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, timedelta
 
 from babel.dates import get_day_names, get_month_names
 
 from prumo.assistant.interpreter.text import normalize_text
-from prumo.core.limits import MAX_YEAR, MIN_YEAR
 
 
 @dataclass(frozen=True)
@@ -47,13 +45,15 @@ DAY_OFFSETS = {
     "agora": 0,
     "now": 0,
 }
-
-# Neither "o Marco", a person, nor "May I" names a month.
-MONTH = rf"(?<!\bo )(?<!\bdo )(?P<month>{'|'.join(MONTHS)})(?! i\b)(?: (?:de )?(?P<year>20\d\d))?"
-NUMERIC_DATE = r"\d{4}-\d\d-\d\d|\d\d?/\d\d?(?:/\d{4}|/\d\d)?"
-TO = r" (?:a|ao|ate|ate o|e|to|and|until) "
-BEFORE = r"(?P<before>(?:last|previous|next|proxim[oa]|ultim[oa]) )?"
-AFTER = r"(?P<after> (?:passad[oa]|retrasad[oa]|anterior|que vem|que passou))?"
+UNIT_DAY_COUNTS = {
+    "dias": 1,
+    "days": 1,
+    "semanas": 7,
+    "semana": 7,
+    "weeks": 7,
+    "meses": 30,
+    "months": 30,
+}
 
 Match = re.Match[str]
 
@@ -84,17 +84,30 @@ class PeriodParser:
     today: date
     prefers_future: bool
 
+    def get_relative_month(self, step: int) -> Period:
+        year, month_index = divmod(self.today.year * 12 + self.today.month - 1 + step, 12)
+        return get_month_period(year, month_index + 1)
+
     def parse_month(self, match: Match) -> Period:
         if not match["month"]:
-            return get_month_period(self.today.year, self.today.month)
+            return self.get_relative_month(-1 if match.groupdict().get("last_month") else 0)
         month, year = MONTHS[match["month"]], self.today.year
         if match["year"]:
             year = int(match["year"])
+        elif match["last_year"]:
+            year -= 1
         elif self.prefers_future and month < self.today.month:
             year += 1
         elif not self.prefers_future and month > self.today.month:
             year -= 1
         return get_month_period(year, month)
+
+    def parse_month_range(self, match: Match) -> Period:
+        last_day = self.parse_month(match).date_to
+        first_month = MONTHS[match["first_month"]]
+        return Period(
+            date(last_day.year - (first_month > last_day.month), first_month, 1), last_day
+        )
 
     def parse_numeric_date(self, text: str) -> date:
         if "-" in text:
@@ -127,8 +140,8 @@ class PeriodParser:
         return Period(month.date_from.replace(day=16), month.date_to)
 
     def parse_day_count(self, match: Match) -> Period:
-        span = timedelta(days=int(match["count"]) - 1)
-        if match["direction"] in ("proximos", "next"):
+        span = timedelta(days=int(match["count"]) * UNIT_DAY_COUNTS[match["unit"]] - 1)
+        if match["direction"].startswith(("proxim", "next")):
             return Period(self.today, self.today + span)
         return Period(self.today - span, self.today)
 
@@ -148,6 +161,10 @@ class PeriodParser:
         day = self.today + timedelta(days=days_ahead)
         return Period(day, day)
 
+    def parse_weekday_of_week(self, match: Match) -> Period:
+        day = self.parse_week(match).date_from + timedelta(days=WEEKDAYS[match["weekday"]])
+        return Period(day, day)
+
     def parse_week(self, match: Match) -> Period:
         return get_week_period(self.today + timedelta(weeks=get_step(match)))
 
@@ -156,69 +173,15 @@ class PeriodParser:
         return Period(sunday - timedelta(days=1), sunday)
 
     def parse_relative_month(self, match: Match) -> Period:
-        year, month_index = divmod(
-            self.today.year * 12 + self.today.month - 1 + get_step(match), 12
-        )
-        return get_month_period(year, month_index + 1)
+        return self.get_relative_month(get_step(match))
+
+    def parse_quarter(self, match: Match) -> Period:
+        first_step = 3 * get_step(match) - (self.today.month - 1) % 3
+        first_month, last_month = map(self.get_relative_month, (first_step, first_step + 2))
+        return Period(first_month.date_from, last_month.date_to)
 
     def parse_year(self, match: Match) -> Period:
         year = (
             int(match["year"]) if "year" in match.groupdict() else self.today.year + get_step(match)
         )
         return Period(date(year, 1, 1), date(year, 12, 31))
-
-
-# The first pattern that matches wins, so the more specific ones come first.
-PATTERNS: list[tuple[str, Callable[[PeriodParser, Match], Period]]] = [
-    (
-        rf"(?:(?P<first>{NUMERIC_DATE}|\d\d?){TO})?(?P<last>{NUMERIC_DATE})",
-        PeriodParser.parse_date_range,
-    ),
-    (rf"{MONTH} (?P<first>\d\d?)(?:{TO}(?P<last>\d\d?))?", PeriodParser.parse_day_range),
-    (
-        rf"(?:de|dia|dias|entre|from|from the) (?P<first>\d\d?){TO}(?:dia )?(?P<last>\d\d?)"
-        rf"(?: (?:de |of )?{MONTH})?",
-        PeriodParser.parse_day_range,
-    ),
-    (
-        rf"(?<!ordem )(?<!order )(?P<first>\d\d?)(?:{TO}(?P<last>\d\d?))? (?:de |of )?{MONTH}",
-        PeriodParser.parse_day_range,
-    ),
-    (rf"dia (?P<first>\d\d?)(?: de {MONTH})?", PeriodParser.parse_day_range),
-    (rf"(?P<half>primeira |segunda )?quinzena(?: de {MONTH})?", PeriodParser.parse_fortnight),
-    (
-        r"(?P<direction>ultimos|last|past|proximos|next) (?P<count>\d{1,3}) (?:dias|days)",
-        PeriodParser.parse_day_count,
-    ),
-    ("|".join(DAY_OFFSETS), PeriodParser.parse_relative_day),
-    (rf"{BEFORE}(?P<weekday>{'|'.join(WEEKDAYS)})(?: feira)?{AFTER}", PeriodParser.parse_weekday),
-    (rf"{BEFORE}(?:fi(?:m|nal) de semana|fds|weekend){AFTER}", PeriodParser.parse_weekend),
-    (rf"{BEFORE}(?:semana|week){AFTER}", PeriodParser.parse_week),
-    (MONTH, PeriodParser.parse_month),
-    (rf"{BEFORE}(?:mes|month){AFTER}", PeriodParser.parse_relative_month),
-    (r"(?:em|de|in) (?P<year>20\d\d)(?!-)", PeriodParser.parse_year),
-    (rf"{BEFORE}(?:ano|year){AFTER}", PeriodParser.parse_year),
-]
-
-
-class InvalidPeriodError(ValueError):
-    pass
-
-
-def extract_period(text: str, *, today: date, prefers_future: bool) -> tuple[Period | None, str]:
-    """Return the period that `text` names, if any, and `text` without it."""
-    for pattern, parse in PATTERNS:
-        if match := re.search(rf"\b(?:{pattern})\b", text):
-            try:
-                period = parse(PeriodParser(today, prefers_future), match)
-            except ValueError as error:
-                raise InvalidPeriodError(f"{match[0]!r} is not a calendar date") from error
-            if (
-                not date(MIN_YEAR, 1, 1)
-                <= period.date_from
-                <= period.date_to
-                <= date(MAX_YEAR, 12, 31)
-            ):
-                raise InvalidPeriodError(f"{match[0]!r} is reversed or out of range")
-            return period, f"{text[: match.start()]} {text[match.end() :]}"
-    return None, text

@@ -3,7 +3,7 @@ from datetime import date
 from typing import Any
 
 from prumo.assistant.intents import Intent
-from prumo.assistant.interpreter.names import Candidate
+from prumo.assistant.interpreter.names import Candidate, is_common_word
 from prumo.assistant.interpreter.periods import Period
 
 
@@ -18,6 +18,7 @@ class Query:
     # The best matches of a name that fits several records.
     alternatives: list[Candidate] = field(default_factory=list)
     unknown_name: str | None = None
+    is_about_team: bool = False
 
     def get_subject_id(self, subject_type: str) -> str | None:
         subject = self.subjects.get(subject_type)
@@ -27,6 +28,8 @@ class Query:
         """Return what a follow-up question inherits. It holds ids and no names."""
         return {
             "intent": self.intent,
+            # Handlers read filters, such as a status or a part of the day, from these words.
+            "text": " ".join(filter(is_common_word, self.text.split())),
             "period": self.period and [str(self.period.date_from), str(self.period.date_to)],
             "subject_ids": {name: subject.id for name, subject in self.subjects.items()},
         }

@@ -1,3 +1,4 @@
+import datetime
 from decimal import Decimal
 
 import pytest
@@ -5,6 +6,9 @@ from django.utils import translation
 
 from prumo.core.formatting import format_currency, format_duration
 from prumo.core.tests.client import create_client
+from prumo.finance.tests.factories import InvoiceFactory
+from prumo.orders.selectors import select_orders
+from prumo.timesheets.tests.factories import TimeEntryFactory
 
 pytestmark = pytest.mark.usefixtures("company")
 
@@ -135,3 +139,39 @@ def test_provider_never_sees_a_colleague(provider, intent):
     response = create_client(provider).post("/assistant", {"text": CASES[intent][0]})
 
     assert "Ana Lima" not in response.content.decode()
+
+
+def get_answer_text(member, question):
+    return create_client(member).post("/assistant", {"text": question}).json()["text"]
+
+
+def test_earnings_include_unpaid_work_of_earlier_months(provider):
+    TimeEntryFactory(
+        tenant=provider.tenant,
+        member=provider,
+        date=datetime.date(2026, 1, 5),
+        status="approved",
+        value=Decimal(1000),
+    )
+
+    text = get_answer_text(provider, "How much will I be paid?")
+
+    assert f"over all months: {format_money(1242)}" in text
+
+
+def test_order_named_by_number_states_its_technicians(admin, provider):
+    number = select_orders(provider).get().number
+
+    assert "Assigned to: Diego Souza." in get_answer_text(admin, f"OS {number}")
+
+
+def test_invoice_named_by_number_states_its_status(admin):
+    InvoiceFactory(tenant=admin.tenant, number="2026-907", status="cancelled")
+
+    assert get_answer_text(admin, "a fatura 907 foi paga?").endswith("It was cancelled.")
+
+
+def test_issued_invoices_are_filtered_by_issue_date(admin):
+    InvoiceFactory(tenant=admin.tenant, status="issued", issued_on=datetime.date(2025, 6, 30))
+
+    assert "Issued invoices: 1," in get_answer_text(admin, "faturas emitidas em junho")

@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from prumo.assistant.interpreter.periods import InvalidPeriodError, extract_period
+from prumo.assistant.interpreter.period_patterns import InvalidPeriodError, extract_period
 from prumo.assistant.interpreter.text import normalize_text
 
 WEDNESDAY = date(2026, 4, 15)
@@ -28,6 +28,7 @@ def find_period(question, prefers_future=False):
         ("no fim de semana", "2026-04-18 2026-04-19"),
         ("mês passado", "2026-03-01 2026-03-31"),
         ("em março", "2026-03-01 2026-03-31"),
+        ("em fev", "2026-02-01 2026-02-28"),
         ("em dezembro", "2025-12-01 2025-12-31"),
         ("março de 2024", "2024-03-01 2024-03-31"),
         ("de 1 a 15", "2026-04-01 2026-04-15"),
@@ -38,6 +39,14 @@ def find_period(question, prefers_future=False):
         ("últimos 7 dias", "2026-04-09 2026-04-15"),
         ("na sexta", "2026-04-10 2026-04-10"),
         ("ano passado", "2025-01-01 2025-12-31"),
+        ("março do ano passado", "2025-03-01 2025-03-31"),
+        ("de novembro a janeiro", "2025-11-01 2026-01-31"),
+        ("de 1 a 15 do mês passado", "2026-03-01 2026-03-15"),
+        ("terça da semana passada", "2026-04-07 2026-04-07"),
+        ("últimas 2 semanas", "2026-04-02 2026-04-15"),
+        ("trimestre passado", "2026-01-01 2026-03-31"),
+        ("desde fevereiro", "2026-02-01 2026-04-15"),
+        ("pendentes até agora", None),
         ("horas do Marco", None),
     ],
 )
