@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -9,7 +10,7 @@ import { IconBadge } from '../ui/IconBadge';
 import { LinkButton } from '../ui/LinkButton';
 import { ListRow } from '../ui/ListRow';
 
-export function CheckInCard({ checkIn: { status, capture, remove } }: { checkIn: CheckIn }) {
+export const CheckInCard = memo(function CheckInCard({ status, capture, remove }: CheckIn) {
   const { t } = useTranslation();
   const missing = {
     title: t('timesheets.checkIn.missing'),
@@ -47,4 +48,4 @@ export function CheckInCard({ checkIn: { status, capture, remove } }: { checkIn:
       />
     </ListCard>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
@@ -6,13 +7,11 @@ import { useClientId } from '../../hooks/api/useClientId';
 import { useOrderOptions } from '../../hooks/orders/useOrderOptions';
 import { useMe, useRole, useToday } from '../../hooks/session/useMe';
 import { useCheckIn } from '../../hooks/timesheets/useCheckIn';
-import { useEntryPrice, type EntryDraft } from '../../hooks/timesheets/useEntryPrice';
+import { useEntryPrice } from '../../hooks/timesheets/useEntryPrice';
 import { useSaveTimeEntry } from '../../hooks/timesheets/useSaveTimeEntry';
 import { useForm } from '../../hooks/useForm';
 import type { TimeEntryPrefill } from '../../navigation/types';
 import { addDays } from '../../utils/dates';
-import { formatCurrency, formatDuration } from '../../utils/numbers';
-import { joinDetails } from '../../utils/text';
 import {
   buildInitialValues,
   findIntervalError,
@@ -20,20 +19,21 @@ import {
   parseQuantity,
   timeEntrySchema,
 } from '../../utils/timeEntryForm';
-import { formatEntryAmount } from '../../utils/timeEntryLabels';
-import { calculateWorkedMinutes, type EntryPrice } from '../../utils/timeEntryValue';
+import { calculateWorkedMinutes } from '../../utils/timeEntryValue';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { Notice } from '../feedback/Notice';
 import { FormScreen } from '../form/FormScreen';
-import { TextField } from '../form/TextField';
+import { DecimalField, TextField } from '../form/TextField';
 import { ContractPicker } from '../pickers/ContractPicker';
 import { MemberPicker } from '../pickers/MemberPicker';
 import { OrderPicker } from '../pickers/OrderPicker';
-import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { CheckInCard } from './CheckInCard';
-import { EntryKindFields } from './EntryKindFields';
+import { EntryBreakField } from './EntryBreakField';
+import { EntryDateChips } from './EntryDateChips';
+import { EntryKindField } from './EntryKindField';
+import { EntryPriceSummary } from './EntryPriceSummary';
 import { EntryTimeFields } from './EntryTimeFields';
 
 /** With `entry`, the form edits it. Otherwise it queues a new entry, or replaces a queued one. */
@@ -76,18 +76,25 @@ export function TimeEntryForm({ entry, prefill }: Props) {
   });
   const draft = { ...values, quantity: parseQuantity(values) };
   const price = useEntryPrice(draft, clientId);
+  const minutes = findIntervalError(draft) ? null : calculateWorkedMinutes(draft);
 
-  function handleOrderChange(orderId: string | null): void {
-    const order = orders?.find(({ id }) => id === orderId);
-    form.setValues({ order_id: orderId, contract_id: order?.contract_id ?? values.contract_id });
-  }
+  const { onChange: setOrderId } = form.bind('order_id');
+  const { onChange: setContractId } = form.bind('contract_id');
+  const handleOrderChange = useCallback(
+    (orderId: string | null) => {
+      setOrderId(orderId);
+      const contractId = orders?.find(({ id }) => id === orderId)?.contract_id;
+      if (contractId) setContractId(contractId);
+    },
+    [orders, setOrderId, setContractId],
+  );
 
   return (
     <FormScreen
       title={entry ? t('timesheets.edit') : t('timesheets.logActivity')}
       form={form}
       submitLabel={entry?.status === 'rejected' ? t('timesheets.detail.resubmit') : undefined}
-      summary={<PriceSummary draft={draft} price={price} />}
+      summary={<EntryPriceSummary minutes={minutes} quantity={draft.quantity} price={price} />}
       worksOffline={!entry}
     >
       {entry?.reject_reason ? (
@@ -109,8 +116,23 @@ export function TimeEntryForm({ entry, prefill }: Props) {
           )}
         </ListCard>
       )}
-      <EntryTimeFields form={form} />
-      <EntryKindFields form={form} price={price} />
+      <EntryDateChips {...form.bind('date')} />
+      <EntryTimeFields
+        date={values.date}
+        start={values.start}
+        end={values.end}
+        endsNextDay={values.ends_next_day}
+        startError={form.bind('start').error}
+        endError={form.bind('end').error}
+        onStartChange={form.bind('start').onChange}
+        onEndChange={form.bind('end').onChange}
+        onEndsNextDayChange={form.bind('ends_next_day').onChange}
+      />
+      <EntryBreakField {...form.bind('break_min')} />
+      <EntryKindField price={price} {...form.bind('kind')} />
+      {values.kind === 'piecework' && (
+        <DecimalField label={t('timesheets.fields.quantity')} {...form.bind('quantity')} />
+      )}
       <ListCard>
         <OrderPicker
           variant="row"
@@ -137,27 +159,7 @@ export function TimeEntryForm({ entry, prefill }: Props) {
         multiline
         {...form.bind('notes')}
       />
-      {isOwnEntry && <CheckInCard checkIn={checkIn} />}
+      {isOwnEntry && <CheckInCard {...checkIn} />}
     </FormScreen>
-  );
-}
-
-function PriceSummary({ draft, price }: { draft: EntryDraft; price: EntryPrice | null }) {
-  const { t } = useTranslation();
-  if (findIntervalError(draft))
-    return <AppText variant="secondary">{t('timesheets.form.checkTimes')}</AppText>;
-  const minutes = calculateWorkedMinutes(draft);
-  const duration = formatDuration(minutes);
-  const amount =
-    price && price.kind !== 'hourly' && formatEntryAmount({ ...draft, ...price, minutes });
-  return (
-    <>
-      <AppText variant="secondary">
-        {price ? joinDetails(duration, amount) : t('timesheets.form.workedTime')}
-      </AppText>
-      <AppText variant="figure" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
-        {price ? formatCurrency(price.value) : duration}
-      </AppText>
-    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useRuntime } from '../../runtime';
 import type { Coordinates, PositionResult } from '../../services/location';
@@ -31,14 +31,17 @@ export function useCheckIn({ storedCoordinates, isAutomatic }: Options): CheckIn
     if (shouldLocate) void location.getPosition().then(setAutomaticState);
   }, [shouldLocate, location]);
 
+  const capture = useCallback(() => {
+    setChosenState({ status: 'locating' });
+    void location.getPosition().then(setChosenState);
+  }, [location]);
+  const remove = useCallback(() => setChosenState({ status: 'none' }), []);
+
   const state: CheckInState = chosenState ?? (isAutomatic ? automaticState : { status: 'none' });
   return {
     status: state.status,
     coordinates: state.status === 'granted' ? state.coordinates : null,
-    capture: () => {
-      setChosenState({ status: 'locating' });
-      void location.getPosition().then(setChosenState);
-    },
-    remove: () => setChosenState({ status: 'none' }),
+    capture,
+    remove,
   };
 }

@@ -1,4 +1,5 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { Page, Schemas } from '../../api/types';
 import { useQueueItems } from '../../offline/useQueue';
@@ -68,16 +69,21 @@ export function useEntryPrice(draft: EntryDraft, clientId: string): EntryPrice |
   const hasOtherDaily = useHasOtherDaily(memberId, draft.date, clientId);
   const contract = useContractOptions().data?.find(({ id }) => id === draft.contract_id);
 
-  const isPieceRateUnknown = draft.kind === 'piecework' && draft.contract_id && !contract;
-  if (!rates || isPieceRateUnknown) return null;
-  const rate = findRateInForce(rates, draft.date);
-  return priceEntry({
-    minutes: calculateWorkedMinutes(draft),
-    kind: draft.kind ?? null,
-    quantity: draft.quantity ?? null,
-    hourlyRate: rate?.hourly_rate ?? '0',
-    dailyRate: rate?.daily_rate ?? '0',
-    pieceRate: contract?.piece_rate ?? '0',
-    hasOtherDaily,
-  });
+  const { date, kind = null, quantity = null } = draft;
+  const minutes = calculateWorkedMinutes(draft);
+  const isPieceRateUnknown = kind === 'piecework' && Boolean(draft.contract_id) && !contract;
+  const pieceRate = contract?.piece_rate ?? '0';
+  return useMemo(() => {
+    if (!rates || isPieceRateUnknown) return null;
+    const rate = findRateInForce(rates, date);
+    return priceEntry({
+      minutes,
+      kind,
+      quantity,
+      hourlyRate: rate?.hourly_rate ?? '0',
+      dailyRate: rate?.daily_rate ?? '0',
+      pieceRate,
+      hasOtherDaily,
+    });
+  }, [rates, isPieceRateUnknown, date, minutes, kind, quantity, pieceRate, hasOtherDaily]);
 }
