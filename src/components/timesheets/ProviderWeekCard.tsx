@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../hooks/session/useMe';
 import { useTimeEntrySummary, useWeekSheet } from '../../hooks/timesheets/useTimeEntries';
+import { useQueueItems } from '../../offline/useQueue';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { getWeekPeriod } from '../../utils/dates';
+import { addDays, getWeekPeriod } from '../../utils/dates';
 import { formatDuration } from '../../utils/numbers';
 import { describeDayCell } from '../../utils/timeEntryLabels';
 import { SkeletonList } from '../feedback/SkeletonList';
@@ -23,6 +25,8 @@ import { sumWorkedMinutes, ValueBreakdown } from './EntryTotals';
 const BAR_MAX_HEIGHT = 62;
 const BAR_MIN_HEIGHT = 5;
 const FULL_DAY_MINUTES = 9 * 60;
+// Work is often reviewed in a later week than its own.
+const REJECTION_LOOKBACK_DAYS = 28;
 
 export function ProviderWeekCard() {
   const { t } = useTranslation();
@@ -30,16 +34,21 @@ export function ProviderWeekCard() {
   const week = getWeekPeriod(useToday());
   const { data: summary, isFetching } = useTimeEntrySummary(week);
   const days = useWeekSheet(week.date_from).data?.rows[0]?.days;
+  const rejectionFilters = {
+    status: 'rejected',
+    date_from: addDays(week.date_from, -REJECTION_LOOKBACK_DAYS),
+    date_to: week.date_to,
+  } as const;
+  const rejectedCount = useTimeEntrySummary(rejectionFilters).data?.rejected.count ?? 0;
+  const failedCount = useQueueItems('time_entry').filter(({ state }) => state === 'failed').length;
+  const openHours = () => navigation.navigate('Tabs', { screen: 'HoursTab', params: {} });
 
   if (!summary && isFetching) return <SkeletonList rowCount={2} />;
   return (
     <ListCard>
       <CardHeader
         title={t('common.period.thisWeek')}
-        action={{
-          label: t('timesheets.home.seeHours'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'HoursTab', params: {} }),
-        }}
+        action={{ label: t('timesheets.home.seeHours'), onPress: openHours }}
       />
       {summary ? (
         <Row align="flex-end" justify="space-between" wrap style={styles.body}>
@@ -54,12 +63,20 @@ export function ProviderWeekCard() {
           {t('common.states.failed.title')}
         </AppText>
       )}
-      {summary && summary.rejected.count > 0 && (
+      {failedCount > 0 && (
+        <ListRow
+          leading={<IconBadge icon={CircleAlert} tone="danger" />}
+          title={t('timesheets.home.failed', { count: failedCount })}
+          subtitle={t('timesheets.home.fixHint')}
+          onPress={openHours}
+        />
+      )}
+      {rejectedCount > 0 && (
         <ListRow
           leading={<IconBadge {...STATUS_STYLES.rejected} />}
-          title={t('timesheets.home.rejected', { count: summary.rejected.count })}
-          subtitle={t('timesheets.home.rejectedHint')}
-          onPress={() => navigation.navigate('TimeEntries', { status: 'rejected' })}
+          title={t('timesheets.home.rejected', { count: rejectedCount })}
+          subtitle={t('timesheets.home.fixHint')}
+          onPress={() => navigation.navigate('TimeEntries', rejectionFilters)}
         />
       )}
     </ListCard>

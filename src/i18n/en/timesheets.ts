@@ -253,6 +253,8 @@ export const timesheets = {
     flagged_other: '{{count}} need a look',
     rejected_one: '{{count}} entry rejected',
     rejected_other: '{{count}} entries rejected',
-    rejectedHint: 'Fix and resubmit to be paid',
+    failed_one: '{{count}} entry not sent',
+    failed_other: '{{count}} entries not sent',
+    fixHint: 'Fix and resubmit to be paid',
   },
 };

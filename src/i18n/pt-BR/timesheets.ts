@@ -253,6 +253,8 @@ export const timesheets = {
     flagged_other: '{{count}} pedem atenção',
     rejected_one: '{{count}} apontamento rejeitado',
     rejected_other: '{{count}} apontamentos rejeitados',
-    rejectedHint: 'Corrija e reenvie para receber',
+    failed_one: '{{count}} apontamento não enviado',
+    failed_other: '{{count}} apontamentos não enviados',
+    fixHint: 'Corrija e reenvie para receber',
   },
 };
