@@ -5,6 +5,7 @@ const MESSAGE_INTERVAL_MS = 10_000;
 const SCRIPT: PushMessage[] = [
   {
     id: 'scripted-announcement',
+    kind: 'announcement',
     title: 'Novo comunicado',
     body: 'Treinamento de NR-10 na sexta-feira',
     ref_type: 'announcement',
@@ -12,6 +13,7 @@ const SCRIPT: PushMessage[] = [
   },
   {
     id: 'scripted-approval',
+    kind: 'event',
     title: 'Horas aprovadas',
     body: '3 apontamentos, 21h 30',
     ref_type: 'time_entry',
@@ -19,6 +21,7 @@ const SCRIPT: PushMessage[] = [
   },
   {
     id: 'scripted-order',
+    kind: 'order_update',
     title: 'OS 128 em andamento',
     body: 'Condomínio Aurora',
     ref_type: 'service_order',

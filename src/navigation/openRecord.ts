@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 
 import type { Entity, Role } from '../api/types';
+import type { PushMessage } from '../services/notifications';
 import { navigationRef } from './navigationRef';
 import type { TabParamList } from './types';
 
@@ -63,4 +64,14 @@ const OPENERS: Record<Entity, Opener> = {
 /** Opens the screen that shows a record, or its list, to a member with `role`. */
 export function openRecord({ entity, id }: RecordReference, role: Role): void {
   OPENERS[entity](id, role);
+}
+
+/** Opens a notification's record. Hours to approve open the pending entries, not all of them. */
+export function openNotificationTarget(
+  { kind, ref_type, ref_id }: Pick<PushMessage, 'kind' | 'ref_type' | 'ref_id'>,
+  role: Role,
+): void {
+  if (kind === 'approval_pending' && ref_type === 'time_entry')
+    navigate('TimeEntries', { status: 'pending' });
+  else openRecord({ entity: ref_type, id: ref_id }, role);
 }

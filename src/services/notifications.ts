@@ -2,7 +2,7 @@ import type { LiveEvent, Schemas } from '../api/types';
 
 export type PushMessage = Pick<
   Schemas['Notification'],
-  'id' | 'title' | 'body' | 'ref_type' | 'ref_id'
+  'id' | 'kind' | 'title' | 'body' | 'ref_type' | 'ref_id'
 >;
 
 /** `blocked` means that only the phone's settings can grant the permission. */

@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { openRecord } from '../../src/navigation/openRecord';
+import { openNotificationTarget, openRecord } from '../../src/navigation/openRecord';
 
 jest.mock('../../src/navigation/navigationRef', () => ({
   navigationRef: { navigate: jest.fn(), dispatch: jest.fn() },
@@ -27,4 +27,13 @@ test('a list that is a tab of the role returns to the existing tabs', () => {
   expect(navigationRef.dispatch).toHaveBeenCalledWith(
     StackActions.popTo('Tabs', { screen: 'OrdersTab' }),
   );
+});
+
+test('a notification of hours to approve opens the pending entries', () => {
+  openNotificationTarget(
+    { kind: 'approval_pending', ref_type: 'time_entry', ref_id: null },
+    'admin',
+  );
+
+  expect(navigationRef.navigate).toHaveBeenCalledWith('TimeEntries', { status: 'pending' });
 });

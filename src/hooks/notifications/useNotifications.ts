@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { invalidateEntities } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
-import { openRecord } from '../../navigation/openRecord';
+import { openNotificationTarget } from '../../navigation/openRecord';
 import { useRuntime } from '../../runtime';
 import type { PushMessage } from '../../services/notifications';
 import { useApiMutation } from '../api/useApiMutation';
@@ -32,9 +32,9 @@ export function useOpenNotification(): (notification: PushMessage) => void {
     api.post('/notifications/{id}/read', { id }),
   );
   return useCallback(
-    ({ id, ref_type, ref_id }) => {
-      markRead(id);
-      openRecord({ entity: ref_type, id: ref_id }, role);
+    (notification) => {
+      markRead(notification.id);
+      openNotificationTarget(notification, role);
     },
     [markRead, role],
   );

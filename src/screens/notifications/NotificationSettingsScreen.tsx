@@ -14,16 +14,19 @@ import { IconBadge } from '../../components/ui/IconBadge';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useNotificationSettings } from '../../hooks/notifications/useNotifications';
+import { useRole } from '../../hooks/session/useMe';
 import { updatePreferences } from '../../state/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '../../state/store';
 
-const KINDS = ['approval_pending', 'order_update', 'announcement', 'event'] as const;
+const PROVIDER_KINDS = ['order_update', 'announcement', 'event'] as const;
+const MANAGER_KINDS = ['approval_pending', ...PROVIDER_KINDS] as const;
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const remindsOfTimer = useAppSelector((state) => state.preferences.remindsOfTimer);
   const { permission } = useNotificationPermission();
+  const kinds = useRole().isManager ? MANAGER_KINDS : PROVIDER_KINDS;
   const query = useNotificationSettings();
   return (
     <Screen title={t('notifications.settings.title')}>
@@ -34,7 +37,7 @@ export function NotificationSettingsScreen() {
           {(settings) => (
             <>
               <ListCard>
-                {KINDS.map((kind) => (
+                {kinds.map((kind) => (
                   <KindSwitch key={kind} kind={kind} isEnabled={settings[kind]} />
                 ))}
               </ListCard>
