@@ -24,8 +24,14 @@ type Props = {
   showsDate?: boolean;
   /** False where the list itself says that its entries are pending. */
   showsStatus?: boolean;
+  /** False in a list of one contract's entries. */
+  showsContract?: boolean;
 };
-type ContentProps = Props & { dateLabel: string | undefined; onPress: () => void };
+type ContentProps = Props & {
+  dateLabel: string | undefined;
+  contractName: string | null;
+  onPress: () => void;
+};
 
 const AVATAR_MIN_WINDOW_WIDTH = 360;
 
@@ -38,12 +44,13 @@ export const TimeEntryRow = memo(function TimeEntryRow(props: Props) {
     <Content
       {...props}
       dateLabel={props.showsDate ? formatDay(props.entry.date, today) : undefined}
+      contractName={props.showsContract === false ? null : props.entry.contract_name}
       onPress={() => navigation.navigate('TimeEntryDetail', { id: props.entry.id })}
     />
   );
 });
 
-function OwnEntryContent({ entry, dateLabel, onPress }: ContentProps) {
+function OwnEntryContent({ entry, dateLabel, contractName, onPress }: ContentProps) {
   return (
     <ListRow
       leading={<IconBadge {...STATUS_STYLES[entry.status]} />}
@@ -52,9 +59,9 @@ function OwnEntryContent({ entry, dateLabel, onPress }: ContentProps) {
       trailing={<EntryStatusPill status={entry.status} />}
       onPress={onPress}
     >
-      {entry.contract_name ? (
+      {contractName ? (
         <AppText variant="secondary" numberOfLines={1}>
-          {entry.contract_name}
+          {contractName}
         </AppText>
       ) : null}
       {entry.reject_reason ? (
@@ -66,7 +73,13 @@ function OwnEntryContent({ entry, dateLabel, onPress }: ContentProps) {
   );
 }
 
-function TeamEntryContent({ entry, dateLabel, showsStatus = true, onPress }: ContentProps) {
+function TeamEntryContent({
+  entry,
+  dateLabel,
+  contractName,
+  showsStatus = true,
+  onPress,
+}: ContentProps) {
   const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -82,7 +95,7 @@ function TeamEntryContent({ entry, dateLabel, showsStatus = true, onPress }: Con
         </Row>
         <Row gap="sm" align="flex-start">
           <AppText variant="secondary" numberOfLines={1} style={styles.text}>
-            {joinDetails(dateLabel, formatTimeRange(entry), entry.contract_name)}
+            {joinDetails(dateLabel, formatTimeRange(entry), contractName)}
           </AppText>
           <AppText variant="secondary">{formatEntryAmount(entry)}</AppText>
         </Row>

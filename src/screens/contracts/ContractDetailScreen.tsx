@@ -42,7 +42,7 @@ export function ContractDetailScreen({ route }: Props) {
                 <SectionHeading title={t('contracts.history.title')} />
               </>
             }
-            renderRow={(entry) => <TimeEntryRow entry={entry} showsDate />}
+            renderRow={(entry) => <TimeEntryRow entry={entry} showsDate showsContract={false} />}
             empty={{
               icon: Clock,
               title: t('contracts.history.emptyTitle'),
