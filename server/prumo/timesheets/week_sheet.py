@@ -69,10 +69,10 @@ def load_shift_days(actor: Membership, dates: list[datetime.date]) -> set[Member
     return set(days.distinct())
 
 
-def is_regular_workday(member: Membership, date: datetime.date) -> bool:
+def is_regular_workday(member: Membership, date: datetime.date, zone: datetime.tzinfo) -> bool:
     """Monday to Friday, for a provider who is an employee, from the day after they joined."""
     is_field_employee = member.role == Role.PROVIDER and member.kind == MemberKind.EMPLOYEE
-    has_joined = member.active and member.created_at.date() < date
+    has_joined = member.active and member.created_at.astimezone(zone).date() < date
     return is_field_employee and has_joined and date.weekday() < SATURDAY
 
 
@@ -94,7 +94,9 @@ def build_week_sheet(actor: Membership, date: datetime.date) -> WeekSheet:
     today = actor.tenant.get_today()
 
     def is_entry_due(member: Membership, day: datetime.date) -> bool:
-        return day < today and ((member.id, day) in shift_days or is_regular_workday(member, day))
+        has_shift = (member.id, day) in shift_days
+        is_workday = has_shift or is_regular_workday(member, day, actor.tenant.zone_info)
+        return day < today and is_workday
 
     rows = [
         WeekSheetRow(

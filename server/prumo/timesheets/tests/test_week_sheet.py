@@ -56,6 +56,12 @@ def test_employee_misses_past_weekdays_without_an_entry(admin, provider):
     assert list_missing_dates(admin) == ["2026-03-02", "2026-03-04"]
 
 
+def test_joining_date_is_in_the_time_zone_of_the_tenant(admin, provider):
+    Membership.objects.update(created_at="2026-03-03T22:00-03:00")
+
+    assert list_missing_dates(admin) == ["2026-03-04"]
+
+
 def test_external_provider_misses_only_days_with_a_shift(admin, provider):
     Membership.objects.update(created_at="2026-01-01T12:00Z", kind=MemberKind.EXTERNAL)
     ShiftFactory(tenant=admin.tenant, member=provider)
