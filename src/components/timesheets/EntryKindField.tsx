@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { FieldBinding } from '../../hooks/useForm';
+import { SIZES, SPACING } from '../../theme/tokens';
 import { formatCurrency } from '../../utils/numbers';
 import type { TimeEntryFormValues } from '../../utils/timeEntryForm';
 import type { EntryPrice } from '../../utils/timeEntryValue';
@@ -61,6 +62,6 @@ export const EntryKindField = memo(function EntryKindField({
 });
 
 const styles = StyleSheet.create({
-  hintRow: { minHeight: 44, marginVertical: -12 },
-  hint: { flex: 1 },
+  hintRow: { minHeight: SIZES.touchTarget, marginVertical: -SPACING.md },
+  hint: { flex: 1, paddingVertical: SPACING.md },
 });
