@@ -19,7 +19,7 @@ from prumo.timesheets.notification_templates import (
     ENTRY_REOPENED,
 )
 from prumo.timesheets.selectors import select_time_entries
-from prumo.timesheets.services.notifications import notify_owners
+from prumo.timesheets.services.notifications import mark_approval_notification_read, notify_owners
 
 
 @dataclass(frozen=True)
@@ -99,6 +99,7 @@ def approve_time_entries(*, actor: Membership, versions: Mapping[UUID, int]) -> 
     )
     consumptions = sum_consumptions(entries, sign=1)
     add_contract_consumption(tenant_id=actor.tenant_id, consumptions=consumptions)
+    mark_approval_notification_read(actor)
     notify_owners(actor=actor, template=ENTRIES_APPROVED, entries=entries)
     return result
 
@@ -114,6 +115,7 @@ def reject_time_entries(
         status=EntryStatus.REJECTED,
         reject_reason=reason,
     )
+    mark_approval_notification_read(actor)
     notify_owners(actor=actor, template=ENTRIES_REJECTED, entries=result.entries)
     return result
 

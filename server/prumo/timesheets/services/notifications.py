@@ -10,7 +10,7 @@ from prumo.core.models import Membership
 from prumo.core.roles import MANAGERS, Role
 from prumo.notifications.models import Notification
 from prumo.notifications.registry import NotificationTemplate
-from prumo.notifications.services import Delivery, send_notifications
+from prumo.notifications.services import Delivery, mark_notifications_read, send_notifications
 from prumo.timesheets.models import TimeEntry
 from prumo.timesheets.notification_templates import APPROVAL_PENDING
 
@@ -43,6 +43,11 @@ def notify_approvers(*, actor: Membership, entries: Sequence[TimeEntry]) -> None
     send_notifications(
         tenant_id=actor.tenant_id, template=APPROVAL_PENDING, deliveries=deliveries, actor=actor
     )
+
+
+def mark_approval_notification_read(actor: Membership) -> None:
+    """Run on each review, because `notify_approvers` skips an approver who has it unread."""
+    mark_notifications_read(actor=actor, template=APPROVAL_PENDING.name)
 
 
 def notify_owners(

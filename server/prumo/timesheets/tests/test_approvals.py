@@ -142,7 +142,17 @@ def test_approval_query_count(admin, contract, entry_count):
     body = {"entries": [{"id": entry.id, "version": 1} for entry in entries]}
     client = create_client(admin)
 
-    assert count_queries(lambda: client.post("/time-entries/approve", body)) == 8
+    assert count_queries(lambda: client.post("/time-entries/approve", body)) == 9
+
+
+@pytest.mark.parametrize("review_entries", [approve_entries, reject_entries])
+def test_approver_is_notified_again_after_a_review(admin, provider, review_entries):
+    review_entries(admin, create_entry(provider))
+
+    create_entry(provider, date="2026-03-05")
+
+    unread_notification = Notification.objects.get(member=admin, read=False)
+    assert unread_notification.params["date"] == "2026-03-05"
 
 
 def test_reopen_makes_the_entry_pending_and_returns_its_value(admin, provider, contract):
