@@ -21,6 +21,7 @@ from prumo.core.serializers import (
     ModelOutputSerializer,
     OutputSerializer,
 )
+from prumo.finance.serializers.periods import FinancePeriodSerializer
 from prumo.payouts.models import Payout, PayoutAdjustment, PayoutStatus, Settlement
 from prumo.timesheets.models import EntryKind, TimeEntry
 
@@ -47,15 +48,8 @@ class PayoutAdjustSerializer(InputSerializer):
     adjustments = AdjustmentListField()
 
 
-class PayoutBatchCreateSerializer(CreateSerializer):
-    date_from = DateField()
-    date_to = DateField()
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["date_to"] < attrs["date_from"]:
-            message = _("The end date is before the start date.")
-            raise serializers.ValidationError({"date_to": message})
-        return attrs
+class PayoutBatchCreateSerializer(CreateSerializer, FinancePeriodSerializer):
+    pass
 
 
 class PayoutCreateSerializer(PayoutBatchCreateSerializer):

@@ -166,12 +166,13 @@ def export_cash_flow(actor: Membership, period: Period) -> Export:
         _("Description"),
         _("Customer"),
         _("Invoice"),
+        _("Payee"),
         _("Paid amount"),
         _("Unpaid amount"),
     ]
     transactions = (
         select_report_transactions(actor, period)
-        .select_related("contract", "invoice")
+        .select_related("contract", "invoice", "payout__member")
         .order_by("date", "created_at", "id")
     )
 
@@ -185,6 +186,7 @@ def export_cash_flow(actor: Membership, period: Period) -> Export:
                 item.description,
                 item.contract and item.contract.customer,
                 item.invoice and item.invoice.number,
+                item.payout and item.payout.member.name,
                 amount if item.paid else None,
                 None if item.paid else amount,
             )

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useChangeInvoiceStatus, useDeleteInvoice } from '../../hooks/finance/useInvoices';
+import { useChangeInvoiceStatus } from '../../hooks/finance/useInvoices';
 import { isAwaitingPayment } from '../../utils/invoices';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { MenuButton } from '../layout/MenuButton';
@@ -18,11 +17,10 @@ export function InvoiceMenu({ invoice }: Props) {
   const navigation = useNavigation();
   const { confirm, runAction } = useFeedback();
   const changeStatus = useChangeInvoiceStatus(invoice.id);
-  const deleteInvoice = useDeleteInvoice(invoice.id);
   const isDraft = invoice.status === 'draft';
 
   function buildConfirmedAction(
-    name: 'delete' | 'cancel' | 'undoPayment',
+    name: 'cancel' | 'undoPayment',
     action: () => Promise<unknown>,
   ) {
     const label = t(`invoices.${name}.action`);
@@ -47,13 +45,7 @@ export function InvoiceMenu({ invoice }: Props) {
           icon: Pencil,
           onPress: () => navigation.navigate('InvoiceEditor', { id: invoice.id }),
         },
-        isDraft && {
-          icon: Trash2,
-          ...buildConfirmedAction('delete', () =>
-            deleteInvoice.mutateAsync().then(navigation.goBack),
-          ),
-        },
-        isAwaitingPayment(invoice) && {
+        (isDraft || isAwaitingPayment(invoice)) && {
           icon: Ban,
           ...buildConfirmedAction('cancel', () => changeStatus.mutateAsync('cancel')),
         },

@@ -80,7 +80,3 @@ export function usePayInvoice(id: string) {
     api.post('/invoices/{id}/pay', { id, body }),
   );
 }
-
-export function useDeleteInvoice(id: string) {
-  return useApiMutation(WRITTEN_ENTITIES, (api) => api.delete('/invoices/{id}', { id }));
-}

@@ -93,10 +93,4 @@ export const invoices = {
     message: 'This cannot be undone. Any work in it can be billed again.',
     done: 'Invoice cancelled',
   },
-  delete: {
-    action: 'Delete draft',
-    title: 'Delete this draft?',
-    message: 'Any work in it can be billed again.',
-    done: 'Draft deleted',
-  },
 };

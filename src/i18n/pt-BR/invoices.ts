@@ -93,10 +93,4 @@ export const invoices = {
     message: 'Não dá para desfazer. O trabalho incluído nela poderá ser faturado de novo.',
     done: 'Fatura cancelada',
   },
-  delete: {
-    action: 'Excluir rascunho',
-    title: 'Excluir este rascunho?',
-    message: 'O trabalho incluído nele poderá ser faturado de novo.',
-    done: 'Rascunho excluído',
-  },
 };

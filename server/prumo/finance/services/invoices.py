@@ -5,7 +5,7 @@ from typing import Any
 from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 
-from prumo.audit.services import create_record, delete_record, update_record
+from prumo.audit.services import create_record, update_record
 from prumo.contracts.models import Contract
 from prumo.core.entities import Entity
 from prumo.core.errors import RuleError
@@ -67,10 +67,6 @@ def assign_entries(actor: Membership, entries: list[TimeEntry], invoice: Invoice
     )
 
 
-def release_entries(actor: Membership, invoice: Invoice) -> None:
-    assign_entries(actor, lock_entries(actor, invoice.time_entries.all()), None)
-
-
 def allocate_invoice_number(tenant: Tenant) -> str:
     year = tenant.get_today().year
     return f"{year}-{allocate_number(tenant_id=tenant.id, sequence_name=f'invoice:{year}'):03}"
@@ -125,12 +121,6 @@ def update_invoice(*, actor: Membership, invoice: Invoice, **values: Any) -> Inv
         values.get("issued_on", invoice.issued_on), values.get("due_on", invoice.due_on)
     )
     return update_record(actor=actor, record=invoice, values=values)
-
-
-def delete_invoice(*, actor: Membership, invoice: Invoice) -> None:
-    lock_draft(invoice)
-    release_entries(actor, invoice)
-    delete_record(actor=actor, record=invoice)
 
 
 def change_status(
@@ -193,7 +183,7 @@ def cancel_invoice(*, actor: Membership, invoice: Invoice) -> Invoice:
     lock_invoice(invoice)
     if invoice.status != InvoiceStatus.DRAFT:
         validate_open(invoice)
-    release_entries(actor, invoice)
+    assign_entries(actor, lock_entries(actor, invoice.time_entries.all()), None)
     return change_status(actor, invoice, InvoiceStatus.CANCELLED, "cancelled")
 
 

@@ -97,6 +97,10 @@ def create_payout_transactions(
     return transactions
 
 
+def change_linked_amount(*, actor: Membership, transaction: Transaction, amount: Decimal) -> None:
+    update_record(actor=actor, record=transaction, values={"amount": amount})
+
+
 def pay_linked_transaction(
     *, actor: Membership, transaction: Transaction, date: datetime.date
 ) -> None:

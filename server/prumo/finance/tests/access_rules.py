@@ -30,7 +30,6 @@ ACCESS_RULES = [
     AccessRule("GET", "/invoices/totals", ADMIN_ONLY),
     AccessRule("GET", "/invoices/{id}", ADMIN_ONLY, create_invoice),
     AccessRule("PATCH", "/invoices/{id}", ADMIN_ONLY, create_invoice),
-    AccessRule("DELETE", "/invoices/{id}", ADMIN_ONLY, create_invoice),
     AccessRule("POST", "/invoices/{id}/issue", ADMIN_ONLY, create_invoice),
     AccessRule("POST", "/invoices/{id}/pay", ADMIN_ONLY, create_invoice),
     AccessRule("POST", "/invoices/{id}/undo-payment", ADMIN_ONLY, create_invoice),

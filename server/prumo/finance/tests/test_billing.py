@@ -118,13 +118,12 @@ def test_work_without_value_needs_an_amount(admin, contract):
     assert list(bill_march(create_client(admin), contract).json()["fields"]) == ["amount"]
 
 
-@pytest.mark.parametrize(("method", "suffix"), [("DELETE", ""), ("POST", "/cancel")])
-def test_discarded_invoice_releases_its_entries(admin, contract, method, suffix):
+def test_cancelled_invoice_releases_its_entries(admin, contract):
     create_entry(contract)
     client = create_client(admin)
     invoice_id = bill_march(client, contract).json()["id"]
 
-    client.generic(method, f"/invoices/{invoice_id}{suffix}")
+    client.post(f"/invoices/{invoice_id}/cancel")
 
     assert fetch_billable_work(client, contract)["entry_count"] == 1
 

@@ -44,6 +44,16 @@ def test_concurrent_creates_get_consecutive_numbers(transactional_db, admin):
     assert numbers == ["2026-001", "2026-002", "2026-003"]
 
 
+def test_cancelled_draft_stays_listed_with_its_number(admin):
+    draft = InvoiceFactory(tenant=admin.tenant)
+    client = create_client(admin)
+
+    client.post(f"/invoices/{draft.id}/cancel")
+
+    [row] = client.get("/invoices").json()["results"]
+    assert (row["status"], row["number"]) == ("cancelled", draft.number)
+
+
 def test_create_rejects_a_due_date_before_the_issue_date(admin):
     body = {**BODY, "contract_id": ContractFactory(tenant=admin.tenant).id, "due_on": "2026-02-28"}
 
@@ -64,7 +74,6 @@ def test_update_checks_the_due_date_against_the_stored_issue_date(admin):
         ("draft", "POST", "/pay", "invoice_not_open"),
         ("draft", "GET", "/pdf", "invoice_not_issued"),
         ("issued", "PATCH", "", "invoice_not_draft"),
-        ("issued", "DELETE", "", "invoice_not_draft"),
         ("issued", "POST", "/undo-payment", "invoice_not_paid"),
         ("paid", "POST", "/cancel", "invoice_not_open"),
         ("cancelled", "POST", "/issue", "invoice_not_draft"),

@@ -1,6 +1,6 @@
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
-from rest_framework import mixins, status
+from rest_framework import mixins
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -35,7 +35,6 @@ from prumo.finance.services.invoices import (
     cancel_invoice,
     create_invoice,
     create_invoice_from_work,
-    delete_invoice,
     issue_invoice,
     pay_invoice,
     undo_invoice_payment,
@@ -53,7 +52,7 @@ class InvoiceViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVie
     allowed_roles = dict.fromkeys(
         (
             *("list", "retrieve", "totals", "pdf", "pix"),
-            *("create", "create_from_work", "partial_update", "destroy"),
+            *("create", "create_from_work", "partial_update"),
             *("issue", "pay", "undo_payment", "cancel"),
         ),
         ADMIN_ONLY,
@@ -74,11 +73,6 @@ class InvoiceViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVie
         invoice = self.get_object()
         values = self.validate_body(InvoiceUpdateSerializer)
         return self.build_response(update_invoice(actor=self.actor, invoice=invoice, **values))
-
-    def destroy(self, request: Request, id: str) -> Response:
-        """Deletes a draft. Its entries become billable again."""
-        delete_invoice(actor=self.actor, invoice=self.get_object())
-        return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])
@@ -102,7 +96,7 @@ class InvoiceViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVie
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])
     def cancel(self, request: Request, id: str) -> Response:
-        """Cancels an unpaid invoice. Its entries become billable again."""
+        """Cancels a draft or an unpaid invoice, which keeps its number. Its entries become billable again."""
         return self.build_response(cancel_invoice(actor=self.actor, invoice=self.get_object()))
 
     @extend_schema(responses=InvoiceTotalsSerializer)

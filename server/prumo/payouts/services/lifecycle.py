@@ -11,7 +11,7 @@ from prumo.core.errors import RuleError
 from prumo.core.locks import lock_members
 from prumo.core.models import Membership
 from prumo.finance.services.ledger import (
-    create_payout_transactions,
+    change_linked_amount,
     delete_linked_transaction,
     pay_linked_transaction,
     undo_linked_payment,
@@ -63,12 +63,7 @@ def adjust_payout(
     # Audited even when the amount stays the same, since the lines may differ.
     change = Change(payout, {"amount": previous_amount}, {"amount": payout.amount})
     log_changes(actor=actor, action="updated", changes=[change])
-
-    due_date = payout.transaction.date
-    delete_linked_transaction(actor=actor, transaction=payout.transaction)
-    create_payout_transactions(
-        actor=actor, amounts_by_payout_id={payout.id: payout.amount}, date=due_date
-    )
+    change_linked_amount(actor=actor, transaction=payout.transaction, amount=payout.amount)
     return payout
 
 

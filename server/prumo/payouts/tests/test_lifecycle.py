@@ -90,6 +90,14 @@ def test_adjust_replaces_the_lines_and_the_transaction_amount(client, path):
     assert str(Transaction.objects.get().amount) == "150.00"
 
 
+def test_adjust_keeps_the_transaction_id(client, path):
+    expected_id = Transaction.objects.get().id
+
+    client.post(f"{path}/adjust", ADJUSTMENTS)
+
+    assert Transaction.objects.get().id == expected_id
+
+
 def test_payee_sees_the_entries_of_their_statement(path, provider):
     entries = create_client(provider).get(f"{path}/entries").json()["results"]
 

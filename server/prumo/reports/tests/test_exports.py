@@ -7,7 +7,9 @@ from prumo.contracts.tests.factories import ContractFactory
 from prumo.core.tests.client import create_client
 from prumo.core.tests.downloads import read_stream
 from prumo.core.tests.factories import MemberFactory
+from prumo.finance.tests.factories import TransactionFactory
 from prumo.imports.tests.support import upload_file
+from prumo.payouts.tests.factories import PayoutFactory
 from prumo.reports.tests.support import get_export_records, get_march_date, request_export
 from prumo.timesheets.models import TimeEntry
 from prumo.timesheets.tests.factories import TimeEntryFactory
@@ -63,6 +65,15 @@ def test_staff_export_hides_the_emails_of_colleagues(tenant, staff):
     TimeEntryFactory(tenant=tenant)
 
     assert [record["Email"] for record in get_export_records(staff, "time-entries")] == [""]
+
+
+def test_cash_flow_export_names_the_payee_of_a_payout(tenant, admin, provider):
+    payout = PayoutFactory(tenant=tenant, member=provider)
+    TransactionFactory(tenant=tenant, type="out", payout=payout)
+
+    [record] = get_export_records(admin, "cash-flow")
+
+    assert record["Payee"] == provider.name
 
 
 def test_stock_export_gives_local_times(tenant, admin):
