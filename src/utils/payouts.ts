@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { Schemas } from '../api/types';
 import { getMonthPeriod, type Period } from './dates';
 import { formatDuration, sumDecimals } from './numbers';
-import { joinDetails } from './text';
+import { joinDetails, removeAccents } from './text';
 
 export type Adjustment = Schemas['AdjustmentInputRequest'];
 type AdjustmentDirection = 'deduction' | 'addition';
@@ -46,4 +46,14 @@ export function describeWork(work: { entry_count: number; minutes: number }): st
     t('payouts.entryCount', { count: work.entry_count }),
     formatDuration(work.minutes),
   );
+}
+
+export function buildStatementFileName({
+  member_name,
+  date_to,
+}: Pick<Schemas['Payout'], 'member_name' | 'date_to'>): string {
+  const name = removeAccents(member_name)
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, '-');
+  return t('payouts.fileName', { name, date: date_to });
 }

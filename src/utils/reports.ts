@@ -38,6 +38,10 @@ export function rankByHours<Row extends { work: Work }>(rows: Row[]): Row[] {
     .slice(0, MAX_RANKED_COUNT);
 }
 
+export function listActiveFirst<Row extends { work: Work }>(rows: Row[]): Row[] {
+  return [...rows.filter(({ work }) => hasWork(work)), ...rows.filter(({ work }) => !hasWork(work))];
+}
+
 /** The server divides a period into days, months or years; the first and last may be partial. */
 function getBucketUnit(series: Period[]): 'day' | 'month' | 'year' {
   if (series.every(({ date_from, date_to }) => date_from === date_to)) return 'day';

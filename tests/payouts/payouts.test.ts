@@ -1,6 +1,7 @@
 import type { Schemas } from '../../src/api/types';
-import { calculatePayoutAmount, signAmount, suggestPayoutPeriod } from '../../src/utils/payouts';
+import { buildStatementFileName, calculatePayoutAmount, signAmount, suggestPayoutPeriod } from '../../src/utils/payouts';
 import { detectPixKeyType, formatPixKey, preparePixKey } from '../../src/utils/pixKeys';
+import { setLanguage } from '../support/language';
 
 const TODAY = '2026-03-20';
 
@@ -43,4 +44,12 @@ test.each([
 test('only a phone number gains the country code', () => {
   expect(preparePixKey('11912345678', 'phone')).toBe('+55 11912345678');
   expect(preparePixKey('52998224725', 'taxId')).toBe('52998224725');
+});
+
+test('the file name of a statement has the payee in ASCII', async () => {
+  await setLanguage('pt-BR');
+
+  expect(buildStatementFileName({ member_name: 'João d’Ávila', date_to: TODAY })).toBe(
+    'repasse-joao-d-avila-2026-03-20.pdf',
+  );
 });

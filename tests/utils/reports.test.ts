@@ -1,5 +1,5 @@
 import type { Schemas } from '../../src/api/types';
-import { createBucketFormatter, rankByHours } from '../../src/utils/reports';
+import { createBucketFormatter, listActiveFirst, rankByHours } from '../../src/utils/reports';
 import { setLanguage } from '../support/language';
 
 const TODAY = '2026-06-10';
@@ -20,6 +20,12 @@ test('the ranking puts the most hours first and leaves out rows without work', (
   const rows = [buildRow('Ana', 60, 0), buildRow('Bruno', 0, 0), buildRow('Diego', 30, 90)];
 
   expect(rankByHours(rows).map((row) => row.name)).toEqual(['Diego', 'Ana']);
+});
+
+test('rows without work come last', () => {
+  const rows = [buildRow('Ana', 0, 0), buildRow('Bruno', 0, 30), buildRow('Diego', 60, 0)];
+
+  expect(listActiveFirst(rows).map((row) => row.name)).toEqual(['Bruno', 'Diego', 'Ana']);
 });
 
 test.each([

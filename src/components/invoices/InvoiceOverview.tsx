@@ -7,7 +7,6 @@ import { useToday } from '../../hooks/session/useMe';
 import { formatFullDate, formatPeriod } from '../../utils/dateFormats';
 import { describeInvoiceTiming } from '../../utils/invoices';
 import { formatCurrency } from '../../utils/numbers';
-import { joinDetails } from '../../utils/text';
 import { AmountHeadline } from '../finance/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Card, ListCard } from '../ui/Card';
@@ -23,6 +22,7 @@ export function InvoiceOverview({ invoice }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const { amount, amount_received, work_from, work_to } = invoice;
+  const workPeriod = work_from && work_to && { date_from: work_from, date_to: work_to };
   return (
     <>
       <HeroCard>
@@ -50,13 +50,13 @@ export function InvoiceOverview({ invoice }: Props) {
           value={formatFullDate(invoice.issued_on)}
         />
         <DetailRow label={t('invoices.fields.dueOn')} value={formatFullDate(invoice.due_on)} />
-        {work_from && work_to && (
+        {workPeriod && (
+          <DetailRow label={t('common.period.label')} value={formatPeriod(workPeriod, today)} />
+        )}
+        {workPeriod && (
           <DetailRow
             label={t('invoices.work.title')}
-            value={joinDetails(
-              t('invoices.work.entryCount', { count: invoice.entry_count }),
-              formatPeriod({ date_from: work_from, date_to: work_to }, today),
-            )}
+            value={t('invoices.work.entryCount', { count: invoice.entry_count })}
           />
         )}
         {amount_received && (

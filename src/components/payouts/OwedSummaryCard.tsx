@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRole } from '../../hooks/session/useMe';
 import { formatCurrency, sumDecimals } from '../../utils/numbers';
+import { AmountHeadline } from '../finance/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';
@@ -23,9 +24,7 @@ export function OwedSummaryCard({ summary, children }: Props) {
         <AppText variant="secondary">
           {isAdmin ? t('payouts.summary.payable') : t('payouts.summary.receivable')}
         </AppText>
-        <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
-          {formatCurrency(sumDecimals(parts.map((part) => part.amount)))}
-        </AppText>
+        <AmountHeadline text={formatCurrency(sumDecimals(parts.map((part) => part.amount)))} />
       </Column>
       <Row align="flex-end">
         {parts.map(({ label, amount }) => (

@@ -54,7 +54,8 @@ export function PayPayoutButton({ payout }: Props) {
         </AppText>
         <DateTimeField mode="date" label={t('payouts.pay.date')} {...form.bind('paid_on')} />
         {form.error && <Notice tone="danger" message={form.error} />}
-        <Button label={t('payouts.pay.submit')} loading={form.isSubmitting} onPress={form.submit} />
+        <Button label={t('payouts.pay.submit')} loading={form.isSubmitting} disabled={!isOnline} onPress={form.submit} />
+<OfflineHint />
       </Sheet>
     </>
   );

@@ -4,6 +4,7 @@ import type { Schemas } from '../../api/types';
 import { useRole, useToday } from '../../hooks/session/useMe';
 import { formatDay, formatPeriod } from '../../utils/dateFormats';
 import { formatCurrency } from '../../utils/numbers';
+import { AmountHeadline } from '../finance/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';
@@ -23,9 +24,7 @@ export function PayoutOverview({ payout }: Props) {
       <HeroCard>
         <PayeeHeading name={payout.member_name} detail={formatPeriod(payout, today)} />
         <Column gap="xs">
-          <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
-            {formatCurrency(payout.amount)}
-          </AppText>
+          <AmountHeadline text={formatCurrency(payout.amount)} />
           <Row gap="sm">
             <PayoutStatusPill status={payout.status} />
             {payout.paid_on && (

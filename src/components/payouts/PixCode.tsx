@@ -14,12 +14,12 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 
-type Props = { payload: string };
+type Props = { payload: string; disabled?: boolean };
 
 const QR_CODE_SIZE = 220;
 
 /** The two ways to hand a BR Code to a bank's app: the clipboard and a QR code. */
-export function PixCode({ payload }: Props) {
+export function PixCode({ payload, disabled }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -34,6 +34,7 @@ export function PixCode({ payload }: Props) {
           variant="secondary"
           compact
           grow
+          disabled={disabled}
           onPress={() => runAction(() => setStringAsync(payload), t('payouts.pix.copied'))}
         />
         <Button
@@ -42,6 +43,7 @@ export function PixCode({ payload }: Props) {
           variant="secondary"
           compact
           grow
+          disabled={disabled}
           onPress={() => setIsQrCodeVisible(true)}
         />
       </Row>

@@ -8,7 +8,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatInstant } from '../../utils/dateFormats';
 import { formatPixKey } from '../../utils/pixKeys';
 import { Notice } from '../feedback/Notice';
-import { QueryView } from '../feedback/QueryView';
+import { QueryFallback, QueryView } from '../feedback/QueryView';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
@@ -21,8 +21,9 @@ export function PixPaymentCard({ payout }: Props) {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
   const query = usePixPayment(payout.id);
-  // A cached code may carry an old key or amount.
+  // A cached code may carry an old key or amount, so it is unusable until its refetch succeeds.
   if (!useIsOnline()) return <Notice message={t('payouts.pix.offline')} />;
+  if (query.isError) return <QueryFallback query={query} />;
   return (
     <QueryView query={query}>
       {({ key, payload, key_changed_at }) =>
@@ -47,7 +48,7 @@ export function PixPaymentCard({ payout }: Props) {
                 })}
               />
             )}
-            {payload && <PixCode payload={payload} />}
+            {payload && <PixCode payload={payload} disabled={query.isFetching} />}
           </Card>
         )
       }

@@ -7,7 +7,7 @@ import { useContractProgressReport } from '../../hooks/reports/useReports';
 import { SPACING } from '../../theme/tokens';
 import { describeContractProgress } from '../../utils/contractProgress';
 import type { Period } from '../../utils/dates';
-import { hasWork, rankByHours } from '../../utils/reports';
+import { hasWork, listActiveFirst, rankByHours } from '../../utils/reports';
 import { BudgetProgress } from '../contracts/BudgetProgress';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Stack';
@@ -31,7 +31,7 @@ export function ContractProgressReport({ period }: Props) {
             columns={rankByHours(rows).map((row) => ({ ...row, label: row.contract.customer }))}
           />
         ),
-        items: rows,
+        items: listActiveFirst(rows),
         getItemKey: (row) => row.contract.id,
         renderRow: (row) => <ContractWorkRow {...row} period={period} />,
       })}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../theme/theme';
+import { AmountHeadline } from '../finance/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';
@@ -14,9 +15,7 @@ export function ReportHeadline({ headline, figures }: Props) {
     <HeroCard>
       <Column gap="none">
         <AppText variant="secondary">{headline.label}</AppText>
-        <AppText variant="headline" color={headline.color} numberOfLines={1} adjustsFontSizeToFit>
-          {headline.value}
-        </AppText>
+        <AmountHeadline text={headline.value} color={headline.color} />
       </Column>
       <Divider />
       <Row align="flex-start" wrap>

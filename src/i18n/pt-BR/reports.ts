@@ -14,14 +14,14 @@ export const reports = {
       fileName: 'horas-por-pessoa',
     },
     'time-entries': {
-      title: 'Apontamentos detalhados',
+      title: 'Apontamentos',
       description: 'Dia a dia, um por linha no CSV',
       fileName: 'apontamentos',
     },
     'contract-progress': {
-      title: 'Andamento dos contratos',
+      title: 'Avanço dos contratos',
       description: 'Trabalho feito e orçamento usado',
-      fileName: 'andamento-dos-contratos',
+      fileName: 'avanco-dos-contratos',
     },
     'cash-flow': {
       title: 'Fluxo de caixa',
@@ -29,9 +29,9 @@ export const reports = {
       fileName: 'fluxo-de-caixa',
     },
     'stock-movements': {
-      title: 'Movimentações de estoque',
+      title: 'Movimento de estoque',
       description: 'O que entrou e saiu, por item',
-      fileName: 'movimentacoes-de-estoque',
+      fileName: 'movimento-de-estoque',
     },
   },
   charts: {

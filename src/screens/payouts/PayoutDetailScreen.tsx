@@ -14,7 +14,9 @@ import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useShareDownload } from '../../hooks/api/useShareDownload';
 import { usePayout, useStatementEntries } from '../../hooks/payouts/usePayouts';
 import { useRole } from '../../hooks/session/useMe';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
+import { buildStatementFileName } from '../../utils/payouts';
 
 type Props = ScreenProps<'PayoutDetail'>;
 
@@ -22,6 +24,7 @@ export function PayoutDetailScreen({ route }: Props) {
   const { id } = route.params;
   const { t } = useTranslation();
   const { isAdmin } = useRole();
+  const isOnline = useIsOnline();
   const entriesQuery = useStatementEntries(id);
   const sharePdf = useShareDownload('/payouts/{id}/pdf');
   return (
@@ -34,8 +37,8 @@ export function PayoutDetailScreen({ route }: Props) {
               <IconButton
                 icon={Share}
                 label={t('payouts.sharePdf')}
-                disabled={sharePdf.isPending}
-                onPress={() => sharePdf.mutate({ id, fileName: `repasse-${payout.date_to}.pdf` })}
+                disabled={!isOnline || sharePdf.isPending}
+                onPress={() => sharePdf.mutate({ id, fileName: buildStatementFileName(payout) })}
               />
               {isAdmin && <PayoutMenu payout={payout} />}
             </>
