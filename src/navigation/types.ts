@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Schemas, Tenant } from '../api/types';
+import type { Period } from '../utils/dates';
 import type { OrderFilter } from '../utils/orders';
 import type { ReportType } from '../utils/reports';
 
@@ -102,7 +103,7 @@ export type RootStackParamList = {
   CustomerRequestDetail: { id: string };
   CustomerRequestEditor: { id: string } | undefined;
   StockItems: { low: boolean } | undefined;
-  StockItemDetail: { id: string };
+  StockItemDetail: { id: string; period?: Period };
   StockItemEditor: { id: string } | undefined;
   StockMovementEditor: { item_id?: string; order_id?: string; type: Schemas['MovementType'] };
   StockRequests: undefined;

@@ -39,7 +39,10 @@ export function rankByHours<Row extends { work: Work }>(rows: Row[]): Row[] {
 }
 
 export function listActiveFirst<Row extends { work: Work }>(rows: Row[]): Row[] {
-  return [...rows.filter(({ work }) => hasWork(work)), ...rows.filter(({ work }) => !hasWork(work))];
+  return [
+    ...rows.filter(({ work }) => hasWork(work)),
+    ...rows.filter(({ work }) => !hasWork(work)),
+  ];
 }
 
 /** The server divides a period into days, months or years; the first and last may be partial. */

@@ -1,5 +1,10 @@
 import type { Schemas } from '../../src/api/types';
-import { buildStatementFileName, calculatePayoutAmount, signAmount, suggestPayoutPeriod } from '../../src/utils/payouts';
+import {
+  buildStatementFileName,
+  calculatePayoutAmount,
+  signAmount,
+  suggestPayoutPeriod,
+} from '../../src/utils/payouts';
 import { detectPixKeyType, formatPixKey, preparePixKey } from '../../src/utils/pixKeys';
 import { setLanguage } from '../support/language';
 

@@ -1,3 +1,5 @@
+import datetime
+
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
@@ -17,12 +19,30 @@ class StockItemFilter(filters.FilterSet):
 
 
 class StockMovementFilter(filters.FilterSet):
+    """The dates are inclusive, in the tenant's time zone."""
+
     item_id = filters.UUIDFilter()
     order_id = filters.UUIDFilter()
+    date_from = filters.DateFilter(method="filter_date_from")
+    date_to = filters.DateFilter(method="filter_date_to")
 
     class Meta:
         model = StockMovement
         fields = ()
+
+    def filter_date_from(
+        self, movements: QuerySet[StockMovement], name: str, date: datetime.date
+    ) -> QuerySet[StockMovement]:
+        zone = self.request.auth.member.tenant.zone_info
+        start = datetime.datetime.combine(date, datetime.time.min, zone)
+        return movements.filter(created_at__gte=start)
+
+    def filter_date_to(
+        self, movements: QuerySet[StockMovement], name: str, date: datetime.date
+    ) -> QuerySet[StockMovement]:
+        zone = self.request.auth.member.tenant.zone_info
+        end = datetime.datetime.combine(date, datetime.time.max, zone)
+        return movements.filter(created_at__lte=end)
 
 
 class StockRequestFilter(filters.FilterSet):

@@ -19,10 +19,7 @@ export function InvoiceMenu({ invoice }: Props) {
   const changeStatus = useChangeInvoiceStatus(invoice.id);
   const isDraft = invoice.status === 'draft';
 
-  function buildConfirmedAction(
-    name: 'cancel' | 'undoPayment',
-    action: () => Promise<unknown>,
-  ) {
+  function buildConfirmedAction(name: 'cancel' | 'undoPayment', action: () => Promise<unknown>) {
     const label = t(`invoices.${name}.action`);
     async function onPress(): Promise<void> {
       const isConfirmed = await confirm({

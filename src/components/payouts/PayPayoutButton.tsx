@@ -54,8 +54,13 @@ export function PayPayoutButton({ payout }: Props) {
         </AppText>
         <DateTimeField mode="date" label={t('payouts.pay.date')} {...form.bind('paid_on')} />
         {form.error && <Notice tone="danger" message={form.error} />}
-        <Button label={t('payouts.pay.submit')} loading={form.isSubmitting} disabled={!isOnline} onPress={form.submit} />
-<OfflineHint />
+        <Button
+          label={t('payouts.pay.submit')}
+          loading={form.isSubmitting}
+          disabled={!isOnline}
+          onPress={form.submit}
+        />
+        <OfflineHint />
       </Sheet>
     </>
   );

@@ -31,7 +31,7 @@ export function StockMovementsReport({ period }: Props) {
         chart: <StockChart report={report} />,
         items: report.rows,
         getItemKey: (row) => row.item_id,
-        renderRow: (row) => <ItemRow row={row} />,
+        renderRow: (row) => <ItemRow row={row} period={period} />,
       })}
     />
   );
@@ -74,7 +74,7 @@ function StockChart({ report: { series } }: ReportProps) {
   );
 }
 
-function ItemRow({ row }: { row: Schemas['ItemMovements'] }) {
+function ItemRow({ row, period }: Props & { row: Schemas['ItemMovements'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const quantities = MOVEMENT_TYPES.filter((type) => !Big(row[`${type}_qty`]).eq(0)).map((type) =>
@@ -92,7 +92,7 @@ function ItemRow({ row }: { row: Schemas['ItemMovements'] }) {
           <AppText variant="caption">{t('reports.stock.onHand')}</AppText>
         </>
       }
-      onPress={() => navigation.navigate('StockItemDetail', { id: row.item_id })}
+      onPress={() => navigation.navigate('StockItemDetail', { id: row.item_id, period })}
     />
   );
 }

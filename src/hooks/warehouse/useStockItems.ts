@@ -1,4 +1,5 @@
 import type { QueryParams, Schemas } from '../../api/types';
+import type { Period } from '../../utils/dates';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { useClientId } from '../api/useClientId';
@@ -45,8 +46,8 @@ export function useArchiveStockItem(id: string) {
   );
 }
 
-export function useStockMovements(itemId: string) {
-  const query = { item_id: itemId };
+export function useStockMovements(itemId: string, period: Period | null) {
+  const query = { item_id: itemId, ...period };
   return usePagedQuery('/stock-movements', { query, entities: ['stock_movement'] });
 }
 

@@ -21,7 +21,7 @@ type Props = ScreenProps<'StockItemDetail'>;
 export function StockItemDetailScreen({ navigation, route }: Props) {
   const { t } = useTranslation();
   const { isManager } = useRole();
-  const { id } = route.params;
+  const { id, period } = route.params;
   const footer = isManager ? (
     <Row gap="sm" align="stretch">
       <Button
@@ -54,7 +54,7 @@ export function StockItemDetailScreen({ navigation, route }: Props) {
           footer={!item.archived && footer}
         >
           {isManager ? (
-            <StockMovementHistory item={item} />
+            <StockMovementHistory item={item} initialPeriod={period} />
           ) : (
             <ScrollBody>
               <StockItemOverview item={item} />

@@ -96,7 +96,7 @@ class InvoiceViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVie
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])
     def cancel(self, request: Request, id: str) -> Response:
-        """Cancels a draft or an unpaid invoice, which keeps its number. Its entries become billable again."""
+        """Cancels a draft or an unpaid invoice. Its entries become billable again."""
         return self.build_response(cancel_invoice(actor=self.actor, invoice=self.get_object()))
 
     @extend_schema(responses=InvoiceTotalsSerializer)

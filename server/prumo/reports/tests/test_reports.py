@@ -8,7 +8,7 @@ from prumo.contracts.tests.factories import ContractFactory
 from prumo.core.tests.client import count_queries, create_client
 from prumo.finance.tests.factories import TransactionFactory
 from prumo.reports.periods import Period, list_buckets
-from prumo.reports.tests.support import get_march_date, get_report
+from prumo.reports.tests.support import MARCH, get_march_date, get_report
 from prumo.timesheets.tests.factories import TimeEntryFactory
 from prumo.warehouse.tests.factories import StockItemFactory, StockMovementFactory
 
@@ -156,3 +156,13 @@ def test_query_count_does_not_grow_with_the_rows(tenant, admin, name):
     add_records()
 
     assert count_queries(lambda: get_report(admin, name)) == expected_count
+
+
+def test_movement_list_covers_the_same_local_dates_as_the_stock_report(tenant, admin):
+    for instant in ("2026-02-28T23:30-03:00", "2026-03-31T23:30-03:00", "2026-04-01T00:00-03:00"):
+        StockMovementFactory(tenant=tenant, created_at=datetime.datetime.fromisoformat(instant))
+
+    movements = create_client(admin).get("/stock-movements", MARCH).json()["results"]
+
+    [row] = get_report(admin, "stock-movements")["rows"]
+    assert [movement["item_id"] for movement in movements] == [row["item_id"]]
