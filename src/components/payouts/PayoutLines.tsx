@@ -1,6 +1,4 @@
 import Big from 'big.js';
-import Clock from 'lucide-react-native/icons/clock';
-import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -11,7 +9,6 @@ import { ADJUSTMENT_MAX_COUNT, describeWork, type Adjustment } from '../../utils
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { IconBadge } from '../ui/IconBadge';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Stack';
@@ -34,7 +31,6 @@ export function PayoutLines({ work, adjustments, onChange }: Props) {
         <ListRow
           title={t('payouts.approvedWork')}
           subtitle={describeWork(work)}
-          leading={<IconBadge icon={Clock} />}
           trailing={<AppText variant="strong">{formatCurrency(work.amount)}</AppText>}
         />
         {adjustments.map((adjustment, index) => (
@@ -71,15 +67,13 @@ type AdjustmentRowProps = { adjustment: Adjustment; onRemove?: () => void };
 
 function AdjustmentRow({ adjustment: { description, amount }, onRemove }: AdjustmentRowProps) {
   const { t } = useTranslation();
-  const isDeduction = Big(amount).lt(0);
-  const tone = isDeduction ? 'danger' : 'success';
+  const color = Big(amount).lt(0) ? 'danger' : 'success';
   return (
     <ListRow
       title={description}
-      leading={<IconBadge icon={isDeduction ? Minus : Plus} tone={tone} />}
       trailing={
         <Row gap="none">
-          <AppText variant="strong" color={tone}>
+          <AppText variant="strong" color={color}>
             {formatCurrency(amount)}
           </AppText>
           {onRemove && (

@@ -83,7 +83,7 @@ export const payouts = {
     qrCode: 'QR code',
     scanHint: 'Scan it with your bank’s app and check the recipient’s name.',
     noKey: '{{name}} has not set a Pix key yet. Only they can set it.',
-    keyChanged: 'New key since the last payout ({{instant}}). Check with the person before paying.',
+    keyChanged: 'New key, set on {{instant}}. Check with the person before paying.',
     offline: 'The Pix code appears when you are back online.',
   },
   pixKey: {

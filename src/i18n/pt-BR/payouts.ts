@@ -83,7 +83,7 @@ export const payouts = {
     scanHint: 'Leia com o app do banco e confira o nome de quem recebe.',
     noKey: '{{name}} ainda não cadastrou uma chave Pix. Só a própria pessoa pode cadastrar.',
     keyChanged:
-      'Chave nova desde o último repasse ({{instant}}). Confirme com a pessoa antes de pagar.',
+      'Chave nova, cadastrada em {{instant}}. Confirme com a pessoa antes de pagar.',
     offline: 'O código Pix aparece quando a conexão voltar.',
   },
   pixKey: {
