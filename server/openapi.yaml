@@ -1506,33 +1506,11 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-    delete:
-      operationId: invoices_destroy
-      description: Deletes a draft. Its entries become billable again.
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          pattern: ^[0-9a-fA-F-]{36}$
-        required: true
-      tags:
-      - invoices
-      security:
-      - tokenAuth: []
-      responses:
-        '204':
-          description: No response body
-        4XX:
-          description: A refusal with a stable code.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
   /invoices/{id}/cancel:
     post:
       operationId: invoices_cancel_create
-      description: Cancels an unpaid invoice. Its entries become billable again.
+      description: Cancels a draft or an unpaid invoice. Its entries become billable
+        again.
       parameters:
       - in: path
         name: id
@@ -4385,6 +4363,16 @@ paths:
         in: query
         schema:
           type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
       - in: query
         name: item_id
         schema:

@@ -51,7 +51,7 @@ export function InvoiceOverview({ invoice }: Props) {
         />
         <DetailRow label={t('invoices.fields.dueOn')} value={formatFullDate(invoice.due_on)} />
         {workPeriod && (
-          <DetailRow label={t('common.period.label')} value={formatPeriod(workPeriod, today)} />
+          <DetailRow label={t('invoices.work.period')} value={formatPeriod(workPeriod, today)} />
         )}
         {workPeriod && (
           <DetailRow

@@ -53,6 +53,7 @@ export const invoices = {
   },
   work: {
     title: 'Work',
+    period: 'Period',
     entryCount_one: '{{count}} entry',
     entryCount_other: '{{count}} entries',
     withMarkup: 'With a {{percent}}% markup:',

@@ -30,7 +30,7 @@ export const payouts = {
   pendingWarning: {
     title_one: '{{count}} pending entry',
     title_other: '{{count}} pending entries',
-    message: 'Only approved work is included. Tap to review.',
+    message: 'Only approved work is included.',
   },
   batch: {
     open: 'Create payouts for everyone',

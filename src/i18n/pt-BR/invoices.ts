@@ -53,6 +53,7 @@ export const invoices = {
   },
   work: {
     title: 'Trabalho',
+    period: 'Período',
     entryCount_one: '{{count}} apontamento',
     entryCount_other: '{{count}} apontamentos',
     withMarkup: 'Com acréscimo de {{percent}}%:',

@@ -30,7 +30,7 @@ export const payouts = {
   pendingWarning: {
     title_one: '{{count}} apontamento pendente',
     title_other: '{{count}} apontamentos pendentes',
-    message: 'Só entra o que está aprovado. Toque para revisar.',
+    message: 'Só entra o que for aprovado.',
   },
   batch: {
     open: 'Gerar repasses de todos',
@@ -82,8 +82,7 @@ export const payouts = {
     qrCode: 'QR code',
     scanHint: 'Leia com o app do banco e confira o nome de quem recebe.',
     noKey: '{{name}} ainda não cadastrou uma chave Pix. Só a própria pessoa pode cadastrar.',
-    keyChanged:
-      'Chave nova, cadastrada em {{instant}}. Confirme com a pessoa antes de pagar.',
+    keyChanged: 'Chave nova, cadastrada em {{instant}}. Confirme com a pessoa antes de pagar.',
     offline: 'O código Pix aparece quando a conexão voltar.',
   },
   pixKey: {
@@ -109,7 +108,7 @@ export const payouts = {
     },
   },
   settlement: {
-    title: 'Acertado antes do Prumo',
+    title: 'Acertos anteriores',
     subtitle: 'Marque o histórico já pago ou faturado',
     introduction:
       'Trouxe horas antigas de uma planilha? Informe até quando elas já foram acertadas, para não pagar nem faturar duas vezes.',
