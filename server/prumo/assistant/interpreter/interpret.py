@@ -104,7 +104,7 @@ def build_follow_up(
     if not set(other_words) <= FOLLOW_UP_WORDS | {unknown_word}:
         return None
     inherit_context(actor, query, context)
-    if not minute_range:
+    if not minute_range and not unknown_word:
         query.text = context["text"]
     return query
 

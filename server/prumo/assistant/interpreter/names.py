@@ -63,10 +63,11 @@ def score_word(word: str, name_words: list[str]) -> float:
         return 100
     if len(word) < MIN_FUZZY_LENGTH:
         return 0
-    # A common word, such as "faria", is rarely a typo of a name, such as "Maria".
+    # A common word is rarely a typo, and a typo rarely changes the initial ("faria", "Maria").
+    choices = [name_word for name_word in name_words if name_word[0] == word[0]]
     is_common = word in load_common_words() and not find_concepts(word)
     min_similarity = MIN_COMMON_WORD_SIMILARITY if is_common else MIN_SIMILARITY
-    match = process.extractOne(word, name_words, scorer=fuzz.ratio, score_cutoff=min_similarity)
+    match = process.extractOne(word, choices, scorer=fuzz.ratio, score_cutoff=min_similarity)
     return match[1] if match else 0
 
 

@@ -67,6 +67,18 @@ def test_follow_up_keeps_the_status_filter(admin):
     assert get_heading(answer) == "Ordens de serviço · 3 mar 2026 · Concluída"
 
 
+def test_provider_is_declined_a_follow_up_about_a_colleague(provider):
+    assert ask_questions(provider, "minhas horas", "e a ana?")["outcome"] == "forbidden"
+
+
+def test_word_with_another_initial_is_not_a_misspelt_name(admin):
+    MemberFactory(tenant=admin.tenant, name="Maria Reis")
+
+    answer = ask_questions(admin, "quantas horas a equipe faria hoje?")
+
+    assert get_heading(answer) == "Horas trabalhadas · 4 mar 2026"
+
+
 def test_greeting_is_not_a_part_of_the_day(admin):
     answer = ask_questions(admin, "Boa tarde, quem trabalha amanhã?")
 
