@@ -2,7 +2,11 @@ export const privacy = {
   personalData: 'My data',
   download: {
     title: 'A copy of what is yours',
-    text: 'Your account and everything linked to you at {{company}}, in one file. Each company has its own file.',
+    text_one: 'Your account and everything linked to you at {{company}}, in one file.',
+    text_other:
+      'Your account and everything linked to you at your {{count}} companies, in one file.',
+    password: 'Your password',
+    fileName: 'my-prumo-data',
     action: 'Download my data',
   },
   effects: {

@@ -2,7 +2,11 @@ export const privacy = {
   personalData: 'Meus dados',
   download: {
     title: 'Uma cópia do que é seu',
-    text: 'Sua conta e tudo o que está ligado a você em {{company}}, em um arquivo. Cada empresa tem o seu arquivo.',
+    text_one: 'Sua conta e tudo o que está ligado a você em {{company}}, em um arquivo.',
+    text_other:
+      'Sua conta e tudo o que está ligado a você nas suas {{count}} empresas, em um arquivo.',
+    password: 'Sua senha',
+    fileName: 'meus-dados-prumo',
     action: 'Baixar meus dados',
   },
   effects: {
@@ -30,7 +34,7 @@ export const privacy = {
       'Só você administra {{companies}}. Nomeie outro administrador ou confirme o encerramento.',
     nameSuccessor: 'Nomear administrador',
     closeCompany: 'Encerrar a empresa',
-    closeCompanyHint: 'Toda a equipe perde o acesso quando seus dados forem excluídos.',
+    closeCompanyHint: 'Na exclusão, toda a equipe perde o acesso.',
   },
   own: {
     status: 'Exclusão pedida',

@@ -26,11 +26,11 @@ export function PersonalDataScreen({ navigation }: Props) {
   );
   return (
     <RecordLoader title={t('privacy.personalData')} query={useOwnDeletionState()}>
-      {({ request }) => (
+      {({ request, company_count: companyCount }) => (
         <Screen title={t('privacy.personalData')} footer={!request && requestButton}>
           <ScrollBody>
             {request && <OwnRequestCard request={request} />}
-            <DownloadCard />
+            <DownloadCard companyCount={companyCount} />
             <SectionHeading title={t('privacy.effects.title')} />
             <DeletionEffects />
           </ScrollBody>
