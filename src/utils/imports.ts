@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Schemas } from '../api/types';
 import type { Tone } from '../theme/theme';
 import { formatDay } from './dateFormats';
-import { formatCurrency, formatDecimal } from './numbers';
+import { formatDecimal } from './numbers';
 import { joinDetails } from './text';
 import { formatEntryAmount, formatTimeRange } from './timeEntryLabels';
 
@@ -39,14 +39,13 @@ export function formatFileSize(byteCount: number): string {
   return kilobytes < 1024 ? `${kilobytes} KB` : `${formatDecimal(kilobytes / 1024, 1)} MB`;
 }
 
-/** `4 jan · 08:00–12:30 · 4h 00 · R$ 200,00`, without the parts that could not be read. */
+/** `4 jan · 08:00–12:30 · 4h 00`, without the parts that could not be read. */
 export function describeImportEntry(entry: Schemas['ImportEntry'], today: string): string {
-  const { date, start, end, kind, minutes, value } = entry;
+  const { date, start, end, kind, minutes } = entry;
   return joinDetails(
     date && formatDay(date, today),
     start && end && formatTimeRange({ ...entry, start, end }),
     kind && minutes !== null && formatEntryAmount({ ...entry, kind, minutes }),
-    value && formatCurrency(value),
   );
 }
 

@@ -56,6 +56,7 @@ export function PreviewList({ preview, fileCard, notes }: Props) {
           rowNumber={row_number}
           status={status}
           title={entry.member_name ?? entry.email}
+          value={entry.value}
           details={describeImportEntry(entry, today)}
           caption={status === 'duplicate' ? t('imports.preview.duplicate') : entry.contract_name}
           errors={errors.map((error) => error.message)}

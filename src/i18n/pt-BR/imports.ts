@@ -61,7 +61,7 @@ export const imports = {
     submit_other: 'Importar {{total}} apontamentos',
     saveErrors: 'Separar as linhas com erro',
     nothingNew: 'Nada novo para importar',
-    outcome: '{{duration}} · {{value}}, pendentes de aprovação.',
+    outcome: '{{duration}} · {{value}}, para aprovar.',
     noOutcome: 'Nenhum apontamento será criado.',
     noMatch: { title: 'Nenhuma linha aqui', message: 'O arquivo não tem linhas nesta situação.' },
   },
