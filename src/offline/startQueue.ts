@@ -6,6 +6,7 @@ import { selectIsOnline } from '../state/connectionSlice';
 import { observeStore, type AppStore } from '../state/store';
 import { readJson, writeJson } from '../utils/storage';
 import { OfflineQueue } from './OfflineQueue';
+import { cacheOrderResponse } from './orderCache';
 import { deleteStoredCache } from './persistedCache';
 import type { QueueItem } from './queueItem';
 
@@ -36,8 +37,14 @@ export function startQueue({ store, api, queryClient }: Dependencies): OfflineQu
       if (!token || !me || !selectIsOnline(state)) return null;
       return {
         memberId: me.member_id,
-        send: async ({ path, body, clientId, entities }) => {
-          await api.request('post', path, { body: { ...body, client_id: clientId }, token });
+        send: async ({ kind, path, body, clientId, entities }) => {
+          const response = await api.request('post', path, {
+            body: { ...body, client_id: clientId },
+            token,
+          });
+          // After a sign-out the cache belongs to another member.
+          if (store.getState().session.token === token)
+            cacheOrderResponse(queryClient, kind, response);
           void invalidateEntities(queryClient, entities);
         },
       };
