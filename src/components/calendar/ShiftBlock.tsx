@@ -91,7 +91,7 @@ export function BlockText({ shift, grouping, width, height }: TextProps) {
             {word}
           </AppText>
         ))}
-        <AppText {...textProps} variant="caption">
+        <AppText {...textProps} variant="caption" style={styles.compactTime}>
           {shift.start}
         </AppText>
       </View>
@@ -119,5 +119,6 @@ const styles = StyleSheet.create({
   moving: { opacity: 0.35 },
   block: { flex: 1, overflow: 'hidden', borderLeftWidth: 3, borderRadius: RADIUS.small },
   text: { paddingHorizontal: 7, paddingTop: 4, gap: 1 },
+  compactTime: { fontSize: 10, letterSpacing: -0.3 },
   compactText: { paddingLeft: 2, paddingTop: 4, gap: 1 },
 });

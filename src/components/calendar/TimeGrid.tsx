@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -13,6 +13,7 @@ import {
   isColumnRendered,
   type GridColumn,
 } from '../../utils/calendarLayout';
+import { EmptyGridHint } from './EmptyGridHint';
 import { HourLines } from './HourLines';
 import { DropPreview, MoveBanner } from './MoveFeedback';
 import { TimeColumn } from './TimeColumn';
@@ -52,6 +53,23 @@ export function TimeGrid(props: Props) {
   );
 }
 
+type HeaderProps = Pick<Props, 'renderHeader'> & {
+  column: GridColumn;
+  index: number;
+  width: number;
+};
+
+const ColumnHeader = memo(function ColumnHeader({
+  column,
+  index,
+  width,
+  renderHeader,
+}: HeaderProps) {
+  return (
+    <View style={[styles.headerCell, { left: index * width, width }]}>{renderHeader(column)}</View>
+  );
+});
+
 /** Renders only the columns near the viewport, and the one that holds the drag's gesture. */
 function MeasuredGrid({ width, height, ...props }: Props & { width: number; height: number }) {
   const { columns, grouping, initialColumnIndex = 0, onStripHover } = props;
@@ -88,12 +106,13 @@ function MeasuredGrid({ width, height, ...props }: Props & { width: number; heig
         <View style={styles.headerWindow}>
           <Animated.View style={[styles.fill, headerStyle]}>
             {renderedColumns.map(([index, column]) => (
-              <View
+              <ColumnHeader
                 key={column.key}
-                style={[styles.headerCell, { left: index * columnWidth, width: columnWidth }]}
-              >
-                {props.renderHeader(column)}
-              </View>
+                column={column}
+                index={index}
+                width={columnWidth}
+                renderHeader={props.renderHeader}
+              />
             ))}
           </Animated.View>
         </View>
@@ -141,6 +160,7 @@ function MeasuredGrid({ width, height, ...props }: Props & { width: number; heig
           </View>
         </Animated.ScrollView>
       </ScrollView>
+      {!props.isLoading && shifts.length === 0 && <EmptyGridHint />}
       <MoveBanner drag={drag} failure={failure} conflict={conflict} onDismiss={clearFailure} />
       {!drag && !failure && props.createButton}
     </>

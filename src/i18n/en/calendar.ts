@@ -18,6 +18,7 @@ export const calendar = {
   phases: { upcoming: 'Scheduled', current: 'Now', past: 'Ended' },
   empty: {
     title: 'No shifts booked',
+    grid: 'Tap a time to book one.',
     noResources: 'Your providers and locations appear here once they are added.',
     provider: 'You are notified when a shift is booked for you.',
   },

@@ -18,6 +18,7 @@ export const calendar = {
   phases: { upcoming: 'Agendado', current: 'Agora', past: 'Encerrado' },
   empty: {
     title: 'Nenhum turno marcado',
+    grid: 'Toque em um horário para agendar.',
     noResources: 'Seus prestadores e locais aparecem aqui assim que forem cadastrados.',
     provider: 'Você recebe um aviso quando um turno for marcado para você.',
   },
