@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ShiftPrefill } from '../navigation/types';
 import { addDays, convertMinutesToTime, convertTimeToMinutes, type ZonedDateTime } from './dates';
+import { noLocationDraft } from './locationDraft';
 import { getDurationMinutes, getWeekdayIndex, type Shift } from './shifts';
 import { optionalChoice, requiredChoice } from './validation';
 
@@ -15,6 +16,7 @@ export const shiftSchema = z
   .object({
     order_id: optionalChoice,
     location_id: requiredChoice,
+    has_location_draft: noLocationDraft,
     member_id: requiredChoice,
     date: z.string(),
     start: z.string(),
@@ -61,6 +63,7 @@ export function buildShiftValues(source: Shift | ShiftPrefill, now: ZonedDateTim
   return {
     order_id: source.order_id ?? null,
     location_id: source.location_id ?? null,
+    has_location_draft: false,
     member_id: source.member_id ?? null,
     date,
     ...buildTimes(source.start ?? suggestStart(date, now), durationMinutes),

@@ -50,8 +50,8 @@ export function getShiftPhase(shift: Shift, now: number): 'upcoming' | 'current'
 
 export function buildShiftPrefill(shift: Shift): TimeEntryPrefill {
   const { date, start, end, ends_next_day, member_id, order_id } = shift;
-  const contract_id = shift.order?.contract_id;
-  return { date, start, end, ends_next_day, member_id, order_id, contract_id };
+  const { number: order_number, contract_id } = shift.order ?? {};
+  return { date, start, end, ends_next_day, member_id, order_id, order_number, contract_id };
 }
 
 /** `seg` */

@@ -6,14 +6,15 @@ import { z } from 'zod';
 import type { Schemas } from '../../api/types';
 import { useSaveOrder } from '../../hooks/orders/useOrders';
 import { useForm } from '../../hooks/useForm';
+import { noLocationDraft } from '../../utils/locationDraft';
 import type { Order } from '../../utils/orders';
 import { optionalChoice, optionalName, optionalText, requiredName } from '../../utils/validation';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { Notice } from '../feedback/Notice';
 import { FormScreen } from '../form/FormScreen';
 import { TextField } from '../form/TextField';
+import { LocationChoiceField } from '../locations/LocationChoiceField';
 import { ContractPicker } from '../pickers/ContractPicker';
-import { LocationPicker } from '../pickers/LocationPicker';
 import { ContactField } from './ContactField';
 import { TechniciansField } from './TechniciansField';
 
@@ -25,6 +26,7 @@ const schema = z.object({
   contact: optionalName,
   description: optionalText,
   location_id: optionalChoice,
+  has_location_draft: noLocationDraft,
   contract_id: optionalChoice,
   technician_ids: z.array(z.string()),
 });
@@ -39,13 +41,14 @@ export function OrderForm({ order, request }: Props) {
     contact: (order ?? request)?.contact ?? '',
     description: (order ?? request)?.description ?? '',
     location_id: order?.location_id ?? null,
+    has_location_draft: false,
     contract_id: order?.contract_id ?? null,
     technician_ids: order?.technicians.map(({ id }) => id) ?? [],
   });
   const form = useForm({
     schema,
     initialValues,
-    onSubmit: async ({ technician_ids, ...values }) => {
+    onSubmit: async ({ technician_ids, has_location_draft: _hasLocationDraft, ...values }) => {
       // An untouched list is left out, so that a technician assigned meanwhile by a shift stays.
       const isTeamChanged = technician_ids.join() !== initialValues.technician_ids.join();
       const { id, number } = await saveOrder.mutateAsync(
@@ -75,7 +78,12 @@ export function OrderForm({ order, request }: Props) {
         multiline
         {...form.bind('description')}
       />
-      <LocationPicker optional valueLabel={order?.location?.name} {...form.bind('location_id')} />
+      <LocationChoiceField
+        draft={form.bind('has_location_draft')}
+        optional
+        valueLabel={order?.location?.name}
+        {...form.bind('location_id')}
+      />
       <ContractPicker optional valueLabel={order?.contract_name} {...form.bind('contract_id')} />
       <TechniciansField {...form.bind('technician_ids')} />
       <ContactField {...form.bind('contact')} />

@@ -24,19 +24,25 @@ export function OrderMaterialsCard({ order, materials = [] }: Props) {
   const isEmpty = materials.length === 0 && requests.length === 0;
   if (!isOpen && isEmpty) return null;
 
-  const action = isManager
-    ? {
-        label: t('orders.materials.withdraw'),
-        onPress: () =>
-          navigation.navigate('StockMovementEditor', { order_id: order.id, type: 'out' }),
-      }
-    : {
-        label: t('warehouse.requests.create'),
-        onPress: () => navigation.navigate('StockRequestEditor', { order_id: order.id }),
-      };
+  const movementAction = {
+    label: isOpen ? t('orders.materials.withdraw') : t('orders.materials.return'),
+    onPress: () =>
+      navigation.navigate('StockMovementEditor', {
+        order_id: order.id,
+        type: isOpen ? 'out' : 'in',
+      }),
+  };
+  const requestAction = {
+    label: t('warehouse.requests.create'),
+    onPress: () => navigation.navigate('StockRequestEditor', { order_id: order.id }),
+  };
+  const providerAction = isOpen ? requestAction : undefined;
   return (
     <ListCard>
-      <CardHeader title={t('orders.materials.title')} action={isOpen ? action : undefined} />
+      <CardHeader
+        title={t('orders.materials.title')}
+        action={isManager ? movementAction : providerAction}
+      />
       {requests.map((request) => (
         <StockRequestRow key={request.id} request={request} />
       ))}

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -40,20 +40,28 @@ export const OrderRow = memo(function OrderRow({ order }: Props) {
           icon={needsTechnician ? UserX : User}
           text={formatTechnicians(order.technicians)}
           color={needsTechnician ? 'warning' : 'textSecondary'}
+          style={styles.technicians}
         />
         {order.location && (
-          <RowDetail icon={MapPin} text={order.location.name} color="textSecondary" />
+          <RowDetail
+            icon={MapPin}
+            text={order.location.name}
+            color="textSecondary"
+            style={styles.location}
+          />
         )}
       </Row>
     </Touchable>
   );
 });
 
-function RowDetail({ icon, text, color }: { icon: LucideIcon; text: string; color: ColorName }) {
+type DetailProps = { icon: LucideIcon; text: string; color: ColorName; style: ViewStyle };
+
+function RowDetail({ icon, text, color, style }: DetailProps) {
   return (
-    <Row gap="xs" style={styles.detail}>
+    <Row gap="xs" style={style}>
       <Icon icon={icon} size={14} color={color} />
-      <AppText variant="secondary" color={color} numberOfLines={1} style={styles.detail}>
+      <AppText variant="secondary" color={color} numberOfLines={1} style={styles.detailText}>
         {text}
       </AppText>
     </Row>
@@ -63,5 +71,7 @@ function RowDetail({ icon, text, color }: { icon: LucideIcon; text: string; colo
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: SPACING.md },
   title: { flex: 1 },
-  detail: { flexShrink: 1 },
+  technicians: { maxWidth: '60%' },
+  location: { flex: 1 },
+  detailText: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,9 @@ import { isOpenStatus, type Order } from '../../utils/orders';
 import { getShiftPhase } from '../../utils/shifts';
 import { ShiftRow } from '../scheduling/ShiftRow';
 import { CardHeader, ListCard } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
 import { LinkButton } from '../ui/LinkButton';
+import { ListRow } from '../ui/ListRow';
 
 const PREVIEW_COUNT = 3;
 
@@ -19,8 +22,10 @@ export function OrderShiftsCard({ order }: { order: Order }) {
   const { isManager } = useRole();
   const [isExpanded, setIsExpanded] = useState(false);
   const now = useNow();
-  const shifts = useShifts({ order_id: order.id }).data ?? [];
-  if (shifts.length === 0) return null;
+  const shifts = useShifts({ order_id: order.id }).data;
+  // An order stays scheduled when its last shift is removed.
+  const needsShift = isManager && order.status === 'scheduled';
+  if (!shifts || (shifts.length === 0 && !needsShift)) return null;
 
   // The preview starts at the first shift that has not ended, or holds the last ones.
   const endedCount = shifts.filter((shift) => getShiftPhase(shift, now) === 'past').length;
@@ -37,8 +42,14 @@ export function OrderShiftsCard({ order }: { order: Order }) {
         action={isManager && isOpenStatus(order.status) ? scheduleAction : undefined}
       />
       {visibleShifts.map((shift) => (
-        <ShiftRow key={shift.id} shift={shift} showsDate showsMember={isManager} />
+        <ShiftRow key={shift.id} shift={shift} showsDate hidesOrder showsMember={isManager} />
       ))}
+      {shifts.length === 0 && (
+        <ListRow
+          title={t('orders.shifts.empty')}
+          leading={<IconBadge icon={CalendarX} tone="warning" />}
+        />
+      )}
       {visibleShifts.length < shifts.length && (
         <LinkButton label={t('common.seeAll')} onPress={() => setIsExpanded(true)} />
       )}

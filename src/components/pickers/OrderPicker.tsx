@@ -3,18 +3,24 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOrderOptions } from '../../hooks/orders/useOrderOptions';
+import { useOrder } from '../../hooks/orders/useOrders';
+import { formatOrderTitle } from '../../utils/orders';
 import { joinDetails } from '../../utils/text';
 import { Picker, type RecordPickerProps } from './Picker';
 
-/** Lists the open orders. Pass `valueLabel` for a stored order that may have closed since. */
+/** Lists the open orders. A selected order that is closed is fetched for its label. */
 export const OrderPicker = memo(function OrderPicker({ label, ...pickerProps }: RecordPickerProps) {
   const { t } = useTranslation();
   const query = useOrderOptions();
   const options = (query.data ?? []).map((order) => ({
     id: order.id,
-    title: joinDetails(t('common.orderNumber', { number: order.number }), order.customer),
+    title: formatOrderTitle(order),
     subtitle: joinDetails(order.location?.name, order.description),
   }));
+  const isUnlisted = query.data?.every(({ id }) => id !== pickerProps.value);
+  const closedOrder = useOrder(
+    isUnlisted && pickerProps.value ? pickerProps.value : undefined,
+  ).data;
   return (
     <Picker
       label={label ?? t('orders.order')}
@@ -22,6 +28,7 @@ export const OrderPicker = memo(function OrderPicker({ label, ...pickerProps }: 
       options={options}
       query={query}
       {...pickerProps}
+      valueLabel={closedOrder ? formatOrderTitle(closedOrder) : pickerProps.valueLabel}
     />
   );
 });

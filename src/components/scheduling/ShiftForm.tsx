@@ -15,7 +15,7 @@ import { DateTimeField } from '../form/DateTimeField';
 import { Field } from '../form/Field';
 import { FormScreen } from '../form/FormScreen';
 import { SwitchRow } from '../form/SwitchRow';
-import { LocationPicker } from '../pickers/LocationPicker';
+import { LocationChoiceField } from '../locations/LocationChoiceField';
 import { OrderPicker } from '../pickers/OrderPicker';
 import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
@@ -105,7 +105,11 @@ export function ShiftForm({ source }: Props) {
         {...form.bind('order_id')}
         onChange={handleOrderChange}
       />
-      <LocationPicker valueLabel={shift?.location.name} {...form.bind('location_id')} />
+      <LocationChoiceField
+        draft={form.bind('has_location_draft')}
+        valueLabel={shift?.location.name}
+        {...form.bind('location_id')}
+      />
       {orderLocation && values.location_id && orderLocation.id !== values.location_id && (
         <Notice
           tone="warning"

@@ -21,15 +21,23 @@ type Props = {
   showsDate?: boolean;
   /** Titles the row with the technician instead of the location. */
   showsMember?: boolean;
+  /** For a list that belongs to one order. */
+  hidesOrder?: boolean;
 };
 
-export const ShiftRow = memo(function ShiftRow({ shift, showsDate, showsMember }: Props) {
+export const ShiftRow = memo(function ShiftRow({
+  shift,
+  showsDate,
+  showsMember,
+  hidesOrder,
+}: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const phase = getShiftPhase(shift, useNow());
-  const { location, order } = shift;
+  const { location } = shift;
+  const order = hidesOrder ? null : shift.order;
   const details = showsMember
     ? joinDetails(location.name, order && formatOrderNumber(order.number))
     : joinDetails(order && formatOrderNumber(order.number), order?.summary || location.address);

@@ -132,7 +132,7 @@ function DecisionButtons({ request }: Props) {
             icon={Check}
             compact
             grow
-            loading={approveRequest.isPending}
+            loading={approveRequest.isPending || approveRequest.isSuccess}
             disabled={!isOnline}
             onPress={() =>
               runAction(() => approveRequest.mutateAsync(), t('warehouse.requests.approve.done'))

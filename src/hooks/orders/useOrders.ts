@@ -22,9 +22,10 @@ export function useOrderSummary() {
   return useApiQuery('/service-orders/summary', { entities: ['service_order'] });
 }
 
-export function useOrder(id: string) {
+export function useOrder(id: string | undefined) {
   return useApiQuery('/service-orders/{id}', {
     id,
+    enabled: id !== undefined,
     entities: ENTITIES,
     listPath: '/service-orders',
   });

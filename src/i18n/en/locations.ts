@@ -9,6 +9,10 @@ export const locations = {
   searchLabel: 'Search by name or address',
   name: 'Location name',
   address: 'Address',
+  draft: {
+    discardTitle: 'Discard the new location?',
+    unsaved: 'Save or cancel the new location first.',
+  },
   filters: { active: 'Active', archived: 'Archived' },
   empty: {
     title: 'No locations yet',

@@ -61,9 +61,11 @@ export const orders = {
     title: 'Materials',
     used: 'Materials used',
     empty: 'No material withdrawn so far.',
+    return: 'Return leftovers',
     withdraw: 'Withdraw material',
   },
   shifts: {
+    empty: 'No shift is booked for this order.',
     title: 'Shifts',
     own: 'Your shifts',
     add: 'Schedule',

@@ -9,6 +9,10 @@ export const locations = {
   searchLabel: 'Buscar por nome ou endereço',
   name: 'Nome do local',
   address: 'Endereço',
+  draft: {
+    discardTitle: 'Descartar o novo local?',
+    unsaved: 'Salve ou cancele o novo local antes de continuar.',
+  },
   filters: { active: 'Ativos', archived: 'Arquivados' },
   empty: {
     title: 'Nenhum local ainda',

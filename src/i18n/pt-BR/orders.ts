@@ -61,11 +61,13 @@ export const orders = {
     title: 'Materiais',
     used: 'Materiais usados',
     empty: 'Nenhum material retirado até agora.',
+    return: 'Devolver sobra',
     withdraw: 'Retirar material',
   },
   shifts: {
     title: 'Turnos',
     own: 'Seus turnos',
+    empty: 'Nenhum turno marcado para esta ordem.',
     add: 'Agendar',
     schedule: 'Agendar técnico',
   },
