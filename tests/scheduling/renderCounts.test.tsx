@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler as MockProfiler, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
 
 import type { Me } from '../../src/api/types';
 import { TimeGrid } from '../../src/components/calendar/TimeGrid';
@@ -12,6 +13,7 @@ import { AppText } from '../../src/components/ui/AppText';
 import type { DragHandlers } from '../../src/hooks/calendar/useShiftDrag';
 import { MeContext } from '../../src/hooks/session/useMe';
 import { RuntimeContext, type Runtime } from '../../src/runtime';
+import { createStore } from '../../src/state/store';
 import { updateTimer } from '../../src/state/timerStorage';
 import { HOUR_HEIGHT, layoutBlocks, type GridColumn } from '../../src/utils/calendarLayout';
 import type { Shift } from '../../src/utils/shifts';
@@ -48,13 +50,15 @@ function listRenderedTexts(): string[] {
 function renderWithProviders(children: ReactNode): void {
   render(
     <RuntimeContext value={RUNTIME}>
-      <QueryClientProvider client={new QueryClient()}>
-        <MeContext value={ME}>
-          <GestureHandlerRootView>
-            <FeedbackProvider>{children}</FeedbackProvider>
-          </GestureHandlerRootView>
-        </MeContext>
-      </QueryClientProvider>
+      <Provider store={createStore({})}>
+        <QueryClientProvider client={new QueryClient()}>
+          <MeContext value={ME}>
+            <GestureHandlerRootView>
+              <FeedbackProvider>{children}</FeedbackProvider>
+            </GestureHandlerRootView>
+          </MeContext>
+        </QueryClientProvider>
+      </Provider>
     </RuntimeContext>,
   );
 }
