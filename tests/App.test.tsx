@@ -11,7 +11,14 @@ import { createDeviceServices } from '../src/services/device';
 import { writeJson } from '../src/utils/storage';
 
 // Only the native side is replaced: the adapters in src/services/device are the real ones.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  cancelScheduledNotificationAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
+}));
 jest.mock('expo-secure-store');
 jest.mock('expo-linking', () => ({
   getInitialURL: jest.fn(),
@@ -19,6 +26,7 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo/fetch', () => ({ fetch: () => new Promise(() => {}) }));
 jest.mock('react-native-maps', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 const ME: Me = {
   member_id: 'marina',
