@@ -6,7 +6,7 @@ source "$(dirname "$0")/environment.sh"
 python -m devtools.database --reset
 if [ "${1:-}" = --sample ]; then dev/scripts/sample.sh; fi
 copy_canvaskit
-expo export dev/preview --platform web --no-minify --output-dir dist >/dev/null
+(cd dev/preview && expo export --platform web --no-minify >/dev/null)
 rm -rf "$MAIL_DIRECTORY"
 mkdir -p "$(dirname "$MAIL_DIRECTORY")"
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useMe } from '../../hooks/session/useMe';
 import { SPACING } from '../../theme/tokens';
@@ -13,6 +13,8 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { TenantLogo } from '../ui/TenantLogo';
 
+const LOGO_MIN_WINDOW_WIDTH = 360;
+
 function getPartOfDay(timeZone: string): 'morning' | 'afternoon' | 'evening' {
   const { time } = convertToZone(Date.now(), timeZone);
   if (time < '05:00' || time >= '18:00') return 'evening';
@@ -23,9 +25,10 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, tenant } = useMe();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row gap="sm" style={styles.header}>
-      <TenantLogo tenant={tenant} size={42} />
+      {width / fontScale >= LOGO_MIN_WINDOW_WIDTH && <TenantLogo tenant={tenant} size={42} />}
       <Column gap="none" grow style={styles.text}>
         <AppText variant="secondary" numberOfLines={1}>
           {tenant.name}
