@@ -6557,7 +6557,7 @@ components:
       - unpaid_payout_count
     DeletionRequest:
       type: object
-      description: Anonymisation starts after `withdrawable_until`, and is done by
+      description: Anonymization starts after `withdrawable_until`, and is done by
         `due_on`.
       properties:
         id:

@@ -5,10 +5,10 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 
 from prumo.assistant.intents import Outcome
-from prumo.assistant.interpreter.periods import Period
 from prumo.assistant.interpreter.query import Query
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_day
+from prumo.core.periods import Period
 
 MAX_REFERENCE_COUNT = 6
 

@@ -42,7 +42,7 @@ def is_about_colleagues(query: Query) -> bool:
     return query.is_about_team or bool(query.unknown_name and not is_first_person)
 
 
-def is_unknown_place(query: Query) -> bool:
+def is_unknown_location(query: Query) -> bool:
     name = normalize_text(query.unknown_name or "")
     return bool(name and re.search(rf"\b({PLACE_PREPOSITIONS}) {name}\b", query.text))
 
@@ -56,7 +56,7 @@ def answer_query(actor: Membership, query: Query) -> Answer:
             return refusals.refuse_colleagues()
         query.subjects["member"] = Candidate(str(actor.id), actor.name)
         # In "why did Marina reject my hours", the name is not a filter.
-        if not is_unknown_place(query):
+        if not is_unknown_location(query):
             query.unknown_name = None
     if query.alternatives:
         return refusals.ask_for_choice(query)

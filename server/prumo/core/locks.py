@@ -7,7 +7,7 @@ from prumo.core.models import Counter, Membership
 
 
 def lock_members(*, tenant_id: UUID, member_ids: Iterable[UUID]) -> dict[UUID, Membership]:
-    """Serialise writes per member until commit. Primary-key order prevents deadlocks."""
+    """Serialize writes per member until commit. Primary-key order prevents deadlocks."""
     members = (
         Membership.objects.filter(tenant_id=tenant_id, id__in=member_ids)
         .order_by("id")
@@ -17,7 +17,7 @@ def lock_members(*, tenant_id: UUID, member_ids: Iterable[UUID]) -> dict[UUID, M
 
 
 def lock_key(key: str) -> None:
-    """Serialise the transactions that lock the same `key`, until commit."""
+    """Serialize the transactions that lock the same `key`, until commit."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
 

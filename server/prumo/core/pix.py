@@ -83,7 +83,7 @@ def convert_to_ascii(text: str, max_length: int) -> str:
 def build_pix_payload(
     *, key: str, name: str, city: str, amount: Decimal | None = None, reference: str = ""
 ) -> str:
-    """Build the BR Code that pays the normalised `key`. Without `amount`, the payer types it."""
+    """Build the BR Code that pays the normalized `key`. Without `amount`, the payer types it."""
     transaction_id = re.sub(r"[^A-Za-z0-9]", "", reference)[:REFERENCE_MAX_LENGTH] or "***"
     fields = {
         "00": "01",  # Format version.

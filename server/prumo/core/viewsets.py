@@ -86,7 +86,7 @@ class TenantViewSet(BaseViewSet[ModelT]):
         return {"request": self.request, "actor": self.actor}
 
     def build_response(self, record: ModelT, status_code: int = status.HTTP_200_OK) -> Response:
-        """Serialise `record` with the selector's joins and annotations."""
+        """Serialize `record` with the selector's joins and annotations."""
         stored_record = self.get_queryset().get(pk=record.pk)
         return Response(self.get_serializer(stored_record).data, status=status_code)
 

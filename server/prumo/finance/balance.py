@@ -8,6 +8,7 @@ from decimal import Decimal
 from django.db.models import Case, F, QuerySet, Sum, When
 
 from prumo.core.models import Membership
+from prumo.core.periods import ONE_DAY
 from prumo.finance.models import Transaction, TransactionType
 from prumo.finance.selectors import (
     ZERO,
@@ -18,7 +19,6 @@ from prumo.finance.selectors import (
     select_transactions,
 )
 
-ONE_DAY = datetime.timedelta(days=1)
 SIGNED_AMOUNT = Case(When(type=TransactionType.IN, then=F("amount")), default=-F("amount"))
 
 

@@ -195,7 +195,7 @@ def calculate_billable_work(
 
 
 def calculate_contract_finance(actor: Membership, contract: Contract) -> ContractFinance:
-    """Labour is the value of the approved entries, so the payouts that pay them are left out."""
+    """Labor is the value of the approved entries, so the payouts that pay them are left out."""
     invoices = select_invoices(actor).filter(contract=contract)
     transactions = select_transactions(actor).filter(contract=contract, payout=None)
     return ContractFinance(

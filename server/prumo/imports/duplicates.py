@@ -1,4 +1,4 @@
-"""Recognises a row that is already stored, whatever its file's format and order."""
+"""Recognizes a row that is already stored, whatever its file's format and order."""
 
 from collections.abc import Sequence
 from uuid import UUID, uuid5

@@ -70,7 +70,7 @@ class OrderAssignment(TenantRecord):
 
 class OrderStatusChange(ClientRecord):
     """A requested transition. One that found the order already in `status` is stored too, with
-    the same `previous_status`, so that its replay is recognised after later changes.
+    the same `previous_status`, so that its replay is recognized after later changes.
     """
 
     order = models.ForeignKey(ServiceOrder, models.CASCADE, related_name="status_changes")

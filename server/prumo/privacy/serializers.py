@@ -24,7 +24,7 @@ class DeletionRequestCreateSerializer(PasswordConfirmationSerializer):
 
 
 class DeletionRequestSerializer(ModelOutputSerializer[DeletionRequest]):
-    """Anonymisation starts after `withdrawable_until`, and is done by `due_on`."""
+    """Anonymization starts after `withdrawable_until`, and is done by `due_on`."""
 
     member_id = serializers.UUIDField()
     member_name = serializers.CharField(source="member.name")

@@ -1,4 +1,4 @@
-"""Where personal data is stored. The download and the anonymisation both read these lists."""
+"""Where personal data is stored. The download and the anonymization both read these lists."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
@@ -36,8 +36,8 @@ class PersonalTable:
     """The rows of `model` that reach a member through `member_lookup`.
 
     `name` is their key in the download, which holds `exported_fields`, or all fields by default.
-    Anonymisation deletes the rows when `is_deleted`. Otherwise it sets `erased_values`, on the
-    rows and in their audit payloads. `is_labelled_by_name` marks a `__str__` that is the name.
+    Anonymization deletes the rows when `is_deleted`. Otherwise it sets `erased_values`, on the
+    rows and in their audit payloads. `is_labeled_by_name` marks a `__str__` that is the name.
     """
 
     name: str
@@ -46,7 +46,7 @@ class PersonalTable:
     exported_fields: tuple[str, ...] = ()
     erased_values: Mapping[str, Any] = field(default_factory=dict)
     is_deleted: bool = False
-    is_labelled_by_name: bool = False
+    is_labeled_by_name: bool = False
 
     def select_rows(self, member: Membership) -> QuerySet[Any]:
         rows: QuerySet[Any] = self.model._default_manager.filter(**{self.member_lookup: member.id})
@@ -55,20 +55,20 @@ class PersonalTable:
 
 
 PERSONAL_TABLES = [
-    PersonalTable("membership", Membership, "id", is_labelled_by_name=True),
-    PersonalTable("rates", MemberRate, is_labelled_by_name=True),
+    PersonalTable("membership", Membership, "id", is_labeled_by_name=True),
+    PersonalTable("rates", MemberRate, is_labeled_by_name=True),
     PersonalTable("invitations", Invitation, exported_fields=("expires_at",), is_deleted=True),
     PersonalTable("push_devices", DeviceToken, "session__member", ("platform",), is_deleted=True),
     PersonalTable(
         "devices", SessionToken, exported_fields=("device_name", "last_used_at"), is_deleted=True
     ),
-    PersonalTable("pix_keys", PixKey, is_deleted=True, is_labelled_by_name=True),
+    PersonalTable("pix_keys", PixKey, is_deleted=True, is_labeled_by_name=True),
     PersonalTable(
         "time_entries",
         TimeEntry,
         erased_values={"notes": "", "reject_reason": "", "checkin_lat": None, "checkin_lng": None},
     ),
-    PersonalTable("payouts", Payout, is_labelled_by_name=True),
+    PersonalTable("payouts", Payout, is_labeled_by_name=True),
     PersonalTable(
         "payout_adjustments",
         PayoutAdjustment,
@@ -92,7 +92,7 @@ PERSONAL_TABLES = [
     PersonalTable("muted_notifications", MutedKind, is_deleted=True),
     # An audit row's label and payloads describe other people, so only the act is exported.
     PersonalTable("actions", AuditLog, exported_fields=("action", "entity_type", "entity_id")),
-    PersonalTable("deletion_requests", DeletionRequest, is_labelled_by_name=True),
+    PersonalTable("deletion_requests", DeletionRequest, is_labeled_by_name=True),
 ]
 
 # The columns in which anyone may have typed the person's name, email or Pix key.

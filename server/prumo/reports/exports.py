@@ -9,9 +9,9 @@ from prumo.contracts.models import ContractStatus
 from prumo.core.csv_export import CsvRow, iterate_in_batches
 from prumo.core.formatting import convert_minutes_to_hours
 from prumo.core.models import Membership
+from prumo.core.periods import Period
 from prumo.finance.models import TransactionType
 from prumo.imports.parsing.columns import Column, get_column_labels, get_kind_labels
-from prumo.reports.periods import Period
 from prumo.reports.selectors.cash_flow import select_report_transactions
 from prumo.reports.selectors.stock import select_report_movements
 from prumo.reports.selectors.work import (

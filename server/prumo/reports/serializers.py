@@ -6,10 +6,10 @@ from rest_framework import serializers
 
 from prumo.contracts.serializers import ContractSerializer
 from prumo.core.fields import DateField, EnumField, TotalField
+from prumo.core.periods import Period, get_month_period
 from prumo.core.serializers import InputSerializer, OutputSerializer
 from prumo.finance.models import TransactionType
 from prumo.finance.serializers.ledger import TransactionTotalsSerializer
-from prumo.reports.periods import Period, get_month_period
 from prumo.timesheets.serializers import TimeEntrySerializer
 
 

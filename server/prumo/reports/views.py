@@ -12,10 +12,10 @@ from rest_framework.serializers import Serializer
 from prumo.core.csv_export import build_csv_response
 from prumo.core.models import Membership
 from prumo.core.pagination import KeysetPagination, PageQuerySerializer
+from prumo.core.periods import Period
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES, MANAGERS
 from prumo.core.viewsets import TenantViewSet
 from prumo.reports import exports
-from prumo.reports.periods import Period
 from prumo.reports.selectors.cash_flow import calculate_cash_flow
 from prumo.reports.selectors.stock import calculate_stock_report
 from prumo.reports.selectors.work import (
@@ -34,7 +34,7 @@ from prumo.reports.serializers import (
     StockMovementsReportSerializer,
     TimeEntriesReportSerializer,
 )
-from prumo.timesheets.selectors import select_labelled_time_entries
+from prumo.timesheets.selectors import select_labeled_time_entries
 
 
 def describe_report(
@@ -100,7 +100,7 @@ class ReportViewSet(TenantViewSet[Any]):
         period, is_csv = self.read_query()
         if is_csv:
             return self.build_file_response(exports.export_time_entries, period)
-        entries = select_labelled_time_entries(self.actor) & select_report_entries(
+        entries = select_labeled_time_entries(self.actor) & select_report_entries(
             self.actor, period
         )
         paginator = KeysetPagination()

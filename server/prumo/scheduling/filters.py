@@ -6,7 +6,8 @@ from django.utils import timezone
 from django_filters import rest_framework as filters
 
 from prumo.core.fields import validate_year
-from prumo.scheduling.intervals import ONE_DAY, get_day_start, get_period_interval
+from prumo.core.periods import ONE_DAY, get_day_start
+from prumo.scheduling.intervals import get_period_interval
 from prumo.scheduling.models import Shift
 from prumo.scheduling.selectors import filter_ending_after, filter_overlapping
 

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from zoneinfo import ZoneInfo
 
-ONE_DAY = datetime.timedelta(days=1)
+from prumo.core.periods import ONE_DAY, get_day_start
 
 
 @dataclass(frozen=True)
@@ -26,10 +26,6 @@ class Interval:
         local_start = datetime.datetime.combine(date, self.starts_at.astimezone(zone).time(), zone)
         starts_at = local_start.astimezone(datetime.UTC)
         return Interval(starts_at, starts_at + (self.ends_at - self.starts_at))
-
-
-def get_day_start(date: datetime.date, zone: ZoneInfo) -> datetime.datetime:
-    return datetime.datetime.combine(date, datetime.time.min, zone)
 
 
 def get_period_interval(

@@ -12,17 +12,11 @@ from django.db import models
 
 from prumo.accounts.selectors import get_rate_histories
 from prumo.core.models import MemberKind, Membership, Tenant
+from prumo.core.periods import ONE_DAY, get_day_start
 from prumo.orders.models import ServiceOrder
 from prumo.scheduling.models import Shift
 from prumo.timesheets.models import EntryKind, EntryStatus, TimeEntry
-from prumo.timesheets.periods import (
-    ONE_DAY,
-    PeriodIndex,
-    WorkPeriod,
-    get_end,
-    get_start,
-    load_periods,
-)
+from prumo.timesheets.periods import PeriodIndex, WorkPeriod, get_end, get_start, load_periods
 from prumo.timesheets.pricing import DAILY_MIN_MINUTES, Rates, get_rates
 
 EARTH_RADIUS_METERS = 6_371_000
@@ -83,7 +77,7 @@ def load_shift_sites(
 ) -> dict[tuple[UUID, datetime.date], list[Coordinates]]:
     is_on_entry_date = models.Q()
     for date in {entry.date for entry in entries}:
-        midnight = datetime.datetime.combine(date, datetime.time(), tenant.zone_info)
+        midnight = get_day_start(date, tenant.zone_info)
         is_on_entry_date |= models.Q(starts_at__gte=midnight, starts_at__lt=midnight + ONE_DAY)
     shifts = Shift.objects.filter(
         is_on_entry_date, tenant=tenant, member_id__in={entry.member_id for entry in entries}
@@ -153,9 +147,7 @@ def calculate_longest_break(day: DayPeriods) -> datetime.timedelta:
     return max(declared_breaks + gaps)
 
 
-def find_labour_flags(
-    entry: TimeEntry, day: DayPeriods, previous_day: DayPeriods
-) -> Iterator[Flag]:
+def find_labor_flags(entry: TimeEntry, day: DayPeriods, previous_day: DayPeriods) -> Iterator[Flag]:
     day_minutes = sum(period.minutes for period in day)
     if day_minutes > MAX_DAY_MINUTES:
         yield Flag(FlagCode.LONG_DAY)
@@ -192,6 +184,6 @@ def find_review_flags(actor: Membership, entries: Sequence[TimeEntry]) -> dict[U
         flags += find_value_flags(entry, get_rates(entry, rate_histories), day)
         if entry.member.kind == MemberKind.EMPLOYEE:
             previous_day = periods.get_day_periods(entry.member_id, entry.date - ONE_DAY)
-            flags += find_labour_flags(entry, day, previous_day)
+            flags += find_labor_flags(entry, day, previous_day)
         flags_by_entry[entry.id] = flags
     return flags_by_entry

@@ -10,9 +10,8 @@ from uuid import UUID
 from django.db.models import BooleanField
 from django.db.models.expressions import RawSQL
 
+from prumo.core.periods import ONE_DAY
 from prumo.timesheets.models import EntryStatus, TimeEntry
-
-ONE_DAY = datetime.timedelta(days=1)
 
 
 class WorkPeriod(NamedTuple):
@@ -87,7 +86,7 @@ def load_periods(
     return [WorkPeriod(*row) for row in rows]
 
 
-def load_neighbour_index(entries: Collection[TimeEntry], *, tenant_id: UUID) -> PeriodIndex:
+def load_neighbor_index(entries: Collection[TimeEntry], *, tenant_id: UUID) -> PeriodIndex:
     """Index the stored entries within a day of `entries`, without `entries` themselves."""
     days = {(entry.member_id, date) for entry in entries for date in get_adjacent_dates(entry.date)}
     entry_ids = {entry.id for entry in entries}

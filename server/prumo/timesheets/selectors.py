@@ -46,7 +46,7 @@ def select_time_entries(actor: Membership) -> QuerySet[TimeEntry]:
     return entries if actor.is_manager else entries.filter(member=actor)
 
 
-def select_labelled_time_entries(actor: Membership) -> QuerySet[TimeEntry]:
+def select_labeled_time_entries(actor: Membership) -> QuerySet[TimeEntry]:
     entries = select_time_entries(actor).select_related("member", "contract", "order")
     return entries.only(*(field.name for field in TimeEntry._meta.concrete_fields), *JOINED_FIELDS)
 

@@ -29,7 +29,7 @@ from prumo.timesheets.week_sheet import build_week_sheet
 
 class TimeEntryViewSet(TenantViewSet[TimeEntry]):
     queryset = TimeEntry.objects.none()
-    selector = staticmethod(selectors.select_labelled_time_entries)
+    selector = staticmethod(selectors.select_labeled_time_entries)
     serializer_class = TimeEntrySerializer
     filterset_class = TimeEntryFilterSet
     allowed_roles = {

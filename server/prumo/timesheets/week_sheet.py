@@ -10,10 +10,10 @@ from django.db.models.functions import TruncDate
 
 from prumo.accounts.selectors import select_members
 from prumo.core.models import MemberKind, Membership
+from prumo.core.periods import ONE_DAY, get_day_start, get_week_period
 from prumo.core.roles import Role
 from prumo.scheduling.selectors import select_shifts
 from prumo.timesheets.models import EntryStatus
-from prumo.timesheets.periods import ONE_DAY
 from prumo.timesheets.selectors import select_time_entries
 
 # A day with entries in several statuses shows the first of these that it has.
@@ -61,7 +61,7 @@ def load_minutes(actor: Membership, dates: list[datetime.date]) -> dict[MemberDa
 
 def load_shift_days(actor: Membership, dates: list[datetime.date]) -> set[MemberDay]:
     zone = actor.tenant.zone_info
-    week_start = datetime.datetime.combine(dates[0], datetime.time(), zone)
+    week_start = get_day_start(dates[0], zone)
     shifts = select_shifts(actor).filter(
         starts_at__gte=week_start, starts_at__lt=week_start + len(dates) * ONE_DAY
     )
@@ -87,7 +87,8 @@ def build_cell(date: datetime.date, minutes: dict[str, int], *, is_due: bool) ->
 
 def build_week_sheet(actor: Membership, date: datetime.date) -> WeekSheet:
     """List the active providers, and anyone else with an entry or a shift in the week of `date`."""
-    dates = [date + (index - date.weekday()) * ONE_DAY for index in range(7)]
+    monday = get_week_period(date).date_from
+    dates = [monday + index * ONE_DAY for index in range(7)]
     minutes_by_day = load_minutes(actor, dates)
     shift_days = load_shift_days(actor, dates)
     working_member_ids = {member_id for member_id, _ in (*minutes_by_day, *shift_days)}

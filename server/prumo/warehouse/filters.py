@@ -1,8 +1,7 @@
-import datetime
-
 from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
+from prumo.core.filters import CreationDateFilter
 from prumo.warehouse.models import StockItem, StockMovement, StockRequest, StockRequestStatus
 from prumo.warehouse.selectors import IS_LOW
 
@@ -18,31 +17,13 @@ class StockItemFilter(filters.FilterSet):
         return items.filter(IS_LOW if value else ~IS_LOW)
 
 
-class StockMovementFilter(filters.FilterSet):
-    """The dates are inclusive, in the tenant's time zone."""
-
+class StockMovementFilter(CreationDateFilter):
     item_id = filters.UUIDFilter()
     order_id = filters.UUIDFilter()
-    date_from = filters.DateFilter(method="filter_date_from")
-    date_to = filters.DateFilter(method="filter_date_to")
 
     class Meta:
         model = StockMovement
         fields = ()
-
-    def filter_date_from(
-        self, movements: QuerySet[StockMovement], name: str, date: datetime.date
-    ) -> QuerySet[StockMovement]:
-        zone = self.request.auth.member.tenant.zone_info
-        start = datetime.datetime.combine(date, datetime.time.min, zone)
-        return movements.filter(created_at__gte=start)
-
-    def filter_date_to(
-        self, movements: QuerySet[StockMovement], name: str, date: datetime.date
-    ) -> QuerySet[StockMovement]:
-        zone = self.request.auth.member.tenant.zone_info
-        end = datetime.datetime.combine(date, datetime.time.max, zone)
-        return movements.filter(created_at__lte=end)
 
 
 class StockRequestFilter(filters.FilterSet):

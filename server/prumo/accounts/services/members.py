@@ -15,7 +15,7 @@ from prumo.core.roles import Role
 
 
 def lock_admins(tenant_id: UUID) -> None:
-    """Serialise the changes that can remove an admin. Take it before any member's row lock."""
+    """Serialize the changes that can remove an admin. Take it before any member's row lock."""
     lock_key(f"admins:{tenant_id}")
 
 

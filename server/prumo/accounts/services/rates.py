@@ -6,8 +6,7 @@ from prumo.accounts.selectors import find_rate_in_force, get_rate_histories
 from prumo.accounts.services.invitations import lock_member
 from prumo.audit.services import create_record, delete_record, update_record
 from prumo.core.models import Membership
-
-ONE_DAY = datetime.timedelta(days=1)
+from prumo.core.periods import ONE_DAY
 
 
 def get_amounts(rate: MemberRate | None) -> dict[str, Decimal]:

@@ -74,7 +74,7 @@ def test_reactivation_does_not_restore_old_sessions(admin, provider):
     assert client.get("/me").status_code == 401
 
 
-def test_anonymised_member_cannot_be_reactivated(admin):
+def test_anonymized_member_cannot_be_reactivated(admin):
     member = MemberFactory(tenant=admin.tenant, user=None, email="", active=False)
 
     assert update_member(admin, member, active=True).json()["code"] == "member_removed"

@@ -9,7 +9,7 @@ from kombu.exceptions import OperationalError
 from prumo.accounts.mail import send_due_mail
 from prumo.accounts.models import PasswordReset
 from prumo.accounts.tasks import send_account_mail
-from prumo.accounts.tests.helpers import (
+from prumo.accounts.tests.support import (
     NEW_PASSWORD,
     create_second_membership,
     receive_code,

@@ -1,6 +1,6 @@
 from collections import Counter
 
-from prumo.accounts.tests.helpers import NEW_PASSWORD, create_second_membership, sign_in
+from prumo.accounts.tests.support import NEW_PASSWORD, create_second_membership, sign_in
 from prumo.core.models import SessionToken
 from prumo.core.tests.client import create_client, run_concurrently
 from prumo.core.tests.factories import PASSWORD

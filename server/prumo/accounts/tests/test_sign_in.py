@@ -7,7 +7,7 @@ from django.utils import timezone
 from prumo.accounts.codes import calculate_digest
 from prumo.accounts.models import AttemptCounter, PasswordReset
 from prumo.accounts.tasks import purge_expired_credentials
-from prumo.accounts.tests.helpers import sign_in
+from prumo.accounts.tests.support import sign_in
 from prumo.core.models import SessionToken
 from prumo.core.tests.client import create_client, run_concurrently
 from prumo.core.tests.factories import TenantFactory

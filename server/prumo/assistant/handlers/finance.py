@@ -1,13 +1,13 @@
 from django.utils.translation import gettext as _
 
 from prumo.assistant.answers import Answer, Reference, build_answer
-from prumo.assistant.interpreter.periods import get_month_period
 from prumo.assistant.interpreter.query import Query
 from prumo.contracts.models import Contract, ContractStatus
 from prumo.contracts.selectors import select_contracts
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_currency, format_duration, format_quantity
 from prumo.core.models import Membership
+from prumo.core.periods import get_month_period
 from prumo.finance.selectors import (
     calculate_balance,
     calculate_totals,
@@ -75,7 +75,7 @@ def answer_contract_progress(actor: Membership, query: Query) -> Answer:
 
 def answer_cash_flow(actor: Membership, query: Query) -> Answer:
     today = actor.tenant.get_today()
-    query.period = query.period or get_month_period(today.year, today.month)
+    query.period = query.period or get_month_period(today)
     totals = calculate_totals(
         select_transactions(actor).filter(
             date__range=(query.period.date_from, query.period.date_to),

@@ -6,11 +6,11 @@ from django.utils.translation import ngettext
 
 from prumo.accounts.selectors import select_members
 from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference, build_answer
-from prumo.assistant.interpreter.periods import get_month_period
 from prumo.assistant.interpreter.query import Query
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_currency, format_day, format_duration
 from prumo.core.models import Membership
+from prumo.core.periods import get_month_period
 from prumo.payouts.selectors import summarize_owed_work
 from prumo.timesheets.models import EntryStatus, TimeEntry
 from prumo.timesheets.selectors import EntryTotals, select_time_entries, summarize_entries
@@ -30,8 +30,7 @@ def select_entries(actor: Membership, query: Query) -> QuerySet[TimeEntry]:
 def default_to_current_month(actor: Membership, query: Query) -> None:
     """An order's work is asked about as a whole, so it gets no default period."""
     if not query.period and "order" not in query.subjects:
-        today = actor.tenant.get_today()
-        query.period = get_month_period(today.year, today.month)
+        query.period = get_month_period(actor.tenant.get_today())
 
 
 def format_figure(field: str, figure: Any) -> str:

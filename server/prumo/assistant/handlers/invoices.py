@@ -5,11 +5,11 @@ from django.utils.translation import gettext as _
 
 from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference, build_answer
 from prumo.assistant.handlers.finance import build_contract_filter
-from prumo.assistant.interpreter.periods import Period
 from prumo.assistant.interpreter.query import Query
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_currency, format_day
 from prumo.core.models import Membership
+from prumo.core.periods import Period
 from prumo.finance.models import Invoice, InvoiceStatus
 from prumo.finance.selectors import (
     build_overdue_filter,

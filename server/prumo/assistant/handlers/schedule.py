@@ -1,5 +1,5 @@
 import re
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -7,11 +7,11 @@ from django.utils.translation import ngettext
 
 from prumo.assistant.answers import MAX_REFERENCE_COUNT, Answer, Reference, build_answer
 from prumo.assistant.interpreter.clock import find_minute_range
-from prumo.assistant.interpreter.periods import Period
 from prumo.assistant.interpreter.query import Query
 from prumo.core.entities import Entity
 from prumo.core.formatting import format_day
 from prumo.core.models import Membership
+from prumo.core.periods import Period, get_day_start
 from prumo.core.roles import Role
 from prumo.scheduling.intervals import Interval, get_period_interval
 from prumo.scheduling.models import Shift
@@ -33,7 +33,7 @@ def resolve_interval(
         query.period = Period(now.date(), now.date() + timedelta(days=day_count - 1))
     if not minute_range or query.period.date_from != query.period.date_to:
         return get_period_interval(query.period.date_from, query.period.date_to, zone), ""
-    midnight = datetime.combine(query.period.date_from, time(), zone)
+    midnight = get_day_start(query.period.date_from, zone)
     start, end = (midnight + timedelta(minutes=minutes) for minutes in minute_range)
     return Interval(start, end), f"{start:%H:%M}–{end:%H:%M}"
 

@@ -1,4 +1,4 @@
-"""Finds the part of the day that a normalised question names."""
+"""Finds the part of the day that a normalized question names."""
 
 import re
 

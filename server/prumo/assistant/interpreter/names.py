@@ -95,7 +95,7 @@ def match_names(
 def find_unknown_name(question: str, text: str, unmatched_words: list[str]) -> str | None:
     """Return a word that is written or positioned as a name, and that matched no record.
 
-    `text` is the normalised `question` without its period.
+    `text` is the normalized `question` without its period.
     """
     positioned_words = map("".join, NAME_POSITION_PATTERN.findall(" ".join(text.split())))
     for word in [*CAPITALIZED_WORD_PATTERN.findall(question), *positioned_words]:

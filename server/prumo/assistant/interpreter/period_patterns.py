@@ -1,4 +1,4 @@
-"""Finds the period that a normalised question names, in Portuguese or English."""
+"""Finds the period that a normalized question names, in Portuguese or English."""
 
 import re
 from collections.abc import Callable
@@ -10,10 +10,10 @@ from prumo.assistant.interpreter.periods import (
     UNIT_DAY_COUNTS,
     WEEKDAYS,
     Match,
-    Period,
     PeriodParser,
 )
 from prumo.core.limits import MAX_YEAR, MIN_YEAR
+from prumo.core.periods import Period
 
 # Neither "o Marco", a person, nor "May I" names a month.
 MONTH = (

@@ -1,6 +1,5 @@
 """Converts a matched period expression into dates."""
 
-import calendar
 import re
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -8,13 +7,7 @@ from datetime import date, timedelta
 from babel.dates import get_day_names, get_month_names
 
 from prumo.assistant.interpreter.text import normalize_text
-
-
-@dataclass(frozen=True)
-class Period:
-    date_from: date
-    date_to: date
-
+from prumo.core.periods import Period, get_month_period, get_week_period
 
 LOCALES = ("pt_BR", "en")
 MONTHS = {
@@ -58,15 +51,6 @@ UNIT_DAY_COUNTS = {
 Match = re.Match[str]
 
 
-def get_month_period(year: int, month: int) -> Period:
-    return Period(date(year, month, 1), date(year, month, calendar.monthrange(year, month)[1]))
-
-
-def get_week_period(day: date) -> Period:
-    monday = day - timedelta(days=day.weekday())
-    return Period(monday, monday + timedelta(days=6))
-
-
 def get_step(match: Match) -> int:
     """Return how many weeks, months or years from today the qualifier in `match` points."""
     qualifier = (match["before"] or "") + (match["after"] or "")
@@ -86,7 +70,7 @@ class PeriodParser:
 
     def get_relative_month(self, step: int) -> Period:
         year, month_index = divmod(self.today.year * 12 + self.today.month - 1 + step, 12)
-        return get_month_period(year, month_index + 1)
+        return get_month_period(date(year, month_index + 1, 1))
 
     def parse_month(self, match: Match) -> Period:
         if not match["month"]:
@@ -100,7 +84,7 @@ class PeriodParser:
             year += 1
         elif not self.prefers_future and month > self.today.month:
             year -= 1
-        return get_month_period(year, month)
+        return get_month_period(date(year, month, 1))
 
     def parse_month_range(self, match: Match) -> Period:
         last_day = self.parse_month(match).date_to

@@ -4,7 +4,7 @@ from typing import Any
 
 from prumo.assistant.intents import Intent
 from prumo.assistant.interpreter.names import Candidate, is_common_word
-from prumo.assistant.interpreter.periods import Period
+from prumo.core.periods import Period
 
 
 @dataclass

@@ -1,4 +1,4 @@
-"""Tells whose records a normalised question is about."""
+"""Tells whose records a normalized question is about."""
 
 import re
 

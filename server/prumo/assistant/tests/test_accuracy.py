@@ -14,7 +14,7 @@ MIN_ACCURACY = 0.9
 
 
 def load_unseen_questions(file_name):
-    """Return normalised questions with their intent, without those that are training examples."""
+    """Return normalized questions with their intent, without those that are training examples."""
     examples = {normalize_text(question) for question, _intent in load_examples()}
     lines = (QUESTIONS_DIRECTORY / file_name).read_text("utf-8").splitlines()
     rows = csv.DictReader(lines, delimiter="\t", quoting=csv.QUOTE_NONE)

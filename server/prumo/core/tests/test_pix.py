@@ -62,7 +62,7 @@ def test_any_text_yields_an_ascii_payload_with_every_required_field(name, city, 
         (RANDOM_KEY.upper(), RANDOM_KEY),
     ],
 )
-def test_key_is_normalised(text, expected_key):
+def test_key_is_normalized(text, expected_key):
     assert normalize_pix_key(text) == expected_key
 
 

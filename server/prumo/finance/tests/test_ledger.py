@@ -131,7 +131,7 @@ def test_delete_removes_a_manual_transaction(admin):
     assert not Transaction.objects.exists()
 
 
-def test_settings_store_the_normalised_pix_key(admin):
+def test_settings_store_the_normalized_pix_key(admin):
     body = {"pix_key": "12.ABC.345/01DE-35", "pix_city": "São Paulo"}
 
     response = create_client(admin).patch("/finance/settings", body)

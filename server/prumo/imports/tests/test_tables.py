@@ -70,7 +70,7 @@ def test_totals_row_is_skipped_and_reported():
     assert (len(table.rows), table.skipped_row_numbers) == (1, [3])
 
 
-def test_totals_row_labelled_in_an_extra_column_is_skipped():
+def test_totals_row_labeled_in_an_extra_column_is_skipped():
     data = build_csv(f"Ana,{VALID_ROW}", "TOTAL,,,,4:00,30,,", header=f"Nome,{HEADER}")
 
     assert read_table(data).skipped_row_numbers == [3]

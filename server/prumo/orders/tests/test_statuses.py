@@ -1,4 +1,3 @@
-import datetime
 from uuid import uuid4
 
 import pytest
@@ -6,6 +5,7 @@ from django.utils import timezone
 
 from prumo.audit.models import AuditLog
 from prumo.core.errors import RuleError
+from prumo.core.periods import ONE_DAY
 from prumo.core.tests.client import create_client
 from prumo.notifications.models import Notification
 from prumo.notifications.registry import render_notification
@@ -16,7 +16,6 @@ from prumo.orders.tests.factories import AssignmentFactory, OrderFactory, create
 from prumo.scheduling.models import Shift
 from prumo.scheduling.tests.factories import ShiftFactory
 
-ONE_DAY = datetime.timedelta(days=1)
 LEGAL_TRANSITIONS = {
     ("new", "cancel"): "cancelled",
     ("scheduled", "start"): "in_progress",

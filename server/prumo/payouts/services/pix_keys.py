@@ -6,7 +6,7 @@ from prumo.payouts.selectors import find_pix_key
 
 
 def set_pix_key(*, actor: Membership, key: str) -> None:
-    """Replace the actor's own key with the normalised `key`. An empty `key` removes it."""
+    """Replace the actor's own key with the normalized `key`. An empty `key` removes it."""
     lock_members(tenant_id=actor.tenant_id, member_ids=[actor.id])
     stored_key = find_pix_key(actor)
     if stored_key and stored_key.key == key:

@@ -4,7 +4,7 @@ from decimal import Decimal
 import factory
 
 from prumo.core.tests.factories import MemberFactory, TenantRecordFactory, build_subfactory
-from prumo.payouts.models import Payout, PixKey
+from prumo.payouts.models import Payout
 
 
 class PayoutFactory(TenantRecordFactory):
@@ -16,11 +16,3 @@ class PayoutFactory(TenantRecordFactory):
     date_to = datetime.date(2026, 3, 31)
     amount = Decimal("200.00")
     work_amount = factory.SelfAttribute("amount")
-
-
-class PixKeyFactory(TenantRecordFactory):
-    class Meta:
-        model = PixKey
-
-    member = build_subfactory(MemberFactory)
-    key = "52998224725"

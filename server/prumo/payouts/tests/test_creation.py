@@ -8,7 +8,7 @@ from prumo.core.tests.client import count_queries, create_client, run_concurrent
 from prumo.core.tests.factories import MemberFactory, TenantFactory
 from prumo.finance.models import Transaction
 from prumo.payouts.models import Payout
-from prumo.payouts.tests.helpers import MARCH, create_entry, get_owed, post_payout
+from prumo.payouts.tests.support import MARCH, create_entry, get_owed, post_payout
 from prumo.timesheets.models import EntryStatus
 
 ADVANCE = {"description": "Adiantamento", "amount": "-50.00"}

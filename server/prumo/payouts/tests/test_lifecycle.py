@@ -11,7 +11,7 @@ from prumo.notifications.registry import render_notification
 from prumo.payouts.documents import build_payout_document
 from prumo.payouts.models import Payout
 from prumo.payouts.tests.factories import PayoutFactory
-from prumo.payouts.tests.helpers import create_payout_path, get_owed
+from prumo.payouts.tests.support import create_payout_path, get_owed
 
 ADJUSTMENTS = {"adjustments": [{"description": "Adiantamento", "amount": "-50.00"}]}
 

@@ -1,6 +1,6 @@
 from prumo.core.tests.client import count_queries, create_client
 from prumo.core.tests.factories import MemberFactory
-from prumo.payouts.tests.helpers import create_entry, create_payout_path, get_owed
+from prumo.payouts.tests.support import create_entry, create_payout_path, get_owed
 from prumo.timesheets.models import EntryStatus
 
 

@@ -2,7 +2,7 @@ from prumo.audit.models import AuditLog
 from prumo.core.tests.client import create_client
 from prumo.core.tests.factories import PASSWORD
 from prumo.payouts.models import PixKey
-from prumo.payouts.tests.helpers import create_payout_path
+from prumo.payouts.tests.support import create_payout_path
 
 CPF = "52998224725"
 EMAIL = "diego@example.com"
@@ -21,7 +21,7 @@ def pay_with_key(admin, member, key):
     create_client(admin).post(f"{create_payout_path(admin, member, day=1)}/pay")
 
 
-def test_key_is_stored_normalised(provider):
+def test_key_is_stored_normalized(provider):
     assert put_key(provider, "529.982.247-25").json()["key"] == CPF
 
 

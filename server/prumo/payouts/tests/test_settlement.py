@@ -1,7 +1,7 @@
 import datetime
 
 from prumo.core.tests.client import create_client
-from prumo.payouts.tests.helpers import create_entry, create_payout_path, get_owed
+from prumo.payouts.tests.support import create_entry, create_payout_path, get_owed
 from prumo.timesheets.models import EntryStatus, TimeEntry
 
 

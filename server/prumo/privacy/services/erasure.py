@@ -39,7 +39,7 @@ def erase_audit_values(rows: QuerySet[AuditLog], values: Mapping[str, Any]) -> N
 
 
 def erase_table(table: PersonalTable, member: Membership, removed_name: str) -> None:
-    if table.is_labelled_by_name:
+    if table.is_labeled_by_name:
         select_audit_rows(table, member).update(label=removed_name)
     if table.erased_values and hasattr(table.model, "entity"):
         erase_audit_values(select_audit_rows(table, member), table.erased_values)

@@ -142,7 +142,7 @@ def complete_request(request: DeletionRequest) -> None:
 
 @transaction.atomic
 def process_deletion_request(user: User) -> None:
-    """Anonymise `user` in every tenant once the withdrawal period ends.
+    """Anonymize `user` in every tenant once the withdrawal period ends.
 
     A tenant that the account joined after its request is notified here.
     """

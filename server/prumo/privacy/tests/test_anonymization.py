@@ -1,4 +1,4 @@
-"""Anonymises a person who used every feature in two companies."""
+"""Anonymizes a person who used every feature in two companies."""
 
 import json
 from uuid import uuid4
@@ -15,7 +15,7 @@ from prumo.core.tests.client import create_client
 from prumo.core.tests.downloads import read_stream
 from prumo.core.tests.factories import PASSWORD, MemberFactory, TenantFactory, UserFactory
 from prumo.imports.tests.support import build_csv
-from prumo.payouts.tests.helpers import MARCH
+from prumo.payouts.tests.support import MARCH
 from prumo.privacy.tables import PERSONAL_TABLES
 from prumo.privacy.tests.support import REMOVED_NAME, post_request, run_job
 

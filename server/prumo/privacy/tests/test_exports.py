@@ -6,7 +6,7 @@ from prumo.core.models import Membership
 from prumo.core.tests.client import create_client
 from prumo.core.tests.downloads import read_csv_records, read_stream
 from prumo.core.tests.factories import PASSWORD
-from prumo.payouts.tests.helpers import create_entry, post_payout
+from prumo.payouts.tests.support import create_entry, post_payout
 from prumo.privacy.tables import PERSONAL_TABLES
 from prumo.privacy.tests.support import join_new_company, post_request, travel_days
 

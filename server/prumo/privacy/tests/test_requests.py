@@ -9,7 +9,7 @@ from prumo.core.tenancy import tenant_transaction
 from prumo.core.tests.client import create_client
 from prumo.core.tests.factories import PASSWORD, MemberFactory, TenantFactory
 from prumo.notifications.models import Notification
-from prumo.payouts.tests.helpers import create_entry
+from prumo.payouts.tests.support import create_entry
 from prumo.privacy.models import DeletionRequest
 from prumo.privacy.tests.support import (
     REMOVED_NAME,
@@ -135,7 +135,7 @@ def test_company_with_an_unaccepted_invitation_sees_no_change(provider):
     assert [create_client(inviting_admin).get(path).json() for path in paths] == expected_bodies
 
 
-def test_anonymised_person_cannot_sign_in(provider):
+def test_anonymized_person_cannot_sign_in(provider):
     credentials = {"tenant": provider.tenant.code, "email": provider.email, "password": PASSWORD}
 
     anonymize_member(provider)

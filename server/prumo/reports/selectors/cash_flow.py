@@ -5,6 +5,7 @@ from typing import Any
 from django.db.models import Count, QuerySet, Sum
 
 from prumo.core.models import Membership
+from prumo.core.periods import Period
 from prumo.finance.models import Transaction, TransactionType
 from prumo.finance.selectors import (
     TransactionTotals,
@@ -13,7 +14,7 @@ from prumo.finance.selectors import (
     select_transactions,
     sum_amounts,
 )
-from prumo.reports.periods import Period, find_bucket, list_buckets
+from prumo.reports.buckets import find_bucket, list_buckets
 
 
 @dataclass

@@ -1,4 +1,3 @@
-import datetime
 from collections import Counter
 from dataclasses import dataclass
 from typing import Any
@@ -7,7 +6,8 @@ from django.db.models import Count, F, Q, QuerySet, Sum
 from django.db.models.functions import TruncDate
 
 from prumo.core.models import Membership
-from prumo.reports.periods import Period, find_bucket, list_buckets
+from prumo.core.periods import Period, get_day_end, get_day_start
+from prumo.reports.buckets import find_bucket, list_buckets
 from prumo.warehouse.models import MovementType, StockMovement
 from prumo.warehouse.selectors import select_stock_movements
 
@@ -32,8 +32,8 @@ class StockReport:
 
 def select_report_movements(actor: Membership, period: Period) -> QuerySet[StockMovement]:
     zone = actor.tenant.zone_info
-    start = datetime.datetime.combine(period.date_from, datetime.time.min, zone)
-    end = datetime.datetime.combine(period.date_to, datetime.time.max, zone)
+    start = get_day_start(period.date_from, zone)
+    end = get_day_end(period.date_to, zone)
     return select_stock_movements(actor).filter(created_at__range=(start, end))
 
 

@@ -15,7 +15,8 @@ from prumo.contracts.models import Contract, ContractStatus
 from prumo.contracts.selectors import select_contracts
 from prumo.core.formatting import convert_minutes_to_hours
 from prumo.core.models import Membership
-from prumo.reports.periods import Period, find_bucket, list_buckets
+from prumo.core.periods import Period
+from prumo.reports.buckets import find_bucket, list_buckets
 from prumo.timesheets.models import EntryStatus, TimeEntry
 from prumo.timesheets.selectors import select_time_entries
 

@@ -5,9 +5,10 @@ import pytest
 
 from prumo.contracts.models import ContractStatus
 from prumo.contracts.tests.factories import ContractFactory
+from prumo.core.periods import Period
 from prumo.core.tests.client import count_queries, create_client
 from prumo.finance.tests.factories import TransactionFactory
-from prumo.reports.periods import Period, list_buckets
+from prumo.reports.buckets import list_buckets
 from prumo.reports.tests.support import MARCH, get_march_date, get_report
 from prumo.timesheets.tests.factories import TimeEntryFactory
 from prumo.warehouse.tests.factories import StockItemFactory, StockMovementFactory

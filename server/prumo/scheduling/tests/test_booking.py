@@ -24,15 +24,15 @@ def body(tenant, provider):
 
 
 @pytest.fixture
-def book(staff, body):
+def book_shift(staff, body):
     client = create_client(staff)
     return lambda **values: client.post("/shifts", {**body, **values})
 
 
-def test_conflict_names_the_other_shift(tenant, provider, book):
+def test_conflict_names_the_other_shift(tenant, provider, book_shift):
     ShiftFactory(tenant=tenant, member=provider, **build_times("13:00", "17:00"))
 
-    error = book().json()
+    error = book_shift().json()
 
     assert (error["code"], error["message"]) == (
         "shift_conflict",
@@ -40,16 +40,16 @@ def test_conflict_names_the_other_shift(tenant, provider, book):
     )
 
 
-def test_shift_may_start_when_another_ends(tenant, provider, book):
+def test_shift_may_start_when_another_ends(tenant, provider, book_shift):
     ShiftFactory(tenant=tenant, member=provider, **build_times("13:00", "16:00"))
 
-    assert book().status_code == 201
+    assert book_shift().status_code == 201
 
 
-def test_night_shift_conflicts_on_the_next_date(book):
-    book(starts_at="2026-03-03T22:00-03:00", ends_at="2026-03-04T06:00-03:00")
+def test_night_shift_conflicts_on_the_next_date(book_shift):
+    book_shift(starts_at="2026-03-03T22:00-03:00", ends_at="2026-03-04T06:00-03:00")
 
-    assert book(**build_times("05:00", "09:00")).json()["code"] == "shift_conflict"
+    assert book_shift(**build_times("05:00", "09:00")).json()["code"] == "shift_conflict"
 
 
 def test_concurrent_bookings_of_one_slot_have_one_winner(transactional_db, staff, body):
@@ -62,94 +62,94 @@ def test_concurrent_bookings_of_one_slot_have_one_winner(transactional_db, staff
     assert sorted(response.status_code for response in responses) == [201, 422, 422, 422, 422]
 
 
-def test_resent_series_is_stored_once(book):
+def test_resent_series_is_stored_once(book_shift):
     client_id = uuid4()
-    book(**MONDAYS, client_id=client_id)
+    book_shift(**MONDAYS, client_id=client_id)
 
-    response = book(**MONDAYS, client_id=client_id)
+    response = book_shift(**MONDAYS, client_id=client_id)
 
     assert (response.status_code, Shift.objects.count()) == (200, 3)
 
 
 @pytest.mark.parametrize("ends_at", ["2026-03-04T16:00-03:00", "2026-03-05T16:01-03:00"])
-def test_duration_is_above_zero_and_at_most_24_hours(book, ends_at):
-    assert list(book(ends_at=ends_at).json()["fields"]) == ["ends_at"]
+def test_duration_is_above_zero_and_at_most_24_hours(book_shift, ends_at):
+    assert list(book_shift(ends_at=ends_at).json()["fields"]) == ["ends_at"]
 
 
-def test_inactive_technician_is_refused(tenant, book):
+def test_inactive_technician_is_refused(tenant, book_shift):
     member = MemberFactory(tenant=tenant, active=False)
 
-    assert book(member_id=member.id).json()["code"] == "member_inactive"
+    assert book_shift(member_id=member.id).json()["code"] == "member_inactive"
 
 
-def test_archived_location_is_refused(tenant, book):
+def test_archived_location_is_refused(tenant, book_shift):
     location = LocationFactory(tenant=tenant, archived=True)
 
-    assert book(location_id=location.id).json()["code"] == "location_archived"
+    assert book_shift(location_id=location.id).json()["code"] == "location_archived"
 
 
-def test_location_of_another_tenant_is_refused(book):
+def test_location_of_another_tenant_is_refused(book_shift):
     location = LocationFactory(tenant=TenantFactory())
 
-    assert list(book(location_id=location.id).json()["fields"]) == ["location_id"]
+    assert list(book_shift(location_id=location.id).json()["fields"]) == ["location_id"]
 
 
-def test_cancelled_order_is_refused(tenant, book):
+def test_cancelled_order_is_refused(tenant, book_shift):
     order = OrderFactory(tenant=tenant, status="cancelled")
 
-    assert book(order_id=order.id).json()["code"] == "order_closed"
+    assert book_shift(order_id=order.id).json()["code"] == "order_closed"
 
 
-def test_first_shift_schedules_and_assigns_its_order(tenant, provider, book):
+def test_first_shift_schedules_and_assigns_its_order(tenant, provider, book_shift):
     order = OrderFactory(tenant=tenant)
 
-    book(order_id=order.id)
+    book_shift(order_id=order.id)
 
     order.refresh_from_db()
     assert (order.status, order.assignments.get().member) == ("scheduled", provider)
 
 
-def test_location_defaults_to_that_of_the_order(tenant, body, book):
+def test_location_defaults_to_that_of_the_order(tenant, body, book_shift):
     order = OrderFactory(tenant=tenant, location=LocationFactory(tenant=tenant))
     del body["location_id"]
 
-    assert book(order_id=order.id).json()["location_id"] == str(order.location_id)
+    assert book_shift(order_id=order.id).json()["location_id"] == str(order.location_id)
 
 
-def test_monday_series_created_on_a_friday_starts_on_monday(tenant, book):
-    book(**MONDAYS)
+def test_monday_series_created_on_a_friday_starts_on_monday(tenant, book_shift):
+    book_shift(**MONDAYS)
 
     assert list_starts(tenant) == ["03-09 08:00", "03-16 08:00", "03-23 08:00"]
 
 
-def test_series_keeps_its_local_time_across_a_daylight_saving_change(tenant, book):
+def test_series_keeps_its_local_time_across_a_daylight_saving_change(tenant, book_shift):
     tenant.time_zone = "America/New_York"
     tenant.save()
 
-    book(**{**MONDAYS, "repeat_weekdays": [0, 4], "repeat_until": "2026-03-09"})
+    book_shift(**{**MONDAYS, "repeat_weekdays": [0, 4], "repeat_until": "2026-03-09"})
 
     assert list_starts(tenant) == ["03-06 06:00", "03-09 06:00"]
 
 
 @pytest.mark.parametrize("repeat_until", ["2026-03-01", "2026-03-08", "2027-03-08"])
-def test_series_needs_a_date_within_the_limit(book, repeat_until):
-    response = book(**{**MONDAYS, "repeat_until": repeat_until})
+def test_series_needs_a_date_within_the_limit(book_shift, repeat_until):
+    response = book_shift(**{**MONDAYS, "repeat_until": repeat_until})
 
     assert list(response.json()["fields"]) == ["repeat_until"]
 
 
-def test_series_sends_one_notification(provider, book):
-    book(**MONDAYS)
+def test_series_sends_one_notification(provider, book_shift):
+    book_shift(**MONDAYS)
 
     assert list_notification_titles(provider) == ["3 new shifts"]
 
 
-def test_series_query_count_is_independent_of_its_length(book):
-    book()
-    short_count = count_queries(lambda: book(**MONDAYS))
+def test_series_query_count_is_independent_of_its_length(book_shift):
+    book_shift()
+    short_count = count_queries(lambda: book_shift(**MONDAYS))
     long_series = {**MONDAYS, "repeat_weekdays": [1, 2, 3], "repeat_until": "2026-08-01"}
 
-    assert count_queries(lambda: book(**long_series)) == short_count
+    assert count_queries(lambda: book_shift(**long_series)) == short_count
 
 
 class TestSeriesWithOneConflict:
@@ -164,12 +164,12 @@ class TestSeriesWithOneConflict:
 
         assert [row["date"] for row in occurrences if row["conflict"]] == ["2026-03-16"]
 
-    def test_booking_stores_nothing(self, tenant, book):
-        book(**MONDAYS)
+    def test_booking_stores_nothing(self, tenant, book_shift):
+        book_shift(**MONDAYS)
 
         assert list_starts(tenant) == ["03-16 11:00"]
 
-    def test_skip_conflicts_stores_the_free_dates(self, tenant, book):
-        book(**MONDAYS, skip_conflicts=True)
+    def test_skip_conflicts_stores_the_free_dates(self, tenant, book_shift):
+        book_shift(**MONDAYS, skip_conflicts=True)
 
         assert list_starts(tenant) == ["03-09 08:00", "03-16 11:00", "03-23 08:00"]

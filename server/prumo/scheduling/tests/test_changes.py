@@ -25,42 +25,44 @@ def series(tenant, provider):
 
 
 @pytest.fixture
-def edit(staff):
+def edit_shift(staff):
     return lambda shift, **values: create_client(staff).patch(f"/shifts/{shift.id}", values)
 
 
-def test_shift_does_not_conflict_with_itself(series, edit):
-    assert edit(series[2], **build_times("09:00", "13:00")).status_code == 200
+def test_shift_does_not_conflict_with_itself(series, edit_shift):
+    assert edit_shift(series[2], **build_times("09:00", "13:00")).status_code == 200
 
 
-def test_move_onto_another_shift_is_refused(series, edit):
-    assert edit(series[0], **build_times("11:00", "13:00")).json()["code"] == "shift_conflict"
+def test_move_onto_another_shift_is_refused(series, edit_shift):
+    assert edit_shift(series[0], **build_times("11:00", "13:00")).json()["code"] == "shift_conflict"
 
 
-def test_concurrent_moves_into_one_slot_have_one_winner(transactional_db, series, edit):
+def test_concurrent_moves_into_one_slot_have_one_winner(transactional_db, series, edit_shift):
     times = build_times("14:00", "16:00")
 
-    responses = run_concurrently([lambda shift=shift: edit(shift, **times) for shift in series])
+    responses = run_concurrently(
+        [lambda shift=shift: edit_shift(shift, **times) for shift in series]
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 422, 422]
 
 
-def test_edit_changes_one_occurrence_by_default(tenant, series, edit):
-    edit(series[1], **build_times("09:00", "12:00", "2026-03-03"))
+def test_edit_changes_one_occurrence_by_default(tenant, series, edit_shift):
+    edit_shift(series[1], **build_times("09:00", "12:00", "2026-03-03"))
 
     assert list_starts(tenant) == ["03-02 08:00", "03-03 09:00", "03-04 08:00"]
 
 
-def test_following_shifts_move_over_their_own_slots(tenant, series, edit):
-    edit(series[1], scope="following", **build_times("09:00", "12:00", "2026-03-04"))
+def test_following_shifts_move_over_their_own_slots(tenant, series, edit_shift):
+    edit_shift(series[1], scope="following", **build_times("09:00", "12:00", "2026-03-04"))
 
     assert list_starts(tenant) == ["03-02 08:00", "03-04 09:00", "03-05 09:00"]
 
 
-def test_following_shifts_keep_the_values_that_were_not_edited(series, edit):
+def test_following_shifts_keep_the_values_that_were_not_edited(series, edit_shift):
     first_shift = series[0]
 
-    edit(
+    edit_shift(
         first_shift,
         scope="following",
         location_id=first_shift.location_id,
@@ -70,53 +72,55 @@ def test_following_shifts_keep_the_values_that_were_not_edited(series, edit):
     assert Shift.objects.get(id=series[2].id).location == series[2].location
 
 
-def test_following_shifts_cannot_be_moved_onto_each_other(series, edit):
-    edit(series[2], **build_times("14:00", "16:00", "2026-03-03"))
+def test_following_shifts_cannot_be_moved_onto_each_other(series, edit_shift):
+    edit_shift(series[2], **build_times("14:00", "16:00", "2026-03-03"))
 
-    response = edit(series[1], scope="following", **build_times("09:00", "12:00", "2026-03-03"))
+    response = edit_shift(
+        series[1], scope="following", **build_times("09:00", "12:00", "2026-03-03")
+    )
 
     assert response.json()["code"] == "shift_conflict"
 
 
-def test_edit_without_a_change_is_not_audited(series, edit):
-    edit(series[2], **build_times("08:00", "12:00"))
+def test_edit_without_a_change_is_not_audited(series, edit_shift):
+    edit_shift(series[2], **build_times("08:00", "12:00"))
 
     assert not AuditLog.objects.exists()
 
 
-def test_edit_of_a_series_sends_one_notification(provider, series, edit):
-    edit(series[0], scope="following", **build_times("09:00", "12:00", "2026-03-02"))
+def test_edit_of_a_series_sends_one_notification(provider, series, edit_shift):
+    edit_shift(series[0], scope="following", **build_times("09:00", "12:00", "2026-03-02"))
 
     assert list_notification_titles(provider) == ["3 shifts changed"]
 
 
-def test_reassignment_notifies_both_technicians(tenant, provider, series, edit):
+def test_reassignment_notifies_both_technicians(tenant, provider, series, edit_shift):
     member = MemberFactory(tenant=tenant)
 
-    edit(series[0], member_id=member.id)
+    edit_shift(series[0], member_id=member.id)
 
     assert list_notification_titles(provider) == ["Shift removed"]
     assert list_notification_titles(member) == ["New shift"]
 
 
 def test_reassignment_publishes_an_event_to_the_previous_technician(
-    tenant, provider, series, edit, django_capture_on_commit_callbacks
+    tenant, provider, series, edit_shift, django_capture_on_commit_callbacks
 ):
     with (
         patch("prumo.core.events.get_redis_client") as get_redis_client,
         django_capture_on_commit_callbacks(execute=True),
     ):
-        edit(series[0], member_id=MemberFactory(tenant=tenant).id)
+        edit_shift(series[0], member_id=MemberFactory(tenant=tenant).id)
 
     events = [json.loads(call.args[1]) for call in get_redis_client().publish.call_args_list]
     audiences = [row["deliveries"][0]["member_ids"] for row in events if row["type"] == "shift"]
     assert [str(provider.id)] in audiences
 
 
-def test_reassignment_assigns_the_order(tenant, staff, edit):
+def test_reassignment_assigns_the_order(tenant, staff, edit_shift):
     shift = ShiftFactory(tenant=tenant, order=OrderFactory(tenant=tenant))
 
-    edit(shift, member_id=staff.id)
+    edit_shift(shift, member_id=staff.id)
 
     assert shift.order.assignments.filter(member=staff).exists()
 

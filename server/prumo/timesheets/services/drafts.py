@@ -11,7 +11,7 @@ from prumo.core.errors import RuleError
 from prumo.core.formatting import format_day
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryKind, TimeEntry
-from prumo.timesheets.periods import PeriodIndex, get_end, get_start, load_neighbour_index
+from prumo.timesheets.periods import PeriodIndex, get_end, get_start, load_neighbor_index
 from prumo.timesheets.pricing import Rates, calculate_worked_minutes, get_rates, price_entry
 
 MAX_WORKED_MINUTES = 16 * 60
@@ -83,7 +83,7 @@ def validate_drafts(drafts: Sequence[TimeEntry]) -> list[list[RuleError]]:
     tenant_id = drafts[0].tenant_id
     member_ids = {draft.member_id for draft in drafts}
     rate_histories = get_rate_histories(tenant_id=tenant_id, member_ids=member_ids)
-    periods = load_neighbour_index(drafts, tenant_id=tenant_id)
+    periods = load_neighbor_index(drafts, tenant_id=tenant_id)
 
     errors_by_draft = []
     valid_drafts = []

@@ -12,7 +12,7 @@ from prumo.contracts.services import lock_contract
 from prumo.core.locks import lock_members
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryKind, EntryStatus, TimeEntry
-from prumo.timesheets.periods import load_neighbour_index
+from prumo.timesheets.periods import load_neighbor_index
 from prumo.timesheets.pricing import get_rates, price_entry
 from prumo.timesheets.services.entries import build_change
 
@@ -71,7 +71,7 @@ def reprice_pending_entries(*, actor: Membership, scope: MemberRateScope | Piece
     )
     member_ids = {entry.member_id for entry in entries}
     rate_histories = get_rate_histories(tenant_id=actor.tenant_id, member_ids=member_ids)
-    periods = load_neighbour_index(entries, tenant_id=actor.tenant_id)
+    periods = load_neighbor_index(entries, tenant_id=actor.tenant_id)
     for entry in entries:
         periods.add_period(entry)
 

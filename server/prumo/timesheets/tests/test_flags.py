@@ -78,7 +78,7 @@ def test_rest_since_the_previous_day(get_flag_codes, provider, end, expected_cod
     assert get_flag_codes() == expected_codes
 
 
-def test_labour_flags_apply_only_to_employees(get_flag_codes, provider):
+def test_labor_flags_apply_only_to_employees(get_flag_codes, provider):
     provider.kind = MemberKind.EXTERNAL
     provider.save()
 

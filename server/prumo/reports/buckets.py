@@ -1,26 +1,11 @@
-import calendar
+"""Divides a report's period into the columns of its chart."""
+
 import datetime
-from dataclasses import dataclass
+
+from prumo.core.periods import ONE_DAY, Period, get_month_period
 
 MAX_DAILY_BUCKET_COUNT = 31
 MAX_MONTHLY_BUCKET_COUNT = 24
-
-
-@dataclass(frozen=True)
-class Period:
-    """Both dates are included."""
-
-    date_from: datetime.date
-    date_to: datetime.date
-
-    @property
-    def date_range(self) -> tuple[datetime.date, datetime.date]:
-        return self.date_from, self.date_to
-
-
-def get_month_period(date: datetime.date) -> Period:
-    _, day_count = calendar.monthrange(date.year, date.month)
-    return Period(date.replace(day=1), date.replace(day=day_count))
 
 
 def find_bucket(period: Period, date: datetime.date) -> Period:
@@ -38,5 +23,5 @@ def find_bucket(period: Period, date: datetime.date) -> Period:
 def list_buckets(period: Period) -> list[Period]:
     buckets = [find_bucket(period, period.date_from)]
     while buckets[-1].date_to < period.date_to:
-        buckets.append(find_bucket(period, buckets[-1].date_to + datetime.timedelta(days=1)))
+        buckets.append(find_bucket(period, buckets[-1].date_to + ONE_DAY))
     return buckets
