@@ -54,7 +54,7 @@ export function useFieldScroll(submitCount: number) {
         [...fieldError].map((view) => measureBounds(view, contentRef.current)),
       );
       const top = Math.min(...errorBounds.map((bounds) => bounds.top));
-      // Centred, because the error's field and label are above it.
+      // Centered, because the error's field and label are above it.
       const y = Math.max(0, top - viewportRef.current.height / 2);
       scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
     }

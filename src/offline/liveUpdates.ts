@@ -41,7 +41,7 @@ function maintainStream(
     refreshAll();
   }
 
-  async function connect(): Promise<void> {
+  async function connectStream(): Promise<void> {
     const request = api.describeRequest('/events');
     await Promise.allSettled([
       readEventStream({ ...request, signal, onOpen: handleOpen, onEvent }),
@@ -51,7 +51,7 @@ function maintainStream(
     // The refetch also discovers a revoked session or a changed role.
     if (pollTimer === undefined) refreshAll();
     pollTimer ??= setInterval(refreshAll, POLL_INTERVAL_MS);
-    reconnectTimer = setTimeout(() => void connect(), getBackoffDelay(failureCount));
+    reconnectTimer = setTimeout(() => void connectStream(), getBackoffDelay(failureCount));
     failureCount += 1;
   }
 
@@ -59,7 +59,7 @@ function maintainStream(
     stopPolling();
     clearTimeout(reconnectTimer);
   });
-  void connect();
+  void connectStream();
 }
 
 /**

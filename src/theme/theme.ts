@@ -57,7 +57,7 @@ export type Theme = {
   accents: ColorPair[];
 };
 
-/** Moves `color` away from the scheme's page colour until it has `contrast` on all `backgrounds`. */
+/** Moves `color` away from the scheme's page color until it has `contrast` on all `backgrounds`. */
 function ensureContrast(
   color: string,
   backgrounds: string[],
@@ -87,7 +87,7 @@ function createColorPair(color: string, scheme: Scheme): ColorPair {
 
 export function createTheme(scheme: Scheme, tenantColor: string): Theme {
   const palette = PALETTES[scheme];
-  // A button in a colour close to the page's, such as black on the dark theme, would have no shape.
+  // A button in a color close to the page's, such as black on the dark theme, would have no shape.
   const brand = ensureContrast(
     tenantColor,
     [palette.background],
@@ -124,7 +124,7 @@ export function createTheme(scheme: Scheme, tenantColor: string): Theme {
   };
 }
 
-/** A stable colour for a person or a place. */
+/** A stable color for a person or a location. */
 export function getAccent(theme: Theme, key: string): ColorPair {
   const hash = [...key].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
   return theme.accents[hash % theme.accents.length] ?? theme.tones.brand;

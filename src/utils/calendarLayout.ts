@@ -1,12 +1,6 @@
 /** The geometry of the time grid. Distances are in points; minutes count from a column's midnight. */
-import { addDays, convertMinutesToTime, getWeekPeriod, listDates } from './dates';
-import {
-  getMinuteRange,
-  intervalsOverlap,
-  MINUTES_PER_DAY,
-  type LocalInterval,
-  type Shift,
-} from './shifts';
+import { addDays, convertMinutesToTime, getWeekPeriod, listDates, MINUTES_PER_DAY } from './dates';
+import { getMinuteRange, intervalsOverlap, type LocalInterval, type Shift } from './shifts';
 
 export const HOUR_HEIGHT = 48;
 export const GUTTER_WIDTH = 52;

@@ -28,7 +28,7 @@ export function getVerticalFraction({ min, max }: ValueScale, value: number): nu
   return (max - value) / (max - min);
 }
 
-/** 0 for the first of `count` points and 1 for the last. A single point is centred. */
+/** 0 for the first of `count` points and 1 for the last. A single point is centered. */
 export function getHorizontalFraction(index: number, count: number): number {
   return count > 1 ? index / (count - 1) : 0.5;
 }

@@ -8,7 +8,7 @@ const PAIR_PATTERN = new RegExp(
   String.raw`^\(?${ANGLE}\s*([NS])?(?:\s*;\s*|,?\s+|,(?=[+-]|\d+\.))${ANGLE}\s*([EWLO])?\)?$`,
   'i',
 );
-// A Google Maps link holds the pin after `!3d`, and the centre of the view after `@`.
+// A Google Maps link holds the pin after `!3d`, and the center of the view after `@`.
 const LINK_PATTERNS = [
   /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
   /[?&](?:q|query|ll|coordinate|destination)=(-?[\d.]+)(?:,|%2C)(-?[\d.]+)/i,

@@ -4,6 +4,8 @@ import dayjs from 'dayjs';
 export type Period = { date_from: string; date_to: string };
 export type ZonedDateTime = { date: string; time: string };
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 

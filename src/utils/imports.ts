@@ -5,7 +5,7 @@ import type { Tone } from '../theme/theme';
 import { formatDay } from './dateFormats';
 import { formatDecimal } from './numbers';
 import { joinDetails } from './text';
-import { formatEntryAmount, formatTimeRange } from './timeEntryLabels';
+import { formatEntryAmount, formatEntryTimeRange } from './timeEntryLabels';
 
 type TimeEntryImport = Schemas['TimeEntryImport'];
 type ImportState = Schemas['ImportStatus'] | 'undone';
@@ -44,7 +44,7 @@ export function describeImportEntry(entry: Schemas['ImportEntry'], today: string
   const { date, start, end, kind, minutes } = entry;
   return joinDetails(
     date && formatDay(date, today),
-    start && end && formatTimeRange({ ...entry, start, end }),
+    start && end && formatEntryTimeRange({ ...entry, start, end }),
     kind && minutes !== null && formatEntryAmount({ ...entry, kind, minutes }),
   );
 }

@@ -1,14 +1,14 @@
 export const PIX_KEY_TYPES = ['taxId', 'phone', 'email', 'random'] as const;
 type PixKeyType = (typeof PIX_KEY_TYPES)[number];
 
-/** `key` is in the server's normalised form. */
+/** `key` is in the server's normalized form. */
 export function detectPixKeyType(key: string): PixKeyType {
   if (key.includes('@')) return 'email';
   if (key.startsWith('+')) return 'phone';
   return key.includes('-') ? 'random' : 'taxId';
 }
 
-/** Punctuates a normalised CPF, CNPJ or phone number. */
+/** Punctuates a normalized CPF, CNPJ or phone number. */
 export function formatPixKey(key: string): string {
   return key
     .replace(/^(\d{3})(\d{3})(\d{3})(\d{2})$/, '$1.$2.$3-$4')

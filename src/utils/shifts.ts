@@ -2,14 +2,18 @@ import dayjs from 'dayjs';
 
 import type { Schemas } from '../api/types';
 import type { TimeEntryPrefill } from '../navigation/types';
-import { addDays, convertTimeToMinutes, convertToInstant, type Period } from './dates';
+import {
+  addDays,
+  convertTimeToMinutes,
+  convertToInstant,
+  MINUTES_PER_DAY,
+  type Period,
+} from './dates';
 
 export type Shift = Schemas['Shift'];
 
 /** A local date and times. An `end` at or before `start` falls on the next date. */
 export type LocalInterval = { date: string; start: string; end: string };
-
-export const MINUTES_PER_DAY = 24 * 60;
 
 export function getDurationMinutes({ start, end }: Omit<LocalInterval, 'date'>): number {
   const minutes = convertTimeToMinutes(end) - convertTimeToMinutes(start);

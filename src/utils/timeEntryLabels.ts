@@ -10,7 +10,7 @@ import type { EntryInterval } from './timeEntryValue';
 type EntryAmount = { kind: Schemas['EntryKind']; minutes: number; quantity?: string | null };
 
 /** `08:00–17:00`, or `22:00–06:00 (+1)` when it ends on the next day. */
-export function formatTimeRange({ start, end, ends_next_day }: EntryInterval): string {
+export function formatEntryTimeRange({ start, end, ends_next_day }: EntryInterval): string {
   return `${start}–${end}${ends_next_day ? ' (+1)' : ''}`;
 }
 

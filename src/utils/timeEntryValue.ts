@@ -2,7 +2,7 @@
 import Big from 'big.js';
 
 import type { Schemas } from '../api/types';
-import { convertTimeToMinutes } from './dates';
+import { convertTimeToMinutes, MINUTES_PER_DAY } from './dates';
 
 type EntryKind = Schemas['EntryKind'];
 type MemberRate = Pick<Schemas['MemberRate'], 'effective_from' | 'hourly_rate' | 'daily_rate'>;
@@ -26,7 +26,6 @@ export type PricingInput = {
 export type EntryPrice = { kind: EntryKind; rate: string; value: string };
 
 export const DAILY_MIN_MINUTES = 6 * 60;
-const MINUTES_PER_DAY = 24 * 60;
 
 export function calculateWorkedMinutes(interval: EntryInterval): number {
   const end = convertTimeToMinutes(interval.end) + (interval.ends_next_day ? MINUTES_PER_DAY : 0);

@@ -6,7 +6,7 @@ import { createTheme } from '../../src/theme/theme';
 const hexColor = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
 
 test.each(['dark', 'light'] as const)(
-  'any tenant colour gives a text contrast of 4.5 in the %s theme',
+  'any tenant color gives a text contrast of 4.5 in the %s theme',
   (scheme) => {
     fc.assert(
       fc.property(hexColor, (tenantColor) => {

@@ -31,7 +31,7 @@ test('every value is drawn inside the plot', () => {
   );
 });
 
-test('a single point is centred', () => {
+test('a single point is centered', () => {
   expect(getHorizontalFraction(0, 1)).toBe(0.5);
 });
 

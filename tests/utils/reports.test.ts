@@ -32,7 +32,7 @@ test.each([
   ['2026-04-01', '2026-04-01', '31 mar'],
   ['2026-04-01', '2026-04-30', 'mar 2026'],
   ['2027-01-01', '2027-12-31', '2026'],
-])('a one-day bucket followed by %s to %s is labelled %s', (date_from, date_to, expectedLabel) => {
+])('a one-day bucket followed by %s to %s is labeled %s', (date_from, date_to, expectedLabel) => {
   const firstBucket = { date_from: '2026-03-31', date_to: '2026-03-31' };
 
   const formatBucket = createBucketFormatter([firstBucket, { date_from, date_to }], TODAY);

@@ -17,7 +17,7 @@ type Props = { tenant: Pick<Tenant, 'name' | 'logo_url'>; color: string };
 const SCHEMES = ['dark', 'light'] as const;
 const SAMPLE_MINUTES = 24 * 60 + 30;
 
-/** The company's name, logo and colour, in both themes. */
+/** The company's name, logo and color, in both themes. */
 export function BrandPreview({ tenant, color }: Props) {
   const { t } = useTranslation();
   return (

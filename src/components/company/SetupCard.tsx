@@ -25,11 +25,11 @@ const STEPS = [
   { name: 'has_location', icon: MapPin, route: 'LocationEditor' },
 ] as const;
 
-/** The admin's first steps, which tick themselves from the company's data. */
+/** The admin's first steps, each marked as done from the company's data. */
 export function SetupCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDismissed, dismiss } = useSetupDismissal();
+  const { isDismissed, dismissSetup } = useSetupDismissal();
   const progress = useSetupProgress().data;
   const doneCount = STEPS.filter(({ name }) => progress?.[name]).length;
   if (!progress || isDismissed || doneCount === STEPS.length) return null;
@@ -43,7 +43,7 @@ export function SetupCard() {
           </AppText>
           <AppText variant="secondary">{progressLabel}</AppText>
         </Column>
-        <LinkButton label={t('company.setup.dismiss')} onPress={dismiss} />
+        <LinkButton label={t('company.setup.dismiss')} onPress={dismissSetup} />
       </Row>
       <ProgressBar label={progressLabel} percent={(doneCount / STEPS.length) * 100} />
       <Column gap="none" style={styles.steps}>

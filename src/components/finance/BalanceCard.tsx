@@ -12,10 +12,10 @@ import {
 import { formatDay } from '../../utils/dateFormats';
 import { formatCurrency } from '../../utils/numbers';
 import { LineChart } from '../charts/LineChart';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
-import { AmountHeadline } from './AmountHeadline';
 import { FinanceSettingsButton } from './FinanceSettingsButton';
 
 type Props = { history: Schemas['BalanceHistory'] };

@@ -11,11 +11,11 @@ import { getMonthPeriod } from '../../utils/dates';
 import { formatCurrency } from '../../utils/numbers';
 import { LineChart } from '../charts/LineChart';
 import { QueryView } from '../feedback/QueryView';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { LinkButton } from '../ui/LinkButton';
 import { Column, Row } from '../ui/Stack';
-import { AmountHeadline } from './AmountHeadline';
 import { CashFlowFigures } from './CashFlowFigures';
 
 /** The admin's first Home card: what came in minus what went out this month. */

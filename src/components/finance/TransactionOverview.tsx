@@ -10,13 +10,13 @@ import {
   formatSignedAmount,
 } from '../../utils/transactions';
 import { Notice } from '../feedback/Notice';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';
 import { StatusPill } from '../ui/StatusPill';
-import { AmountHeadline } from './AmountHeadline';
 
 type Props = { transaction: Schemas['Transaction'] };
 

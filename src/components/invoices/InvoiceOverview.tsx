@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/session/useMe';
 import { formatFullDate, formatPeriod } from '../../utils/dateFormats';
 import { describeInvoiceTiming } from '../../utils/invoices';
 import { formatCurrency } from '../../utils/numbers';
-import { AmountHeadline } from '../finance/AmountHeadline';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Card, ListCard } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useInvoiceTotals } from '../../hooks/finance/useInvoices';
 import { formatCurrency } from '../../utils/numbers';
-import { AmountHeadline } from '../finance/AmountHeadline';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';

@@ -23,7 +23,7 @@ export function useIsTabScreen(): boolean {
   return use(BottomTabBarHeightContext) !== undefined;
 }
 
-/** A large title on a tab; on the stack, a centred title with Back on the left. */
+/** A large title on a tab; on the stack, a centered title with Back on the left. */
 export function ScreenHeader({ title, actions, isEditor, onBack }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRole } from '../../hooks/session/useMe';
 import { formatCurrency, sumDecimals } from '../../utils/numbers';
-import { AmountHeadline } from '../finance/AmountHeadline';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';

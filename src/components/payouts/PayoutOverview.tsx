@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { useRole, useToday } from '../../hooks/session/useMe';
 import { formatDay, formatPeriod } from '../../utils/dateFormats';
 import { formatCurrency } from '../../utils/numbers';
-import { AmountHeadline } from '../finance/AmountHeadline';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';

@@ -50,25 +50,30 @@ export function Picker({
     ? (options.find((option) => option.id === value)?.title ?? valueLabel ?? undefined)
     : undefined;
   const optionalLabel = optional ? t('common.none') : undefined;
-  const close = () => setIsOpen(false);
+  const closeSheet = () => setIsOpen(false);
 
-  function open(): void {
+  function openSheet(): void {
     Keyboard.dismiss();
     setIsOpen(true);
   }
 
   function handleSelect(id: string | null): void {
-    close();
+    closeSheet();
     onChange(id);
   }
 
   return (
     <>
       {variant === 'field' && (
-        <SelectField {...fieldProps} icon={icon} valueLabel={selectedLabel} onPress={open} />
+        <SelectField {...fieldProps} icon={icon} valueLabel={selectedLabel} onPress={openSheet} />
       )}
       {variant === 'chip' && (
-        <Chip label={selectedLabel ?? label} selected={Boolean(value)} opensPicker onPress={open} />
+        <Chip
+          label={selectedLabel ?? label}
+          selected={Boolean(value)}
+          opensPicker
+          onPress={openSheet}
+        />
       )}
       {variant === 'row' && (
         <View style={error ? { paddingBottom: 8 } : undefined}>
@@ -77,7 +82,7 @@ export function Picker({
             label={label}
             value={selectedLabel ?? optionalLabel ?? t('common.select')}
             valueColor={selectedLabel ? 'textPrimary' : 'textSecondary'}
-            onPress={open}
+            onPress={openSheet}
           />
           <FieldError error={error} />
         </View>
@@ -91,7 +96,7 @@ export function Picker({
         fallback={query && query.data === undefined && <QueryFallback query={query} />}
         footer={renderFooter?.(close)}
         onSelect={handleSelect}
-        onClose={close}
+        onClose={closeSheet}
       />
     </>
   );

@@ -23,7 +23,7 @@ type Props = { request: Schemas['DeletionRequest'] };
 
 const RECORD_TYPES = ['time-entries', 'payouts'] as const;
 
-/** What an admin does before the anonymisation: export the records, and pay what is owed. */
+/** What an admin does before the anonymization: export the records, and pay what is owed. */
 export function OpenRequestActions({ request }: Props) {
   const { t } = useTranslation();
   const instant = formatInstant(request.withdrawable_until, useTimeZone());

@@ -22,7 +22,7 @@ type Props = {
 const PLOT_HEIGHT = 120;
 const AXIS_LABEL_HEIGHT = 14;
 const MIN_BAR_HEIGHT = 2;
-const MAX_FULLY_LABELLED_COUNT = 5;
+const MAX_FULLY_LABELED_COUNT = 5;
 const SPREAD_LABEL_COUNT = 3;
 
 /** The rows under the chart give the exact figures, also to a screen reader. */
@@ -109,7 +109,7 @@ function Plot({ series, columns, sideBySide, scale }: Props & { scale: ValueScal
 
 function ColumnLabels({ columns }: Pick<Props, 'columns'>) {
   const styles = useStyles();
-  const labelsEveryColumn = columns.length <= MAX_FULLY_LABELLED_COUNT;
+  const labelsEveryColumn = columns.length <= MAX_FULLY_LABELED_COUNT;
   const labelCount = labelsEveryColumn ? columns.length : SPREAD_LABEL_COUNT;
   return (
     <Row gap="xs" align="flex-start" justify="space-between">

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../theme/theme';
-import { AmountHeadline } from '../finance/AmountHeadline';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';

@@ -11,7 +11,7 @@ import { formatDayHeading } from '../../utils/dateFormats';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { getCheckInCoordinates } from '../../utils/timeEntryForm';
-import { formatEntryAmount, formatTimeRange } from '../../utils/timeEntryLabels';
+import { formatEntryAmount, formatEntryTimeRange } from '../../utils/timeEntryLabels';
 import { Notice } from '../feedback/Notice';
 import { LocationMap } from '../locations/LocationMap';
 import { AppText } from '../ui/AppText';
@@ -63,7 +63,7 @@ function EntryHero({ entry }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const facts = [
-    { label: t('timesheets.detail.time'), value: formatTimeRange(entry) },
+    { label: t('timesheets.detail.time'), value: formatEntryTimeRange(entry) },
     {
       label: t('timesheets.fields.break_min'),
       value: entry.break_min

@@ -16,7 +16,7 @@ import { formatDay } from '../../utils/dateFormats';
 import { addDays } from '../../utils/dates';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import { formatEntryAmount, formatTimeRange } from '../../utils/timeEntryLabels';
+import { formatEntryAmount, formatEntryTimeRange } from '../../utils/timeEntryLabels';
 import { calculateWorkedMinutes } from '../../utils/timeEntryValue';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { AppText } from '../ui/AppText';
@@ -60,7 +60,7 @@ function QueuedEntryRow({ item }: { item: Item }) {
   const minutes = calculateWorkedMinutes(body);
   const dayNames = { [today]: t('common.today'), [addDays(today, -1)]: t('common.yesterday') };
   const day = dayNames[body.date] ?? formatDay(body.date, today);
-  const title = joinDetails(day, formatTimeRange(body));
+  const title = joinDetails(day, formatEntryTimeRange(body));
   const tone = error ? 'danger' : 'neutral';
   const editEntry = () =>
     navigation.navigate('TimeEntryEditor', { prefill: { ...body, client_id: clientId } });

@@ -7,7 +7,7 @@ import { useMe } from '../../hooks/session/useMe';
 import { useRuntime } from '../../runtime';
 import { SIZES } from '../../theme/tokens';
 import { canReviewEntry, type EntrySelection } from '../../utils/entrySelection';
-import { formatTimeRange } from '../../utils/timeEntryLabels';
+import { formatEntryTimeRange } from '../../utils/timeEntryLabels';
 import { CheckMark } from '../ui/CheckMark';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
@@ -47,7 +47,7 @@ function EntryCheckbox({ entry, selection }: CheckboxProps) {
       aria-checked={isSelected}
       aria-label={t('timesheets.review.selectEntry', {
         name: entry.member_name,
-        range: formatTimeRange(entry),
+        range: formatEntryTimeRange(entry),
       })}
       onPress={handlePress}
       style={styles.checkbox}

@@ -8,7 +8,7 @@ import { SPACING } from '../../theme/tokens';
 import { formatDay } from '../../utils/dateFormats';
 import { formatCurrency } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import { formatEntryAmount, formatTimeRange } from '../../utils/timeEntryLabels';
+import { formatEntryAmount, formatEntryTimeRange } from '../../utils/timeEntryLabels';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { IconBadge } from '../ui/IconBadge';
@@ -54,7 +54,7 @@ function OwnEntryContent({ entry, dateLabel, contractName, onPress }: ContentPro
   return (
     <ListRow
       leading={<IconBadge {...STATUS_STYLES[entry.status]} />}
-      title={joinDetails(dateLabel, formatTimeRange(entry))}
+      title={joinDetails(dateLabel, formatEntryTimeRange(entry))}
       subtitle={joinDetails(formatEntryAmount(entry), formatCurrency(entry.value))}
       trailing={<EntryStatusPill status={entry.status} />}
       onPress={onPress}
@@ -95,7 +95,7 @@ function TeamEntryContent({
         </Row>
         <Row gap="sm" align="flex-start">
           <AppText variant="secondary" numberOfLines={1} style={styles.text}>
-            {joinDetails(dateLabel, formatTimeRange(entry), contractName)}
+            {joinDetails(dateLabel, formatEntryTimeRange(entry), contractName)}
           </AppText>
           <AppText variant="secondary">{formatEntryAmount(entry)}</AppText>
         </Row>

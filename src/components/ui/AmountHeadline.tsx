@@ -1,5 +1,5 @@
 import type { ColorName } from '../../theme/theme';
-import { AppText } from '../ui/AppText';
+import { AppText } from './AppText';
 
 type Props = { text: string; color?: ColorName };
 

@@ -7,7 +7,7 @@ import { Card } from './Card';
 
 type Props = { children: ReactNode };
 
-/** A screen's summary card, washed with the tenant's colour. */
+/** A screen's summary card, tinted with the tenant's color. */
 export function HeroCard({ children }: Props) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();

@@ -86,7 +86,7 @@ export function useShiftDrag(options: Options): { drag: ShiftDrag | null; handle
     optionsRef.current = options;
   });
 
-  const { handlers, tick } = useMemo(() => {
+  const { handlers, stepAutoScroll } = useMemo(() => {
     function updateTarget(gesture: Gesture): void {
       const target = findTarget(gesture, optionsRef.current);
       const previous = gesture.target;
@@ -130,21 +130,21 @@ export function useShiftDrag(options: Options): { drag: ShiftDrag | null; handle
       },
     };
 
-    function tick(): void {
+    function stepAutoScroll(): void {
       if (!gestureRef.current) return;
       scrollAtEdges(gestureRef.current, optionsRef.current);
       updateTarget(gestureRef.current);
     }
 
-    return { handlers, tick };
+    return { handlers, stepAutoScroll };
   }, [haptics]);
 
   const isDragging = drag !== null;
   useEffect(() => {
     if (!isDragging) return;
-    const interval = setInterval(tick, AUTO_SCROLL_INTERVAL_MS);
+    const interval = setInterval(stepAutoScroll, AUTO_SCROLL_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [isDragging, tick]);
+  }, [isDragging, stepAutoScroll]);
 
   return { drag, handlers };
 }

@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { useQueueActions } from '../../offline/useQueue';
 import { formatFullDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
-import { formatTimeRange } from '../../utils/timeEntryLabels';
+import { formatEntryTimeRange } from '../../utils/timeEntryLabels';
 import { useApiMutation } from '../api/useApiMutation';
 import { useClearTimer } from '../timer/useTimer';
 import type { EntryDraft } from './useEntryPrice';
@@ -39,7 +39,7 @@ export function useSaveTimeEntry(entry: Entry | undefined, clientId: string) {
       summary: joinDetails(
         t('timesheets.entry'),
         formatFullDate(draft.date),
-        formatTimeRange(draft),
+        formatEntryTimeRange(draft),
         draft.notes,
       ),
     });

@@ -25,7 +25,7 @@ export function PersonDeactivationScreen({ navigation, route }: Props) {
   const preview = useDeactivationPreview(id);
   const updateMember = useUpdateMember();
 
-  async function deactivate(name: string): Promise<void> {
+  async function deactivateMember(name: string): Promise<void> {
     const isConfirmed = await confirm({
       title: t('people.deactivation.confirmTitle', { name }),
       message: t('people.deactivation.confirmMessage'),
@@ -53,7 +53,7 @@ export function PersonDeactivationScreen({ navigation, route }: Props) {
                 variant="danger"
                 loading={updateMember.isPending}
                 disabled={!isOnline || !preview.data}
-                onPress={() => deactivate(member.name)}
+                onPress={() => deactivateMember(member.name)}
               />
               <OfflineHint />
             </>
