@@ -69,7 +69,9 @@ export function RoleTabs() {
           ...TYPOGRAPHY.caption,
           fontFamily: TYPOGRAPHY.chip.fontFamily,
           fontWeight: 'normal',
+          // The longest label needs the item's padding too at a width of 320.
           marginHorizontal: -5,
+          maxWidth: '120%',
         },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       })}

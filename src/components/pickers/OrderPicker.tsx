@@ -26,6 +26,7 @@ export const OrderPicker = memo(function OrderPicker({ label, ...pickerProps }: 
       label={label ?? t('orders.order')}
       icon={ClipboardList}
       options={options}
+      noneLabel={t('orders.none')}
       query={query}
       {...pickerProps}
       valueLabel={closedOrder ? formatOrderTitle(closedOrder) : pickerProps.valueLabel}

@@ -26,6 +26,8 @@ type Props = RecordPickerProps & {
   label: string;
   icon?: LucideIcon;
   options: Option[];
+  /** The choice that clears an optional value. */
+  noneLabel?: string;
   /** The query behind `options`, for its loading, offline and error states. */
   query?: PagedQuery<unknown>;
   /** A button under the options. */
@@ -39,6 +41,7 @@ export function Picker({
   onChange,
   icon,
   options,
+  noneLabel,
   query,
   renderFooter,
   ...fieldProps
@@ -49,7 +52,7 @@ export function Picker({
   const selectedLabel = value
     ? (options.find((option) => option.id === value)?.title ?? valueLabel ?? undefined)
     : undefined;
-  const optionalLabel = optional ? t('common.none') : undefined;
+  const optionalLabel = optional ? (noneLabel ?? t('common.none')) : undefined;
   const closeSheet = () => setIsOpen(false);
 
   function openSheet(): void {

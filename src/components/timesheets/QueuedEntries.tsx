@@ -100,7 +100,11 @@ function QueuedEntryRow({ item }: { item: Item }) {
         )}
         trailing={<StatusPill label={t(`timesheets.queue.states.${state}`)} tone={tone} />}
         onPress={state === 'queued' ? showActions : undefined}
-      />
+      >
+        {state === 'sending' && (
+          <AppText variant="secondary">{t('timesheets.queue.awaitingAnswer')}</AppText>
+        )}
+      </ListRow>
       {error && (
         <Column gap="sm" style={styles.failure}>
           <AppText variant="secondary" color="danger">

@@ -1,5 +1,6 @@
 export const orders = {
   order: 'Service order',
+  none: 'None',
   title: 'Service orders',
   create: 'New order',
   edit: 'Edit order',

@@ -68,6 +68,7 @@ export const timesheets = {
       sending: 'Sending',
       failed: 'Not sent',
     },
+    awaitingAnswer: 'Waiting for the server to confirm. You can edit it after that.',
     discardTitle: 'Discard this entry?',
     discardMessage: 'It was not sent, and will be erased from this phone.',
     discarded: 'Entry discarded',

@@ -1,5 +1,6 @@
 export const orders = {
   order: 'Ordem de serviço',
+  none: 'Nenhuma',
   title: 'Ordens de serviço',
   create: 'Nova ordem',
   edit: 'Editar ordem',

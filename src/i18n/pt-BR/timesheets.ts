@@ -68,6 +68,7 @@ export const timesheets = {
       sending: 'Enviando',
       failed: 'Não enviado',
     },
+    awaitingAnswer: 'Aguardando a confirmação do servidor. Depois dela você poderá editar.',
     discardTitle: 'Descartar este apontamento?',
     discardMessage: 'Ele não foi enviado e será apagado deste celular.',
     discarded: 'Apontamento descartado',
