@@ -1,48 +1,20 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { API_URL, callApi, type Member } from '../../e2e/support/api';
+import { callApi, type Member } from '../../e2e/support/api';
 import { expect, test } from '../../e2e/support/fixtures';
 import type { Role } from '../../src/api/types';
 import logins from '../logins.json';
+import { applyVariant, trackRequestChains } from './network';
 import { SCREENS, type ScreenSpec } from './screens';
-import { VARIANTS, type Variant } from './variants';
+import { VARIANTS } from './variants';
 
 const RENDER_DELAY_MS = 500;
+const MAX_SEQUENTIAL_REQUESTS = 2;
 
 async function signInToSample(role: Role): Promise<Member> {
   const login = logins.find((candidate) => candidate.role === role);
   return { ...login, ...(await callApi({ token: '' }, 'POST', '/auth/login', login)) };
-}
-
-async function applyVariant(page: Page, { language, tenantColor, state }: Variant): Promise<void> {
-  if (language) {
-    await page.addInitScript(
-      (value) => localStorage.setItem('@prumo/preferences:v1', value),
-      JSON.stringify({ language }),
-    );
-  }
-  if (tenantColor) {
-    await page.route(`${API_URL}/me`, async (route) => {
-      const me = await (await route.fetch()).json();
-      await route.fulfill({
-        json: { ...me, tenant: { ...me.tenant, primary_color: tenantColor } },
-      });
-    });
-  }
-  const isApiUrl = (url: URL) => url.origin === API_URL;
-  if (state === 'loading') await page.route(isApiUrl, () => {});
-  if (state === 'offline') await page.route(isApiUrl, (route) => route.abort());
-  if (state === 'error') {
-    const json = {
-      code: 'server_error',
-      message: 'Algo deu errado do nosso lado. Tente de novo.',
-      fields: {},
-    };
-    await page.route(isApiUrl, (route) => route.fulfill({ status: 500, json }));
-  }
-  await page.reload();
-  await page.getByRole('tablist').waitFor();
 }
 
 /** Returns false when the company has no record for the screen. */
@@ -74,6 +46,8 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
       const member = variant.state === 'empty' ? company[role] : await signInToSample(role);
       const page = await openApp(member, variant.context);
       await applyVariant(page, variant);
+      const measureChain = variant.checksRequestChains ? await trackRequestChains(page) : null;
+      await measureChain?.();
       for (const screen of screens) {
         if (!(await showScreen(page, member, screen))) continue;
         if (variant.state !== 'loading') {
@@ -82,10 +56,26 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
           ).toHaveCount(0);
         }
         const name = [role, screen.route, ...Object.values(screen.params ?? {})].join('-');
+        if (measureChain)
+          expect.soft(await measureChain(), name).toBeLessThanOrEqual(MAX_SEQUENTIAL_REQUESTS);
         await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
         if (variant.checksAccessibility)
           expect.soft(await listSeriousViolations(page), name).toEqual([]);
       }
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
     });
   }
+
+  if (variant.state) continue;
+  test(`${variantName} signed out`, async ({ openApp }) => {
+    const page = await openApp(undefined, variant.context);
+    const companyField = page.getByRole('textbox');
+    await companyField.fill('volt');
+    await page.screenshot({ path: `screenshots/${variantName}/public-TenantEntry.png` });
+    await companyField.press('Enter');
+    await expect(page.getByRole('textbox', { name: 'Senha' })).toBeVisible();
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${variantName}/public-SignIn.png` });
+    expect(await listSeriousViolations(page)).toEqual([]);
+  });
 }

@@ -40,7 +40,7 @@ export const SCREENS: Record<Role, ScreenSpec[]> = {
       'Contracts',
       'ContractEditor',
     ),
-    ...listRecordRoutes('/contracts', 'ContractDetail'),
+    ...listRecordRoutes('/contracts?search=AUR', 'ContractDetail'),
     ...listRecordRoutes('/time-entries?status=pending', 'TimeEntryDetail'),
     ...listRoutes('People', 'PersonEditor', 'CompanySettings', 'AuditLog', 'DeletionRequests'),
     ...listRecordRoutes(
@@ -98,5 +98,6 @@ export const SCREENS: Record<Role, ScreenSpec[]> = {
       'About',
     ),
     ...listRoutes('AcceptInvitation'),
+    { route: 'PasswordReset', params: { email: 'diego@example.com' } },
   ],
 };

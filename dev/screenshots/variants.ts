@@ -6,7 +6,9 @@ export type Variant = {
   tenantColor?: string;
   /** `empty` uses a new company; the others change how the API answers. */
   state?: 'empty' | 'loading' | 'error' | 'offline';
+  hasLargeAmounts?: boolean;
   checksAccessibility?: boolean;
+  checksRequestChains?: boolean;
 };
 
 const PHONE = { width: 390, height: 844 };
@@ -22,7 +24,11 @@ export const VARIANTS: Record<string, Variant> = {
     context: { viewport: { width: 320, height: 640 }, colorScheme: 'light' },
     tenantColor: '#FACC15',
   },
-  tablet: { context: { viewport: { width: 820, height: 1180 } } },
+  'narrow-large-amounts': {
+    context: { viewport: { width: 320, height: 640 } },
+    hasLargeAmounts: true,
+  },
+  tablet: { context: { viewport: { width: 820, height: 1180 } }, checksRequestChains: true },
   empty: { context: { viewport: PHONE }, state: 'empty' },
   loading: { context: { viewport: PHONE }, state: 'loading' },
   error: { context: { viewport: PHONE }, state: 'error' },

@@ -10,6 +10,7 @@ from devtools.sample.operations import add_operations
 from prumo.contracts.models import Contract
 from prumo.core.models import Tenant
 from prumo.core.tenancy import tenant_transaction
+from prumo.notifications.models import Notification
 
 tenant = Tenant.objects.get(code=LOGINS[0]["tenant"])
 with tenant_transaction(tenant.id):
@@ -19,4 +20,5 @@ with tenant_transaction(tenant.id):
     company = create_sample_company(tenant)
     add_hours(company, add_operations(company))
     add_finance(company)
+    Notification.objects.filter(created_at__lt=company.get_instant(-2, 0)).update(read=True)
 print(f"Added a month of sample work to {tenant.name}.")

@@ -3,11 +3,15 @@
 import datetime
 from dataclasses import dataclass
 from decimal import Decimal
+from io import BytesIO
 
 import time_machine
+from django.core.files.uploadedfile import SimpleUploadedFile
+from PIL import Image, ImageDraw
 
 from devtools.companies import create_member
 from devtools.logins import LOGINS
+from prumo.accounts.services.tenants import set_logo
 from prumo.contracts.models import Contract
 from prumo.contracts.services import create_contract
 from prumo.core.models import Membership, Tenant
@@ -21,11 +25,17 @@ EXTRA_PROVIDERS = {
 }
 # Customer, contract code, budgeted amount, budgeted hours, address.
 CUSTOMERS = [
-    ("Condomínio Aurora", "AUR-01", 8_500, 240, "Rua das Acácias, 420"),
+    ("Condomínio Aurora", "AUR-01", 6_700, 240, "Rua das Acácias, 420"),
     ("Mercado Boa Vista", "MBV-07", 16_000, 420, "Av. Celso Garcia, 1880"),
     ("Clínica Vida", "VID-03", 12_000, None, "Alameda Santos, 905"),
     ("Torre Sul", "TSU-12", 24_000, 600, "Av. das Nações Unidas, 12400"),
-    ("Associação Educacional Escola Sol Nascente", "", None, None, "Rua Vergueiro, 3110"),
+    (
+        "Escola Sol Nascente de Educação Infantil",
+        "",
+        None,
+        None,
+        "Rua Vergueiro, 3110",
+    ),
 ]
 
 
@@ -83,6 +93,15 @@ def create_sites(admin: Membership, start_date: datetime.date) -> list[Site]:
     ]
 
 
+def draw_logo() -> SimpleUploadedFile:
+    image = Image.new("RGB", (256, 256), "#2563EB")
+    bolt = [(146, 44), (72, 142), (120, 142), (108, 212), (184, 112), (134, 112)]
+    ImageDraw.Draw(image).polygon(bolt, fill="white")
+    content = BytesIO()
+    image.save(content, "PNG")
+    return SimpleUploadedFile("logo.png", content.getvalue())
+
+
 def create_sample_company(tenant: Tenant) -> SampleCompany:
     for email, name in EXTRA_PROVIDERS.items():
         create_member(
@@ -96,6 +115,7 @@ def create_sample_company(tenant: Tenant) -> SampleCompany:
     admin, staff = members.filter(role=Role.ADMIN)[0], members.filter(role=Role.STAFF)[0]
     today = tenant.get_today()
     with time_machine.travel(today - datetime.timedelta(days=45)):
+        set_logo(actor=admin, file=draw_logo())
         sites = create_sites(admin, tenant.get_today())
     return SampleCompany(
         tenant, today, admin, staff, list(members.filter(role=Role.PROVIDER)), sites
