@@ -135,6 +135,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "prumo.privacy.tasks.process_deletion_requests",
         "schedule": crontab(minute="10"),
     },
+    "send-deletion-mail": {
+        "task": "prumo.privacy.tasks.send_deletion_mail",
+        "schedule": crontab(minute="*/15"),
+    },
     "purge-expired-credentials": {
         "task": "prumo.accounts.tasks.purge_expired_credentials",
         "schedule": crontab(minute="15"),

@@ -17,7 +17,7 @@ def send_deletion_mail() -> None:
 
 
 def enqueue_deletion_mail() -> None:
-    """Start sending after commit. If Redis is down, `process_deletion_requests` sends it."""
+    """Start sending after commit. If Redis is down, the next scheduled run sends it."""
     transaction.on_commit(lambda: send_deletion_mail.delay(), robust=True)
 
 

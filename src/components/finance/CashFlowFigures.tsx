@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { formatCurrency } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
-import { Column, Row } from '../ui/Stack';
+import { FigureRow } from '../ui/FigureRow';
+import { Column } from '../ui/Stack';
 
 type Props = { totals: Schemas['TransactionTotals']; showsUnpaid?: boolean };
 
@@ -13,9 +14,9 @@ const TYPES = ['in', 'out'] as const;
 export function CashFlowFigures({ totals, showsUnpaid }: Props) {
   const { t } = useTranslation();
   return (
-    <Row align="flex-start">
+    <FigureRow>
       {TYPES.map((type) => (
-        <Column key={type} gap="none" grow>
+        <Column key={type} gap="none">
           <AppText variant="secondary">{t(`finance.totals.paid.${type}`)}</AppText>
           <AppText variant="strong" color={type === 'in' ? 'success' : 'danger'}>
             {formatCurrency(totals[`paid_${type}`])}
@@ -29,6 +30,6 @@ export function CashFlowFigures({ totals, showsUnpaid }: Props) {
           )}
         </Column>
       ))}
-    </Row>
+    </FigureRow>
   );
 }

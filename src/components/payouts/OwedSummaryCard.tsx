@@ -6,8 +6,9 @@ import { useRole } from '../../hooks/session/useMe';
 import { formatCurrency, sumDecimals } from '../../utils/numbers';
 import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
+import { FigureRow } from '../ui/FigureRow';
 import { HeroCard } from '../ui/HeroCard';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 
 type Props = { summary: Schemas['OwedSummary']; children?: ReactNode };
 
@@ -26,14 +27,14 @@ export function OwedSummaryCard({ summary, children }: Props) {
         </AppText>
         <AmountHeadline text={formatCurrency(sumDecimals(parts.map((part) => part.amount)))} />
       </Column>
-      <Row align="flex-end">
+      <FigureRow>
         {parts.map(({ label, amount }) => (
-          <Column key={label} gap="none" grow>
+          <Column key={label} gap="none">
             <AppText variant="secondary">{label}</AppText>
             <AppText variant="strong">{formatCurrency(amount)}</AppText>
           </Column>
         ))}
-      </Row>
+      </FigureRow>
       {children}
     </HeroCard>
   );
