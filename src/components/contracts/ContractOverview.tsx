@@ -5,6 +5,7 @@ import { describeHoursProgress, describeValueProgress } from '../../utils/contra
 import { formatFullDate } from '../../utils/dateFormats';
 import { formatCurrency } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
+import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';
@@ -37,9 +38,7 @@ export function ContractOverview({ contract }: Props) {
       <HeroCard>
         <Column gap="none">
           <AppText variant="secondary">{t('contracts.consumed')}</AppText>
-          <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
-            {formatCurrency(contract.consumed_value ?? 0)}
-          </AppText>
+          <AmountHeadline text={formatCurrency(contract.consumed_value ?? 0)} />
         </Column>
         <BudgetProgress
           title={t('contracts.value')}

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { SkeletonList } from './SkeletonList';
 import { StateView } from './StateView';
 
-type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
+export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
   refetch: () => unknown;
 };
 

@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useBalanceHistory } from '../../hooks/finance/useLedger';
 import type { TransactionFilters } from '../../navigation/types';
 import type { Period } from '../../utils/dates';
 import { hasFilters } from '../../utils/transactions';
-import { QueryView } from '../feedback/QueryView';
+import { CardFallback } from '../feedback/CardFallback';
 import { BalanceCard } from './BalanceCard';
 import { TransactionFilterChips } from './TransactionFilterChips';
 import { TransactionList } from './TransactionList';
@@ -12,6 +13,7 @@ import { TransactionList } from './TransactionList';
 type Props = { period: Period };
 
 export function LedgerSection({ period }: Props) {
+  const { t } = useTranslation();
   const [filters, setFilters] = useState<TransactionFilters>({});
   const balanceQuery = useBalanceHistory(period);
   return (
@@ -20,11 +22,10 @@ export function LedgerSection({ period }: Props) {
       onClearFilters={hasFilters(filters) ? () => setFilters({}) : undefined}
       header={
         <>
-          {/* Offline with nothing cached, the list below already says so. */}
-          {!(balanceQuery.isPending && balanceQuery.isPaused) && (
-            <QueryView query={balanceQuery}>
-              {(history) => <BalanceCard key={period.date_from} history={history} />}
-            </QueryView>
+          {balanceQuery.data ? (
+            <BalanceCard key={period.date_from} history={balanceQuery.data} />
+          ) : (
+            <CardFallback title={t('finance.balance.title')} query={balanceQuery} />
           )}
           <TransactionFilterChips filters={filters} onChange={setFilters} />
         </>

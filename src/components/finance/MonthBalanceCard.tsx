@@ -10,7 +10,7 @@ import { listBalancePoints, splitChartValues, summarizeBalance } from '../../uti
 import { getMonthPeriod } from '../../utils/dates';
 import { formatCurrency } from '../../utils/numbers';
 import { LineChart } from '../charts/LineChart';
-import { QueryView } from '../feedback/QueryView';
+import { CardFallback } from '../feedback/CardFallback';
 import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
@@ -29,30 +29,27 @@ export function MonthBalanceCard() {
     navigation.navigate('Tabs', { screen: 'FinanceTab', params: { section: 'ledger' } });
   }
 
+  const history = query.data;
+  const title = t('finance.balance.month', { month: dayjs(today).format('MMMM') });
+  if (!history) return <CardFallback title={title} query={query} />;
   return (
-    <QueryView query={query}>
-      {(history) => (
-        <HeroCard>
-          <Column gap="none">
-            <Row justify="space-between" style={styles.header}>
-              <AppText variant="secondary">
-                {t('finance.balance.month', { month: dayjs(today).format('MMMM') })}
-              </AppText>
-              <LinkButton label={t('finance.title')} onPress={openLedger} />
-            </Row>
-            <AmountHeadline text={formatCurrency(history.totals.paid_net)} />
-            <LineChart
-              summary={summarizeBalance(history)}
-              values={[
-                Number(history.starting_balance),
-                ...splitChartValues(listBalancePoints(history)).values,
-              ]}
-            />
-          </Column>
-          <CashFlowFigures totals={history.totals} />
-        </HeroCard>
-      )}
-    </QueryView>
+    <HeroCard>
+      <Column gap="none">
+        <Row justify="space-between" style={styles.header}>
+          <AppText variant="secondary">{title}</AppText>
+          <LinkButton label={t('finance.title')} onPress={openLedger} />
+        </Row>
+        <AmountHeadline text={formatCurrency(history.totals.paid_net)} />
+        <LineChart
+          summary={summarizeBalance(history)}
+          values={[
+            Number(history.starting_balance),
+            ...splitChartValues(listBalancePoints(history)).values,
+          ]}
+        />
+      </Column>
+      <CashFlowFigures totals={history.totals} />
+    </HeroCard>
   );
 }
 

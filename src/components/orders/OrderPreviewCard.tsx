@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PagedQuery } from '../../hooks/api/usePagedQuery';
 import type { Order } from '../../utils/orders';
-import { QueryFallback } from '../feedback/QueryView';
+import { CardFallback } from '../feedback/CardFallback';
 import { CardHeader, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
@@ -22,7 +22,7 @@ type Props = {
 export function OrderPreviewCard({ title, query, emptyMessage, onSeeAll }: Props) {
   const { t } = useTranslation();
   const orders = query.data;
-  if (orders === undefined) return query.error ? <QueryFallback query={query} /> : null;
+  if (orders === undefined) return <CardFallback title={title} query={query} />;
   const action = { label: t('orders.home.seeAll'), onPress: onSeeAll };
   return (
     <ListCard>

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
-
 import type { ColorName } from '../../theme/theme';
 import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Card';
+import { FigureRow } from '../ui/FigureRow';
 import { HeroCard } from '../ui/HeroCard';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 
 type Figure = { label: string; value: string; color?: ColorName };
 type Props = { headline: Figure; figures: Figure[] };
@@ -18,18 +17,16 @@ export function ReportHeadline({ headline, figures }: Props) {
         <AmountHeadline text={headline.value} color={headline.color} />
       </Column>
       <Divider />
-      <Row align="flex-start" wrap>
+      <FigureRow>
         {figures.map(({ label, value, color }) => (
-          <Column key={label} gap="none" style={styles.figure}>
+          <Column key={label} gap="none">
             <AppText variant="secondary">{label}</AppText>
             <AppText variant="strong" color={color}>
               {value}
             </AppText>
           </Column>
         ))}
-      </Row>
+      </FigureRow>
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({ figure: { minWidth: '46%', maxWidth: '100%' } });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShiftsAroundToday } from '../../hooks/scheduling/useShifts';
 import { useToday } from '../../hooks/session/useMe';
 import { isShiftInPeriod } from '../../utils/shifts';
-import { QueryFallback } from '../feedback/QueryView';
+import { CardFallback } from '../feedback/CardFallback';
 import { CardHeader, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
@@ -19,7 +19,7 @@ export function TodayShiftsCard() {
   const shifts = query.data?.filter((shift) =>
     isShiftInPeriod(shift, { date_from: today, date_to: today }),
   );
-  if (!shifts) return <QueryFallback query={query} />;
+  if (!shifts) return <CardFallback title={t('calendar.home.todayShifts')} query={query} />;
   return (
     <ListCard>
       <CardHeader

@@ -8,7 +8,7 @@ import { useTimeEntries, useTimeEntrySummary } from '../../hooks/timesheets/useT
 import { canReviewEntry } from '../../utils/entrySelection';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import { SkeletonList } from '../feedback/SkeletonList';
+import { CardFallback } from '../feedback/CardFallback';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
@@ -25,16 +25,14 @@ export function PendingApprovalsCard() {
     navigation.navigate('Tabs', { screen: 'HoursTab', params: { status: 'pending' } });
 
   const totals = summaryQuery.data?.pending;
-  if (!totals && summaryQuery.isFetching) return <SkeletonList rowCount={1} />;
-  if (!totals?.count) {
+  if (!totals) return <CardFallback title={t('timesheets.title')} query={summaryQuery} />;
+  if (totals.count === 0) {
     return (
       <ListCard>
         <ListRow
-          leading={
-            <IconBadge icon={totals ? CheckCheck : Clock} tone={totals ? 'success' : 'neutral'} />
-          }
-          title={totals ? t('timesheets.list.upToDate.title') : t('timesheets.title')}
-          subtitle={totals ? t('timesheets.home.nothingPending') : t('common.states.failed.title')}
+          leading={<IconBadge icon={CheckCheck} tone="success" />}
+          title={t('timesheets.list.upToDate.title')}
+          subtitle={t('timesheets.home.nothingPending')}
           onPress={openHours}
         />
       </ListCard>

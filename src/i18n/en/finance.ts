@@ -43,6 +43,7 @@ export const finance = {
     },
   },
   balance: {
+    title: 'Balance',
     month: '{{month}} balance',
     on: 'Balance on {{date}}',
     forecastOn: 'Forecast for {{date}}',

@@ -43,6 +43,7 @@ export const finance = {
     },
   },
   balance: {
+    title: 'Saldo',
     month: 'Saldo de {{month}}',
     on: 'Saldo em {{date}}',
     forecastOn: 'Previsto para {{date}}',
