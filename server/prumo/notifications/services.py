@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
+from prumo.core.bulk import insert_records
 from prumo.core.entities import Entity
 from prumo.core.events import publish_event
 from prumo.core.models import Membership, SessionToken
@@ -26,7 +27,7 @@ def send_notifications(
     actor: Membership | None = None,
 ) -> None:
     """Create one notification per delivery, in one query. `actor` is never notified."""
-    notifications = Notification.objects.bulk_create(
+    notifications = [
         Notification(
             tenant_id=tenant_id,
             member_id=delivery.member_id,
@@ -39,7 +40,8 @@ def send_notifications(
         )
         for delivery in deliveries
         if actor is None or delivery.member_id != actor.id
-    )
+    ]
+    insert_records(notifications)
     if notifications:
         ids_by_audience = {
             Audience(member_ids=frozenset({notification.member_id})): [notification.id]
