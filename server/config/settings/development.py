@@ -11,6 +11,8 @@ REDIS_URL = CELERY_BROKER_URL = env.str("REDIS_URL", "redis://127.0.0.1:6379/0")
 
 vars().update(env.email_url("EMAIL_URL", "consolemail://"))
 DEFAULT_FROM_EMAIL = "Prumo <prumo@example.com>"
+# Keeps the printed mail out of the log, which would redact its recipient.
+CELERY_WORKER_REDIRECT_STDOUTS = False
 
 # The browser preview runs on another port than the API.
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]
