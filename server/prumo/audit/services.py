@@ -37,13 +37,18 @@ def take_snapshot(record: Record) -> Snapshot:
     }
 
 
+def build_change(record: Tenant | TenantRecord, before: Snapshot) -> Change:
+    """Compare `record` with its earlier snapshot, and keep the fields that differ."""
+    after = {name: value for name, value in take_snapshot(record).items() if value != before[name]}
+    return Change(record, {name: before[name] for name in after}, after)
+
+
 def apply_values(record: Tenant | TenantRecord, values: Mapping[str, Any]) -> Change:
     """Set `values` on `record` without saving it, and return the fields that differ."""
     before = take_snapshot(record)
     for name, value in values.items():
         setattr(record, name, value)
-    after = {name: value for name, value in take_snapshot(record).items() if value != before[name]}
-    return Change(record, {name: before[name] for name in after}, after)
+    return build_change(record, before)
 
 
 def log_changes(*, actor: Membership | None, action: str, changes: Sequence[Change]) -> None:

@@ -16,6 +16,11 @@ def lock_members(*, tenant_id: UUID, member_ids: Iterable[UUID]) -> dict[UUID, M
     return {member.id: member for member in members}
 
 
+def lock_member(member: Membership) -> Membership:
+    """Lock `member` until commit, and return its current row."""
+    return lock_members(tenant_id=member.tenant_id, member_ids=[member.id])[member.id]
+
+
 def lock_key(key: str) -> None:
     """Serialize the transactions that lock the same `key`, until commit."""
     with connection.cursor() as cursor:

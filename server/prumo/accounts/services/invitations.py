@@ -11,7 +11,7 @@ from prumo.accounts.services.throttling import AttemptLimit, count_attempt, limi
 from prumo.accounts.tasks import enqueue_account_mail
 from prumo.core.authentication import create_session_token
 from prumo.core.errors import RuleError
-from prumo.core.locks import lock_key, lock_members
+from prumo.core.locks import lock_key, lock_member
 from prumo.core.models import Membership, User
 from prumo.core.tenancy import tenant_transaction
 
@@ -20,10 +20,6 @@ class InvalidInvitationError(RuleError):
     def __init__(self) -> None:
         message = _("This invitation is wrong, used or expired. Ask the company for a new one.")
         super().__init__("invalid_code", message, field="code")
-
-
-def lock_member(member: Membership) -> Membership:
-    return lock_members(tenant_id=member.tenant_id, member_ids=[member.id])[member.id]
 
 
 def delete_invitation(member: Membership) -> bool:

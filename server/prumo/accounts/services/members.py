@@ -5,11 +5,11 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 
 from prumo.accounts.selectors import has_other_admin
-from prumo.accounts.services.invitations import delete_invitation, issue_invitation, lock_member
+from prumo.accounts.services.invitations import delete_invitation, issue_invitation
 from prumo.accounts.services.rates import set_member_rates
 from prumo.audit.services import create_record, update_record
 from prumo.core.errors import RuleError
-from prumo.core.locks import lock_key
+from prumo.core.locks import lock_key, lock_member
 from prumo.core.models import Membership
 from prumo.core.roles import Role
 

@@ -3,8 +3,8 @@ from decimal import Decimal
 
 from prumo.accounts.models import MemberRate
 from prumo.accounts.selectors import find_rate_in_force, get_rate_histories
-from prumo.accounts.services.invitations import lock_member
 from prumo.audit.services import create_record, delete_record, update_record
+from prumo.core.locks import lock_member
 from prumo.core.models import Membership
 from prumo.core.periods import ONE_DAY
 

@@ -16,9 +16,10 @@ from prumo.accounts.serializers.members import (
     RatePreviewSerializer,
 )
 from prumo.accounts.serializers.profile import MemberRateSerializer
-from prumo.accounts.services.invitations import lock_member, resend_invitation, revoke_invitation
+from prumo.accounts.services.invitations import resend_invitation, revoke_invitation
 from prumo.accounts.services.members import invite_member, update_member
 from prumo.accounts.services.rates import set_member_rates
+from prumo.core.locks import lock_member
 from prumo.core.models import Membership
 from prumo.core.pagination import KeysetPagination
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES

@@ -1,5 +1,5 @@
 from prumo.audit.services import create_record, delete_record
-from prumo.core.locks import lock_members
+from prumo.core.locks import lock_member
 from prumo.core.models import Membership
 from prumo.payouts.models import PixKey
 from prumo.payouts.selectors import find_pix_key
@@ -7,7 +7,7 @@ from prumo.payouts.selectors import find_pix_key
 
 def set_pix_key(*, actor: Membership, key: str) -> None:
     """Replace the actor's own key with the normalized `key`. An empty `key` removes it."""
-    lock_members(tenant_id=actor.tenant_id, member_ids=[actor.id])
+    lock_member(actor)
     stored_key = find_pix_key(actor)
     if stored_key and stored_key.key == key:
         return

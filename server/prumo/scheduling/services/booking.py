@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 
 from prumo.audit.services import Change, log_changes, take_snapshot
 from prumo.core.errors import RuleError
-from prumo.core.locks import lock_members
+from prumo.core.locks import lock_member
 from prumo.core.models import Membership
 from prumo.locations.models import Location
 from prumo.orders.models import ServiceOrder
@@ -109,7 +109,7 @@ def create_shift(
     client_id: UUID | None = None,
 ) -> Shift:
     """Book one shift or a series, and return the first shift, which holds `client_id`."""
-    member = lock_members(tenant_id=actor.tenant_id, member_ids=[member.id])[member.id]
+    member = lock_member(member)
     validate_member(member)
     location = resolve_location(location, order)
     occurrences = list_occurrences(

@@ -6,11 +6,11 @@ from uuid import UUID, uuid4
 
 from django.utils.translation import gettext as _
 
-from prumo.audit.services import Change, delete_record, log_changes, take_snapshot
+from prumo.audit.services import Change, build_change, delete_record, log_changes, take_snapshot
 from prumo.contracts.services import lock_contract
 from prumo.core.bulk import insert_records
 from prumo.core.errors import RuleError
-from prumo.core.locks import lock_members
+from prumo.core.locks import lock_member, lock_members
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryKind, EntryStatus, TimeEntry
 from prumo.timesheets.services.drafts import build_draft, build_kind_values, validate_draft
@@ -27,15 +27,9 @@ def validate_not_approved(entry: TimeEntry) -> None:
         raise RuleError("time_entry_locked", message)
 
 
-def build_change(entry: TimeEntry, before: dict[str, Any]) -> Change:
-    """Compare `entry` with its earlier snapshot, and keep the fields that differ."""
-    after = {name: value for name, value in take_snapshot(entry).items() if value != before[name]}
-    return Change(entry, {name: before[name] for name in after}, after)
-
-
 def find_submitted_entry(*, member: Membership, client_id: UUID) -> TimeEntry | None:
     """Look `client_id` up under the member's lock, so that concurrent resends store one entry."""
-    lock_members(tenant_id=member.tenant_id, member_ids=[member.id])
+    lock_member(member)
     entries = TimeEntry.objects.filter(tenant_id=member.tenant_id, member=member)
     return entries.filter(client_id=client_id).first()
 
@@ -53,7 +47,7 @@ def insert_entries(*, actor: Membership, entries: Sequence[TimeEntry]) -> None:
 def create_time_entry(
     *, actor: Membership, member: Membership, client_id: UUID | None = None, **values: Any
 ) -> TimeEntry:
-    lock_members(tenant_id=member.tenant_id, member_ids=[member.id])
+    lock_member(member)
     entry = build_draft(member=member, client_id=client_id or uuid4(), **values)
     if entry.contract and entry.kind == EntryKind.PIECEWORK:
         lock_contract(entry.contract)  # A concurrent change of its piece rate must not be missed.

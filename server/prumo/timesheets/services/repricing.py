@@ -6,15 +6,14 @@ from dataclasses import dataclass
 from django.db.models import QuerySet
 
 from prumo.accounts.selectors import get_rate_histories
-from prumo.audit.services import log_changes, take_snapshot
+from prumo.audit.services import build_change, log_changes, take_snapshot
 from prumo.contracts.models import Contract
 from prumo.contracts.services import lock_contract
-from prumo.core.locks import lock_members
+from prumo.core.locks import lock_member
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryKind, EntryStatus, TimeEntry
 from prumo.timesheets.periods import load_neighbor_index
 from prumo.timesheets.pricing import get_rates, price_entry
-from prumo.timesheets.services.entries import build_change
 
 
 @dataclass(frozen=True)
@@ -25,7 +24,7 @@ class MemberRateScope:
     effective_from: datetime.date
 
     def lock_owner(self) -> None:
-        lock_members(tenant_id=self.member.tenant_id, member_ids=[self.member.id])
+        lock_member(self.member)
 
     def select_entries(self) -> QuerySet[TimeEntry]:
         entries = TimeEntry.objects.filter(
