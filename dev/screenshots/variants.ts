@@ -11,10 +11,14 @@ export type Variant = {
   checksRequestChains?: boolean;
 };
 
+export const RENDER_DELAY_MS = 500;
+
 const PHONE = { width: 390, height: 844 };
 
 export const VARIANTS: Record<string, Variant> = {
   dark: { context: { viewport: PHONE }, checksAccessibility: true },
+  // Shows what a phone reaches by scrolling.
+  tall: { context: { viewport: { width: 390, height: 1800 } } },
   'light-english': {
     context: { viewport: PHONE, colorScheme: 'light' },
     language: 'en',
