@@ -1,29 +1,16 @@
 import datetime
-from collections.abc import Mapping
-from dataclasses import dataclass
-from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from django.utils.translation import gettext as _
 
 from prumo.audit.services import create_record, update_record
+from prumo.contracts.consumption import get_reached_percent, notify_budget_reached
 from prumo.contracts.models import Contract, ContractStatus
-from prumo.contracts.notification_templates import BUDGET_REACHED
 from prumo.core.errors import RuleError
 from prumo.core.events import publish_event
 from prumo.core.locks import lock_key
 from prumo.core.models import Membership
-from prumo.core.roles import ADMIN_ONLY, Audience, Role
-from prumo.notifications.services import notify_roles
-
-ALERT_PERCENTS = (80, 100)
-
-
-@dataclass
-class Consumption:
-    minutes: int = 0
-    value: Decimal = Decimal(0)
+from prumo.core.roles import Audience, Role
 
 
 def validate_period(start_date: datetime.date, end_date: datetime.date | None) -> None:
@@ -42,25 +29,6 @@ def validate_unique_code(contract: Contract, code: str) -> None:
 
 def lock_contract(contract: Contract) -> None:
     contract.refresh_from_db(from_queryset=Contract.objects.select_for_update(no_key=True))
-
-
-def get_reached_percent(contract: Contract) -> int:
-    progress_percent = contract.progress_percent or 0
-    return max((percent for percent in ALERT_PERCENTS if percent <= progress_percent), default=0)
-
-
-def notify_budget_reached(contract: Contract) -> None:
-    """Raise `notified_percent` and notify the admins when a new threshold is reached."""
-    reached_percent = get_reached_percent(contract)
-    if reached_percent > contract.notified_percent:
-        contract.notified_percent = reached_percent
-        notify_roles(
-            tenant_id=contract.tenant_id,
-            roles=ADMIN_ONLY,
-            template=BUDGET_REACHED,
-            ref_id=contract.id,
-            params={"percent": reached_percent, "customer": contract.customer},
-        )
 
 
 def create_contract(*, actor: Membership, **values: Any) -> Contract:
@@ -102,23 +70,3 @@ def close_contract(*, actor: Membership, contract: Contract) -> Contract:
 def reopen_contract(*, actor: Membership, contract: Contract) -> Contract:
     values = {"status": ContractStatus.OPEN, "closed_on": None}
     return update_record(actor=actor, record=contract, values=values, action="reopened")
-
-
-def add_contract_consumption(*, tenant_id: UUID, consumptions: Mapping[UUID, Consumption]) -> None:
-    """Add approved work to each contract's totals. Reopened work is a negative consumption."""
-    contracts = list(
-        Contract.objects.filter(tenant_id=tenant_id, id__in=consumptions)
-        .order_by("id")
-        .select_for_update(no_key=True)
-    )
-    for contract in contracts:
-        contract.consumed_minutes += consumptions[contract.id].minutes
-        contract.consumed_value += consumptions[contract.id].value
-        notify_budget_reached(contract)
-    # An upsert on the primary key: `bulk_update` builds one CASE branch per row and column.
-    Contract.objects.bulk_create(
-        contracts,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["consumed_minutes", "consumed_value", "notified_percent"],
-    )

@@ -2,7 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from prumo.contracts.services import Consumption, add_contract_consumption
+from prumo.contracts.consumption import Consumption, add_contract_consumption
 from prumo.contracts.tests.factories import ContractFactory
 from prumo.core.tests.client import create_client
 from prumo.notifications.models import Notification

@@ -8,8 +8,8 @@ from django.db.models import F
 from django.utils.translation import gettext as _
 
 from prumo.audit.services import Change, log_changes
+from prumo.contracts.consumption import Consumption, add_contract_consumption
 from prumo.contracts.models import Contract
-from prumo.contracts.services import Consumption, add_contract_consumption
 from prumo.core.errors import ApiError, NotFoundError, PermissionDeniedError, RuleError
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryStatus, TimeEntry

@@ -4,7 +4,7 @@ from decimal import Decimal
 
 import factory
 
-from prumo.contracts.services import Consumption, add_contract_consumption
+from prumo.contracts.consumption import Consumption, add_contract_consumption
 from prumo.core.tenancy import tenant_transaction
 from prumo.core.tests.factories import MemberFactory, TenantRecordFactory, build_subfactory
 from prumo.timesheets.models import EntryKind, EntryStatus, TimeEntry
