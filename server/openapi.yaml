@@ -1509,8 +1509,8 @@ paths:
   /invoices/{id}/cancel:
     post:
       operationId: invoices_cancel_create
-      description: Cancels a draft or an unpaid invoice. Its entries become billable
-        again.
+      description: Cancels a draft or unpaid invoice. Its entries are billable again,
+        unless settled.
       parameters:
       - in: path
         name: id
@@ -10945,7 +10945,6 @@ components:
         category:
           type: string
           readOnly: true
-          maxLength: 200
         description:
           type: string
           readOnly: true

@@ -1,4 +1,4 @@
-import datetime
+from collections.abc import Callable
 from typing import Any
 
 from django.utils.translation import gettext as _
@@ -11,11 +11,7 @@ from prumo.core.events import publish_event
 from prumo.core.locks import lock_key
 from prumo.core.models import Membership
 from prumo.core.roles import Audience, Role
-
-
-def validate_period(start_date: datetime.date, end_date: datetime.date | None) -> None:
-    if end_date and end_date < start_date:
-        raise RuleError("invalid", _("The end date is before the start date."), field="end_date")
+from prumo.core.validation import validate_period
 
 
 def validate_unique_code(contract: Contract, code: str) -> None:
@@ -33,24 +29,40 @@ def lock_contract(contract: Contract) -> None:
 
 def create_contract(*, actor: Membership, **values: Any) -> Contract:
     contract = Contract(tenant_id=actor.tenant_id, **values)
-    validate_period(contract.start_date, contract.end_date)
+    validate_period(contract.start_date, contract.end_date, field="end_date")
     validate_unique_code(contract, contract.code)
     return create_record(actor=actor, record=contract)
 
 
-def update_contract(*, actor: Membership, contract: Contract, **values: Any) -> Contract:
+def reset_budget_alerts(contract: Contract) -> None:
+    """Re-arm the thresholds that a new budget no longer reaches, and notify a newly reached one."""
+    contract.notified_percent = min(contract.notified_percent, get_reached_percent(contract))
+    notify_budget_reached(contract)
+    contract.save(update_fields=["notified_percent"])
+
+
+def update_contract(
+    *,
+    actor: Membership,
+    contract: Contract,
+    on_piece_rate_change: Callable[[Membership, Contract], None],
+    **values: Any,
+) -> Contract:
+    """`on_piece_rate_change` is a parameter because time entries belong to a later app."""
     lock_contract(contract)
     validate_period(
-        values.get("start_date", contract.start_date), values.get("end_date", contract.end_date)
+        values.get("start_date", contract.start_date),
+        values.get("end_date", contract.end_date),
+        field="end_date",
     )
     validate_unique_code(contract, values.get("code", ""))
     previous_budgets = (contract.budget_hours, contract.budget_amount)
+    previous_piece_rate = contract.piece_rate
     update_record(actor=actor, record=contract, values=values)
-    if previous_budgets != (contract.budget_hours, contract.budget_amount):
-        # A raised budget re-arms the thresholds that are no longer reached.
-        contract.notified_percent = min(contract.notified_percent, get_reached_percent(contract))
-        notify_budget_reached(contract)
-        contract.save(update_fields=["notified_percent"])
+    if (contract.budget_hours, contract.budget_amount) != previous_budgets:
+        reset_budget_alerts(contract)
+    if contract.piece_rate != previous_piece_rate:
+        on_piece_rate_change(actor, contract)
     return contract
 
 

@@ -1,4 +1,3 @@
-from django.utils.translation import gettext as _
 from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins
@@ -18,17 +17,15 @@ from prumo.contracts.serializers import (
 from prumo.contracts.services import (
     close_contract,
     create_contract,
-    lock_contract,
     reopen_contract,
     update_contract,
 )
-from prumo.core.errors import RuleError
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
 from prumo.timesheets.services.repricing import (
     PieceRateScope,
+    apply_piece_rate,
     count_repriceable_entries,
-    reprice_pending_entries,
 )
 
 
@@ -60,16 +57,9 @@ class ContractViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVi
     def partial_update(self, request: Request, id: str) -> Response:
         contract = self.get_object()
         values = self.validate_body(ContractUpdateSerializer)
-        lock_contract(contract)
-        previous_piece_rate = contract.piece_rate
-        update_contract(actor=self.actor, contract=contract, **values)
-        if contract.piece_rate != previous_piece_rate:
-            scope = PieceRateScope(contract)
-            if contract.piece_rate:
-                reprice_pending_entries(actor=self.actor, scope=scope)
-            elif count_repriceable_entries(scope):
-                message = _("Pending piecework entries use this rate. Decide on them first.")
-                raise RuleError("piece_rate_in_use", message, field="piece_rate")
+        update_contract(
+            actor=self.actor, contract=contract, on_piece_rate_change=apply_piece_rate, **values
+        )
         return self.build_response(contract)
 
     @extend_schema(responses=PieceRatePreviewSerializer)

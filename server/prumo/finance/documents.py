@@ -45,12 +45,12 @@ class Document:
     footnote: str = ""
 
 
-def build_pdf_response(*, tenant: Tenant, document: Document, file_name: str) -> HttpResponse:
+def build_pdf_response(*, tenant: Tenant, document: Document) -> HttpResponse:
     # Importing ReportLab and parsing the fonts is slow, so it happens on first use.
     from prumo.finance.pdf import render_pdf
 
     return HttpResponse(
         render_pdf(tenant, document),
         content_type="application/pdf",
-        headers={"Content-Disposition": content_disposition_header(True, file_name)},
+        headers={"Content-Disposition": content_disposition_header(True, f"{document.title}.pdf")},
     )

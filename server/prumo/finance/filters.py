@@ -9,7 +9,7 @@ class TransactionFilter(filters.FilterSet):
     date_to = filters.DateFilter("date", "lte")
     type = filters.ChoiceFilter(choices=TransactionType.choices)
     paid = filters.BooleanFilter()
-    category = filters.CharFilter()
+    category = filters.CharFilter("category_name")
     contract_id = filters.UUIDFilter()
 
 

@@ -4,6 +4,7 @@ from django.db import models
 
 from prumo.contracts.models import Contract
 from prumo.core.entities import Entity
+from prumo.core.formatting import format_currency
 from prumo.core.limits import NAME_MAX_LENGTH
 from prumo.core.models import ClientRecord, TenantRecord
 
@@ -72,12 +73,16 @@ class TransactionType(models.TextChoices):
 
 
 class Transaction(ClientRecord):
-    """`date` is the day of payment, or the due date while `paid` is false."""
+    """`date` is the day of payment, or the due date while `paid` is false.
+
+    `category` is blank for an invoice's or a payout's transaction. Read `category_name`, which
+    `select_transactions` annotates.
+    """
 
     entity = Entity.TRANSACTION
 
     type = models.CharField(max_length=3, choices=TransactionType)
-    category = models.CharField(max_length=NAME_MAX_LENGTH)
+    category = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
     description = models.TextField(blank=True)
     amount = models.DecimalField(max_digits=14, decimal_places=2)
     date = models.DateField()
@@ -101,4 +106,4 @@ class Transaction(ClientRecord):
         ]
 
     def __str__(self) -> str:
-        return self.category
+        return self.category or format_currency(self.amount)

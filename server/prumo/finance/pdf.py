@@ -1,5 +1,6 @@
 """Lays out a `Document` with ReportLab."""
 
+import unicodedata
 from io import BytesIO
 from pathlib import Path
 from typing import Any
@@ -22,8 +23,12 @@ from prumo.core.models import Tenant
 from prumo.finance.documents import Document, DocumentTable
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
-registerFont(TTFont("Inter", FONT_DIRECTORY / "Inter-Regular.ttf"))
+REGULAR_FONT = TTFont("Inter", FONT_DIRECTORY / "Inter-Regular.ttf")
+registerFont(REGULAR_FONT)
 registerFont(TTFont("Inter-Bold", FONT_DIRECTORY / "Inter-Bold.ttf"))
+MISSING_GLYPH = "□"
+# Combining marks and format characters, such as the joiners inside an emoji.
+ZERO_WIDTH_CATEGORIES = ("Mn", "Cf")
 
 PAGE_WIDTH, PAGE_HEIGHT = A4
 MARGIN = 48
@@ -53,8 +58,15 @@ FLUSH_EDGES: list[Any] = [
 CENTERED_CELLS: list[Any] = [("VALIGN", (0, 0), (-1, -1), "MIDDLE")]
 
 
+def replace_missing_glyph(character: str) -> str:
+    if character.isspace() or ord(character) in REGULAR_FONT.face.charToGlyph:
+        return character
+    return "" if unicodedata.category(character) in ZERO_WIDTH_CATEGORIES else MISSING_GLYPH
+
+
 def build_text(text: str, style: ParagraphStyle = BODY, *, align_right: bool = False) -> Paragraph:
-    markup = escape(text).replace("\n", "<br/>")
+    printable_text = "".join(map(replace_missing_glyph, unicodedata.normalize("NFC", text)))
+    markup = escape(printable_text).replace("\n", "<br/>")
     return Paragraph(
         markup, ParagraphStyle("right", style, alignment=TA_RIGHT) if align_right else style
     )

@@ -93,9 +93,9 @@ def summarize_owed_work(
     payouts = select_payouts(actor).filter(status=PayoutStatus.UNPAID)
     if member:
         members, payouts = members.filter(id=member.id), payouts.filter(member=member)
-    members_by_id = {payable_member.id: payable_member for payable_member in members}
+    work_by_member = {payee.id: OwedWork(payee) for payee in members}
     entries_by_member = select_unpaid_entries(
-        tenant_id=actor.tenant_id, member_ids=list(members_by_id), **period
+        tenant_id=actor.tenant_id, member_ids=list(work_by_member), **period
     ).values("member_id")
 
     approved_totals = entries_by_member.filter(status=EntryStatus.APPROVED).annotate(
@@ -108,7 +108,6 @@ def summarize_owed_work(
     pending_totals = entries_by_member.filter(status=EntryStatus.PENDING).annotate(
         count=Count("*"), first_date=Min("date")
     )
-    work_by_member = {key: OwedWork(value) for key, value in members_by_id.items()}
     for totals in approved_totals:
         work = work_by_member[totals["member_id"]]
         work.amount, work.minutes = totals["amount"], totals["total_minutes"]

@@ -14,14 +14,13 @@ from prumo.core.fields import (
     ReferenceField,
     TotalField,
 )
-from prumo.core.pix import normalize_pix_key
 from prumo.core.serializers import (
     CreateSerializer,
     InputSerializer,
     ModelOutputSerializer,
     OutputSerializer,
 )
-from prumo.finance.serializers.periods import FinancePeriodSerializer
+from prumo.finance.serializers.shared import PeriodInputSerializer, PixKeyField
 from prumo.payouts.models import Payout, PayoutAdjustment, PayoutStatus, Settlement
 from prumo.timesheets.models import EntryKind, TimeEntry
 
@@ -48,7 +47,7 @@ class PayoutAdjustSerializer(InputSerializer):
     adjustments = AdjustmentListField()
 
 
-class PayoutBatchCreateSerializer(CreateSerializer, FinancePeriodSerializer):
+class PayoutBatchCreateSerializer(CreateSerializer, PeriodInputSerializer):
     pass
 
 
@@ -143,16 +142,8 @@ class PixPaymentSerializer(OutputSerializer):
 class PixKeyUpdateSerializer(InputSerializer):
     """An empty `key` removes the stored one."""
 
-    key = NameField(allow_blank=True)
+    key = PixKeyField(allow_blank=True)
     password = NameField(trim_whitespace=False)
-
-    def validate_key(self, key: str) -> str:
-        try:
-            return key and normalize_pix_key(key)
-        except ValueError as error:
-            raise serializers.ValidationError(
-                _("Enter a valid CPF, CNPJ, email, phone number with +55, or random key.")
-            ) from error
 
 
 class PixKeySerializer(OutputSerializer):

@@ -182,7 +182,7 @@ def export_cash_flow(actor: Membership, period: Period) -> Export:
             yield (
                 item.date,
                 types[item.type],
-                item.category,
+                item.category_name,
                 item.description,
                 item.contract and item.contract.customer,
                 item.invoice and item.invoice.number,

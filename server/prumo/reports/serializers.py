@@ -1,13 +1,13 @@
 from typing import Any
 
 from django.db import models
-from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from prumo.contracts.serializers import ContractSerializer
 from prumo.core.fields import DateField, EnumField, TotalField
 from prumo.core.periods import Period, get_month_period
 from prumo.core.serializers import InputSerializer, OutputSerializer
+from prumo.core.validation import validate_period
 from prumo.finance.models import TransactionType
 from prumo.finance.serializers.ledger import TransactionTotalsSerializer
 from prumo.timesheets.serializers import TimeEntrySerializer
@@ -31,8 +31,7 @@ class ReportQuerySerializer(InputSerializer):
         period = Period(
             attrs.get("date_from", month.date_from), attrs.get("date_to", month.date_to)
         )
-        if period.date_to < period.date_from:
-            raise serializers.ValidationError({"date_to": _("The period ends before it starts.")})
+        validate_period(period.date_from, period.date_to, field="date_to")
         return {"period": period, "format": attrs["format"]}
 
 
@@ -90,7 +89,7 @@ class TimeEntriesReportSerializer(PeriodSerializer):
 
 class CategoryCashSerializer(OutputSerializer):
     type = EnumField(TransactionType)
-    category = serializers.CharField()
+    category = serializers.CharField(source="name")
     transaction_count = serializers.IntegerField()
     paid_amount = TotalField()
     unpaid_amount = TotalField()

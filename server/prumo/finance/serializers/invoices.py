@@ -17,7 +17,7 @@ from prumo.core.serializers import (
     OutputSerializer,
 )
 from prumo.finance.models import Invoice, InvoiceStatus
-from prumo.finance.serializers.periods import FinancePeriodSerializer
+from prumo.finance.serializers.shared import PeriodInputSerializer
 
 
 class InvoiceUpdateSerializer(InputSerializer):
@@ -31,7 +31,7 @@ class InvoiceCreateSerializer(CreateSerializer, InvoiceUpdateSerializer):
     contract_id = ReferenceField(select_contracts, source="contract")
 
 
-class InvoiceFromWorkSerializer(InvoiceCreateSerializer, FinancePeriodSerializer):
+class InvoiceFromWorkSerializer(InvoiceCreateSerializer, PeriodInputSerializer):
     amount = AmountField(
         min_value=CENT, required=False, help_text="Defaults to the work's value plus the markup."
     )

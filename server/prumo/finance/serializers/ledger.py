@@ -14,7 +14,6 @@ from prumo.core.fields import (
     TotalField,
 )
 from prumo.core.formatting import CENT
-from prumo.core.pix import normalize_pix_key
 from prumo.core.serializers import (
     CreateSerializer,
     InputSerializer,
@@ -22,7 +21,7 @@ from prumo.core.serializers import (
     OutputSerializer,
 )
 from prumo.finance.models import FinanceSettings, Transaction, TransactionType
-from prumo.finance.serializers.periods import FinancePeriodSerializer
+from prumo.finance.serializers.shared import PeriodInputSerializer, PixKeyField
 
 BALANCE_MAX_DAYS = 366
 
@@ -45,6 +44,7 @@ class TransactionCreateSerializer(CreateSerializer, TransactionUpdateSerializer)
 
 class TransactionSerializer(ModelOutputSerializer[Transaction]):
     type = EnumField(TransactionType)
+    category = serializers.CharField(source="category_name")
     contract_id = serializers.UUIDField(allow_null=True)
     customer = serializers.CharField(source="contract.customer", allow_null=True)
     invoice_id = serializers.UUIDField(allow_null=True)
@@ -88,7 +88,7 @@ class TransactionCategoriesSerializer(OutputSerializer):
     categories = TransactionCategorySerializer(many=True)
 
 
-class BalanceQuerySerializer(FinancePeriodSerializer):
+class BalanceQuerySerializer(PeriodInputSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if (attrs["date_to"] - attrs["date_from"]).days >= BALANCE_MAX_DAYS:
             message = _("Choose a period of up to %(days)s days.") % {"days": BALANCE_MAX_DAYS}
@@ -114,16 +114,8 @@ class BalanceHistorySerializer(OutputSerializer):
 
 class FinanceSettingsUpdateSerializer(InputSerializer):
     opening_balance = AmountField(min_value=None)
-    pix_key = NameField(allow_blank=True)
+    pix_key = PixKeyField(allow_blank=True)
     pix_city = NameField(allow_blank=True)
-
-    def validate_pix_key(self, text: str) -> str:
-        try:
-            return text and normalize_pix_key(text)
-        except ValueError as error:
-            raise serializers.ValidationError(
-                _("Enter a CNPJ, a CPF, an email, a phone number with +55 or a random key.")
-            ) from error
 
 
 class FinanceSettingsSerializer(ModelOutputSerializer[FinanceSettings]):

@@ -13,14 +13,11 @@ from prumo.core.events import publish_event
 from prumo.core.locks import allocate_number, lock_members
 from prumo.core.models import Membership, Tenant
 from prumo.core.roles import ADMIN_ONLY, MANAGERS, Audience
+from prumo.core.validation import validate_not_future
+from prumo.finance.billing import apply_markup, select_billable_entries
 from prumo.finance.models import Invoice, InvoiceStatus
 from prumo.finance.notification_templates import INVOICE_OVERDUE
-from prumo.finance.selectors import (
-    ZERO,
-    apply_markup,
-    build_overdue_filter,
-    select_billable_entries,
-)
+from prumo.finance.selectors import ZERO, build_overdue_filter
 from prumo.finance.services.ledger import create_invoice_transaction, delete_linked_transaction
 from prumo.notifications.services import notify_roles
 from prumo.timesheets.models import TimeEntry
@@ -155,9 +152,7 @@ def pay_invoice(
         validate_repeated_payment(invoice, paid_on, amount_received)
         return invoice
     validate_open(invoice)
-    today = actor.tenant.get_today()
-    if paid_on and paid_on > today:
-        raise RuleError("invalid", _("The payment date is in the future."), field="paid_on")
+    validate_not_future(paid_on, tenant=actor.tenant, field="paid_on")
     if amount_received and amount_received > invoice.amount:
         raise RuleError(
             "invalid", _("This is more than the invoice's amount."), field="amount_received"
@@ -166,7 +161,7 @@ def pay_invoice(
         actor=actor,
         invoice=invoice,
         amount=amount_received or invoice.amount,
-        date=paid_on or today,
+        date=paid_on or actor.tenant.get_today(),
     )
     return change_status(actor, invoice, InvoiceStatus.PAID, "paid")
 

@@ -24,10 +24,6 @@ from prumo.core.errors import RuleError
 from prumo.core.models import Membership
 from prumo.finance.models import Invoice, Transaction, TransactionType
 
-# Stored untranslated, so that admins who use different languages share one category.
-INVOICE_CATEGORY = "Faturamento"
-PAYOUT_CATEGORY = "Mão de obra"
-
 
 def lock_manual_transaction(transaction: Transaction) -> None:
     transaction.refresh_from_db(from_queryset=Transaction.objects.select_for_update())
@@ -68,7 +64,6 @@ def create_invoice_transaction(
     return create_transaction(
         actor=actor,
         type=TransactionType.IN,
-        category=INVOICE_CATEGORY,
         amount=amount,
         date=date,
         contract_id=invoice.contract_id,
@@ -84,7 +79,6 @@ def create_payout_transactions(
         Transaction(
             tenant_id=actor.tenant_id,
             type=TransactionType.OUT,
-            category=PAYOUT_CATEGORY,
             amount=amount,
             date=date,
             paid=False,

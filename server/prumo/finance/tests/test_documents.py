@@ -71,6 +71,10 @@ def test_markup_in_user_text_stays_text():
     assert build_text(text).getPlainText() == text
 
 
+def test_character_that_the_font_lacks_prints_as_a_box():
+    assert build_text("Łukasz 山田 🔧").getPlainText() == "Łukasz □□ □"
+
+
 @pytest.mark.parametrize(
     "text",
     ["Łukasz Дмитрий 山田 🔧", "W" * 200, "Linha\n" * 30],

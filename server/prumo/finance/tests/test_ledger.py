@@ -72,6 +72,33 @@ def test_payout_transaction_shows_the_current_name_of_its_payee(admin, provider)
     assert "Diego" not in response.content.decode()
 
 
+@pytest.mark.parametrize(("language", "expected_name"), [("en", "Labor"), ("pt-BR", "Mão de obra")])
+def test_linked_transaction_has_its_category_in_the_language_of_the_reader(
+    admin, language, expected_name
+):
+    transaction = create_payout_transaction(admin)
+
+    body = create_client(admin, language).get(f"/transactions/{transaction.id}").json()
+
+    assert body["category"] == expected_name
+
+
+def test_category_filter_matches_a_linked_transaction(admin):
+    transaction = create_payout_transaction(admin)
+
+    rows = create_client(admin).get("/transactions", {"category": "Labor"}).json()["results"]
+
+    assert [row["id"] for row in rows] == [str(transaction.id)]
+
+
+def test_cash_flow_report_names_the_category_of_a_linked_transaction(admin):
+    create_payout_transaction(admin)
+
+    report = create_client(admin).get("/reports/cash-flow", {"date_from": "2026-03-01"}).json()
+
+    assert [row["category"] for row in report["rows"]] == ["Labor"]
+
+
 @pytest.mark.parametrize(
     "query",
     [{"type": "out"}, {"paid": "false"}, {"category": "Material"}, {"date_from": "2026-03-05"}],
@@ -129,21 +156,3 @@ def test_delete_removes_a_manual_transaction(admin):
     create_client(admin).delete(f"/transactions/{transaction.id}")
 
     assert not Transaction.objects.exists()
-
-
-def test_settings_store_the_normalized_pix_key(admin):
-    body = {"pix_key": "12.ABC.345/01DE-35", "pix_city": "São Paulo"}
-
-    response = create_client(admin).patch("/finance/settings", body)
-
-    assert response.json()["pix_key"] == "12ABC34501DE35"
-
-
-@pytest.mark.parametrize(
-    ("body", "expected_field"),
-    [({"pix_key": "123", "pix_city": "Recife"}, "pix_key"), ({"pix_key": "a@b.com"}, "pix_city")],
-)
-def test_settings_reject_incomplete_pix_details(admin, body, expected_field):
-    response = create_client(admin).patch("/finance/settings", body)
-
-    assert list(response.json()["fields"]) == [expected_field]

@@ -9,13 +9,12 @@ from prumo.contracts.models import Contract
 from prumo.contracts.selectors import select_contracts
 from prumo.core.roles import ADMIN_ONLY
 from prumo.core.viewsets import TenantViewSet
+from prumo.finance.billing import calculate_billable_work, calculate_contract_finance
 from prumo.finance.documents import PDF_RESPONSES, build_pdf_response
 from prumo.finance.filters import InvoiceFilter
 from prumo.finance.invoice_document import build_invoice_document, build_invoice_pix_payload
 from prumo.finance.models import Invoice
 from prumo.finance.selectors import (
-    calculate_billable_work,
-    calculate_contract_finance,
     calculate_invoice_totals,
     select_detailed_invoices,
 )
@@ -30,7 +29,7 @@ from prumo.finance.serializers.invoices import (
     InvoiceTotalsSerializer,
     InvoiceUpdateSerializer,
 )
-from prumo.finance.serializers.periods import FinancePeriodSerializer
+from prumo.finance.serializers.shared import PeriodInputSerializer
 from prumo.finance.services.invoices import (
     cancel_invoice,
     create_invoice,
@@ -96,7 +95,7 @@ class InvoiceViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVie
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])
     def cancel(self, request: Request, id: str) -> Response:
-        """Cancels a draft or an unpaid invoice. Its entries become billable again."""
+        """Cancels a draft or unpaid invoice. Its entries are billable again, unless settled."""
         return self.build_response(cancel_invoice(actor=self.actor, invoice=self.get_object()))
 
     @extend_schema(responses=InvoiceTotalsSerializer)
@@ -114,9 +113,7 @@ class InvoiceViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantVie
     @action(detail=True)
     def pdf(self, request: Request, id: str) -> HttpResponse:
         document = build_invoice_document(self.get_object())
-        return build_pdf_response(
-            tenant=self.actor.tenant, document=document, file_name=f"{document.title}.pdf"
-        )
+        return build_pdf_response(tenant=self.actor.tenant, document=document)
 
 
 class ContractFinanceViewSet(TenantViewSet[Contract]):
@@ -130,10 +127,10 @@ class ContractFinanceViewSet(TenantViewSet[Contract]):
         figures = calculate_contract_finance(self.actor, self.get_object())
         return Response(ContractFinanceSerializer(figures).data)
 
-    @extend_schema(parameters=[FinancePeriodSerializer], responses=BillableWorkSerializer)
+    @extend_schema(parameters=[PeriodInputSerializer], responses=BillableWorkSerializer)
     @action(detail=True, url_path="billable-work")
     def billable_work(self, request: Request, id: str) -> Response:
         contract = self.get_object()
-        period = self.validate_query(FinancePeriodSerializer)
+        period = self.validate_query(PeriodInputSerializer)
         work = calculate_billable_work(contract=contract, **period)
         return Response(BillableWorkSerializer(work).data)

@@ -1,4 +1,4 @@
-"""Gathers approved, unpaid entries into payouts."""
+"""Creates payouts from approved, unpaid entries."""
 
 import datetime
 from collections.abc import Sequence
@@ -43,7 +43,7 @@ def store_adjustments(payout: Payout, adjustments: Sequence[AdjustmentValues]) -
     )
 
 
-def gather_payouts(
+def build_payouts(
     *,
     tenant_id: UUID,
     members: dict[UUID, Membership],
@@ -102,7 +102,7 @@ def create_payout(
     if members[member.id].paid_through_payroll:
         message = _("This person is paid through payroll.")
         raise RuleError("paid_through_payroll", message, field="member_id")
-    [payout], entry_ids = gather_payouts(
+    [payout], entry_ids = build_payouts(
         tenant_id=actor.tenant_id, members=members, date_from=date_from, date_to=date_to
     )
     payout.client_id = client_id
@@ -125,14 +125,14 @@ def create_payout_batch(
     """
     member_ids = select_payable_members(actor).values_list("id", flat=True)
     members = lock_members(tenant_id=actor.tenant_id, member_ids=list(member_ids))
-    client_ids = {key: uuid5(client_id, str(key)) for key in members} if client_id else {}
+    client_ids = {id_: uuid5(client_id, str(id_)) for id_ in members} if client_id else {}
     stored_payouts = Payout.objects.filter(
         tenant_id=actor.tenant_id, client_id__in=client_ids.values()
     )
     if stored_payouts:
         return list(stored_payouts), False
 
-    payouts, entry_ids = gather_payouts(
+    payouts, entry_ids = build_payouts(
         tenant_id=actor.tenant_id, members=members, date_from=date_from, date_to=date_to
     )
     for payout in payouts:

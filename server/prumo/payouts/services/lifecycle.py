@@ -10,6 +10,7 @@ from prumo.audit.services import Change, log_changes, update_record
 from prumo.core.errors import RuleError
 from prumo.core.locks import lock_members
 from prumo.core.models import Membership
+from prumo.core.validation import validate_not_future
 from prumo.finance.services.ledger import (
     change_linked_amount,
     delete_linked_transaction,
@@ -34,11 +35,11 @@ def lock_payout(payout: Payout) -> None:
     payout.refresh_from_db()
 
 
-def require_unpaid(payout: Payout) -> None:
+def validate_unpaid(payout: Payout) -> None:
     if payout.status == PayoutStatus.PAID:
         raise RuleError("payout_paid", _("This payout is paid. Undo the payment first."))
     if payout.status == PayoutStatus.CANCELLED:
-        raise RuleError("payout_cancelled", _("This payout was cancelled."))
+        raise RuleError("payout_cancelled", _("This payout was canceled."))
 
 
 def notify_payee(*, actor: Membership, payout: Payout, template: NotificationTemplate) -> None:
@@ -54,7 +55,7 @@ def adjust_payout(
 ) -> Payout:
     """Replace every adjustment of an unpaid payout."""
     lock_payout(payout)
-    require_unpaid(payout)
+    validate_unpaid(payout)
     previous_amount = payout.amount
     payout.amount = calculate_payout_amount(payout.work_amount, adjustments)
     payout.save(update_fields=["amount"])
@@ -73,12 +74,9 @@ def pay_payout(
     lock_payout(payout)
     if payout.status == PayoutStatus.PAID:
         return payout
-    require_unpaid(payout)
-    today = actor.tenant.get_today()
-    paid_on = paid_on or today
-    if paid_on > today:
-        raise RuleError("invalid", _("This date is in the future."), field="paid_on")
-
+    validate_unpaid(payout)
+    validate_not_future(paid_on, tenant=actor.tenant, field="paid_on")
+    paid_on = paid_on or actor.tenant.get_today()
     values = {
         "status": PayoutStatus.PAID,
         "paid_on": paid_on,
@@ -104,11 +102,11 @@ def undo_payout_payment(*, actor: Membership, payout: Payout) -> Payout:
 
 
 def cancel_payout(*, actor: Membership, payout: Payout) -> Payout:
-    """Remove the payout's transaction, and make its entries owed again."""
+    """Remove the payout's transaction, and release its entries. Settled ones stay settled."""
     lock_payout(payout)
     if payout.status == PayoutStatus.CANCELLED:
         return payout
-    require_unpaid(payout)
+    validate_unpaid(payout)
     values = {"status": PayoutStatus.CANCELLED}
     update_record(actor=actor, record=payout, values=values, action="cancelled")
     delete_linked_transaction(actor=actor, transaction=payout.transaction)

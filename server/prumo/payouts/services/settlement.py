@@ -3,15 +3,14 @@
 import datetime
 
 from django.db.models import QuerySet
-from django.utils.translation import gettext as _
 
 from prumo.audit.services import Change, log_changes, take_snapshot
 from prumo.core.entities import Entity
-from prumo.core.errors import RuleError
 from prumo.core.events import publish_event
 from prumo.core.locks import lock_members
 from prumo.core.models import Membership
 from prumo.core.roles import ALL_ROLES, Audience
+from prumo.core.validation import validate_not_future
 from prumo.payouts.models import Settlement
 from prumo.payouts.selectors import get_settlement
 from prumo.payouts.services.entries import update_entries
@@ -38,22 +37,24 @@ def move_settled_date(
 def settle_work(
     *, actor: Membership, paid_through: datetime.date | None, billed_through: datetime.date | None
 ) -> Settlement:
-    """Mark entries of any status. Calling it again also marks those that were added since."""
-    for field, date in {"paid_through": paid_through, "billed_through": billed_through}.items():
-        if date and date > actor.tenant.get_today():
-            raise RuleError("invalid", _("This date is in the future."), field=field)
+    """Mark entries of any status. Calling it again also marks those that were added since.
+
+    Entries in a payout or an invoice are marked too, so that canceling it leaves them settled.
+    """
+    validate_not_future(paid_through, tenant=actor.tenant, field="paid_through")
+    validate_not_future(billed_through, tenant=actor.tenant, field="billed_through")
     member_ids = Membership.objects.filter(tenant_id=actor.tenant_id).values_list("id", flat=True)
     lock_members(tenant_id=actor.tenant_id, member_ids=list(member_ids))
     settlement = get_settlement(actor)
     entries = TimeEntry.objects.filter(tenant_id=actor.tenant_id)
     move_settled_date(
-        entries.filter(payout=None),
+        entries,
         flag_name="paid_externally",
         previous_date=settlement.paid_through,
         new_date=paid_through,
     )
     move_settled_date(
-        entries.filter(invoice=None),
+        entries,
         flag_name="billed_externally",
         previous_date=settlement.billed_through,
         new_date=billed_through,

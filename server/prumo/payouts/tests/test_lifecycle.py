@@ -8,8 +8,8 @@ from prumo.core.tests.client import count_queries, create_client, run_concurrent
 from prumo.finance.models import Transaction
 from prumo.notifications.models import Notification
 from prumo.notifications.registry import render_notification
-from prumo.payouts.documents import build_payout_document
 from prumo.payouts.models import Payout
+from prumo.payouts.payout_document import build_payout_document
 from prumo.payouts.tests.factories import PayoutFactory
 from prumo.payouts.tests.support import create_payout_path, get_owed
 

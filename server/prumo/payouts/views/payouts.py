@@ -9,9 +9,9 @@ from prumo.core.pagination import KeysetPagination
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
 from prumo.finance.documents import PDF_RESPONSES, build_pdf_response
-from prumo.payouts.documents import build_payout_document
 from prumo.payouts.filters import PayoutFilter
 from prumo.payouts.models import Payout
+from prumo.payouts.payout_document import build_payout_document
 from prumo.payouts.selectors import (
     build_pix_payment,
     select_payouts,
@@ -101,12 +101,8 @@ class PayoutViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantView
     @extend_schema(responses=PDF_RESPONSES)
     @action(detail=True)
     def pdf(self, request: Request, id: str) -> HttpResponse:
-        payout = self.get_object()
-        return build_pdf_response(
-            tenant=self.actor.tenant,
-            document=build_payout_document(payout),
-            file_name=f"repasse-{payout.date_to}.pdf",
-        )
+        document = build_payout_document(self.get_object())
+        return build_pdf_response(tenant=self.actor.tenant, document=document)
 
     @extend_schema(request=PayoutAdjustSerializer)
     @action(detail=True, methods=["post"])

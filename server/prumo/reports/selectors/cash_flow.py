@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import Count, QuerySet, Sum
+from django.db.models import Count, F, QuerySet, Sum
 
 from prumo.core.models import Membership
 from prumo.core.periods import Period
@@ -55,14 +55,14 @@ def list_cash_by_bucket(transactions: QuerySet[Transaction], period: Period) -> 
 
 def calculate_cash_flow(actor: Membership, period: Period) -> CashFlow:
     transactions = select_report_transactions(actor, period)
-    categories = transactions.values("type", "category").annotate(
+    categories = transactions.values("type", name=F("category_name")).annotate(
         transaction_count=Count("*"),
         paid_amount=sum_amounts(paid=True),
         unpaid_amount=sum_amounts(paid=False),
     )
     return CashFlow(
         period=period,
-        rows=list(categories.order_by("type", "-paid_amount", "category")),
+        rows=list(categories.order_by("type", "-paid_amount", "name")),
         series=list_cash_by_bucket(transactions, period),
         totals=calculate_totals(transactions),
         closing_balance=calculate_balance(actor, period.date_to),

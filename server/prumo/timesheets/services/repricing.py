@@ -4,12 +4,12 @@ import datetime
 from dataclasses import dataclass
 
 from django.db.models import QuerySet
+from django.utils.translation import gettext as _
 
 from prumo.accounts.selectors import get_rate_histories
 from prumo.audit.services import build_change, log_changes, take_snapshot
 from prumo.contracts.models import Contract
-from prumo.contracts.services import lock_contract
-from prumo.core.locks import lock_member
+from prumo.core.errors import RuleError
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryKind, EntryStatus, TimeEntry
 from prumo.timesheets.periods import load_neighbor_index
@@ -22,9 +22,6 @@ class MemberRateScope:
 
     member: Membership
     effective_from: datetime.date
-
-    def lock_owner(self) -> None:
-        lock_member(self.member)
 
     def select_entries(self) -> QuerySet[TimeEntry]:
         entries = TimeEntry.objects.filter(
@@ -42,9 +39,6 @@ class MemberRateScope:
 class PieceRateScope:
     contract: Contract
 
-    def lock_owner(self) -> None:
-        lock_contract(self.contract)
-
     def select_entries(self) -> QuerySet[TimeEntry]:
         return TimeEntry.objects.filter(
             tenant_id=self.contract.tenant_id,
@@ -60,8 +54,10 @@ def count_repriceable_entries(scope: MemberRateScope | PieceRateScope) -> int:
 
 
 def reprice_pending_entries(*, actor: Membership, scope: MemberRateScope | PieceRateScope) -> int:
-    """Price the entries in `scope` with the stored rates, and return how many changed."""
-    scope.lock_owner()
+    """Price the entries in `scope` with the stored rates, and return how many changed.
+
+    The caller holds the lock of the scope's member or contract.
+    """
     entries = list(
         scope.select_entries()
         .select_related("contract")
@@ -92,3 +88,13 @@ def reprice_pending_entries(*, actor: Membership, scope: MemberRateScope | Piece
     )
     log_changes(actor=actor, action=EntryAction.REPRICED, changes=changes)
     return len(changes)
+
+
+def apply_piece_rate(actor: Membership, contract: Contract) -> None:
+    """Re-price the pending piecework of `contract`, or refuse to remove a rate that it uses."""
+    scope = PieceRateScope(contract)
+    if contract.piece_rate:
+        reprice_pending_entries(actor=actor, scope=scope)
+    elif count_repriceable_entries(scope):
+        message = _("Pending piecework entries use this rate. Approve or reject them first.")
+        raise RuleError("piece_rate_in_use", message, field="piece_rate")

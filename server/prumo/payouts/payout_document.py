@@ -16,7 +16,7 @@ from prumo.timesheets.models import EntryKind, TimeEntry
 def describe_status(payout: Payout) -> str:
     if payout.paid_on:
         return _("Paid on %(date)s") % {"date": format_full_date(payout.paid_on)}
-    return _("Cancelled payout") if payout.status == PayoutStatus.CANCELLED else _("To be paid")
+    return _("Canceled payout") if payout.status == PayoutStatus.CANCELLED else _("To be paid")
 
 
 def describe_pricing(entry: TimeEntry) -> str:
