@@ -97,7 +97,7 @@ export function Picker({
         selectedIds={[value]}
         noneLabel={variant === 'chip' ? t('common.all') : optionalLabel}
         fallback={query && query.data === undefined && <QueryFallback query={query} />}
-        footer={renderFooter?.(close)}
+        footer={renderFooter?.(closeSheet)}
         onSelect={handleSelect}
         onClose={closeSheet}
       />
