@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, findText, openTab, pressButton } from './support/actions';
+import { fillField, findText, openScreen, openTab, pressButton } from './support/actions';
 import { callApi, getDate } from './support/api';
 import { expect, test, type Company } from './support/fixtures';
 
@@ -66,4 +66,23 @@ test('a refused start stays on the order until it is discarded', async ({ compan
   await page.getByRole('dialog').getByRole('button', { name: 'Descartar' }).click();
 
   await expect(findText(page, 'Esta ordem foi cancelada.')).toBeHidden();
+});
+
+test('the future shifts of a completed order are removed from its menu', async ({
+  company,
+  openApp,
+}) => {
+  const orderPath = await createScheduledOrder(company);
+  await callApi(company.staff, 'POST', `${orderPath}/start`);
+  const { order_id } = await callApi(company.staff, 'POST', `${orderPath}/complete`);
+  const page = await openApp(company.staff);
+  await openScreen(page, 'OrderDetail', { id: order_id });
+
+  await findText(page, '0h 00').waitFor();
+  await pressButton(page, 'Mais ações');
+  await pressButton(page, 'Remover o turno futuro');
+  await pressButton(page, 'Remover');
+
+  await expect(findText(page, 'Turnos futuros removidos')).toBeVisible();
+  expect((await callApi(company.staff, 'GET', '/shifts')).results).toEqual([]);
 });

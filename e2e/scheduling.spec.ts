@@ -71,6 +71,32 @@ test('dragging a shift to a free column reassigns it', async ({ company, openApp
   await expect(findButton(page, 'Ana Lima · Escola Sol · 10:00–12:00')).toBeVisible();
 });
 
+test('dragging a shift away from the location of its order asks first', async ({
+  company,
+  openApp,
+}) => {
+  const { staff } = company;
+  const shift = await bookShift(company, { name: 'Escola Sol', start: '09:00', end: '11:00' });
+  const order = await callApi(staff, 'POST', '/service-orders', {
+    customer: 'Colégio Sol',
+    location_id: shift.location_id,
+  });
+  await callApi(staff, 'PATCH', `/shifts/${shift.id}`, { order_id: order.id });
+  await callApi(staff, 'POST', '/locations', { name: 'Torre Sul', address: 'Rua 2' });
+  const page = await openApp(staff);
+  await openTab(page, 'Agenda');
+  await pressButton(page, 'Por técnico');
+
+  const { x } = await getCenter(findText(page, 'Torre Sul'));
+  const { y } = await liftShift(page, 'Escola Sol');
+  await page.mouse.move(x, y, { steps: 4 });
+  await page.mouse.up();
+  await expect(findText(page, 'A OS 1 é em outro local')).toBeVisible();
+  await pressButton(page, 'Mover turno');
+
+  await expect(findButton(page, 'Diego Souza · Torre Sul · 09:00–11:00')).toBeVisible();
+});
+
 test('tapping a free slot books a shift at a new location', async ({ company, openApp }) => {
   const page = await openApp(company.staff);
   await openTab(page, 'Agenda');

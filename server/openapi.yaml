@@ -931,10 +931,8 @@ paths:
           type: integer
           minimum: 1
           maximum: 200
-      - name: search
-        required: false
-        in: query
-        description: A search term.
+      - in: query
+        name: search
         schema:
           type: string
       - in: query
@@ -3980,8 +3978,8 @@ paths:
   /shifts/availability:
     get:
       operationId: shifts_availability_retrieve
-      description: List the active members, each with the shift that occupies them
-        in the interval.
+      description: List each busy member's first shift in the interval. The other
+        members are free.
       parameters:
       - in: query
         name: ends_at
@@ -4009,7 +4007,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AvailabilityList'
+                $ref: '#/components/schemas/Availability'
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -5879,38 +5877,13 @@ components:
       type: object
       description: A response body built from any object or mapping.
       properties:
-        member_id:
-          type: string
-          format: uuid
-          readOnly: true
-        name:
-          type: string
-          readOnly: true
-        role:
-          allOf:
-          - $ref: '#/components/schemas/Role'
-          readOnly: true
-        conflict:
-          allOf:
-          - $ref: '#/components/schemas/Shift'
-          readOnly: true
-          nullable: true
-      required:
-      - conflict
-      - member_id
-      - name
-      - role
-    AvailabilityList:
-      type: object
-      description: A response body built from any object or mapping.
-      properties:
-        members:
+        conflicts:
           type: array
           items:
-            $ref: '#/components/schemas/Availability'
+            $ref: '#/components/schemas/ShiftConflict'
           readOnly: true
       required:
-      - members
+      - conflicts
     BalanceDay:
       type: object
       description: A response body built from any object or mapping.
@@ -9744,6 +9717,32 @@ components:
       - series_id
       - start
       - starts_at
+    ShiftConflict:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+        member_name:
+          type: string
+          readOnly: true
+        location_name:
+          type: string
+          readOnly: true
+        start:
+          type: string
+          readOnly: true
+        end:
+          type: string
+          readOnly: true
+      required:
+      - end
+      - location_name
+      - member_id
+      - member_name
+      - start
     ShiftCreateRequest:
       type: object
       description: '`location_id` defaults to the order''s location.'

@@ -76,3 +76,8 @@ export function isShiftStartable(shift: Shift, now: number, today: string): bool
 export function isShiftInPeriod(shift: Shift, { date_from, date_to }: Period): boolean {
   return shift.date <= date_to && getMinuteRange(shift, date_from).endMinute > 0;
 }
+
+/** False for a shift without an order, or whose order has no location. */
+export function isAwayFromOrder({ order, location_id }: Pick<Shift, 'order' | 'location_id'>) {
+  return !!order?.location_id && order.location_id !== location_id;
+}

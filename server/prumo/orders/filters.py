@@ -4,12 +4,14 @@ from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
 from prumo.core.limits import NAME_MAX_LENGTH
-from prumo.orders.models import OrderStatus, ServiceOrder
+from prumo.orders.models import CustomerRequest, OrderStatus, ServiceOrder
+from prumo.orders.search import build_search_condition
 from prumo.orders.selectors import IS_OPEN, IS_UNASSIGNED
 
 ORDER_NUMBER_PATTERN = re.compile(r"(?:os|so|#)?\s*(\d{1,9})", re.IGNORECASE)
 
 Orders = QuerySet[ServiceOrder]
+Requests = QuerySet[CustomerRequest]
 
 
 class OrderFilter(filters.FilterSet):
@@ -32,7 +34,18 @@ class OrderFilter(filters.FilterSet):
         return orders.filter(IS_UNASSIGNED if value else ~IS_UNASSIGNED)
 
     def filter_search(self, orders: Orders, name: str, value: str) -> Orders:
-        condition = Q(customer__unaccent__icontains=value)
+        condition = build_search_condition(value)
         if match := ORDER_NUMBER_PATTERN.fullmatch(value):
             condition |= Q(number=int(match[1]))
         return orders.filter(condition)
+
+
+class CustomerRequestFilter(filters.FilterSet):
+    search = filters.CharFilter(method="filter_search", max_length=NAME_MAX_LENGTH)
+
+    class Meta:
+        model = CustomerRequest
+        fields = ("status",)
+
+    def filter_search(self, requests: Requests, name: str, value: str) -> Requests:
+        return requests.filter(build_search_condition(value))

@@ -1,4 +1,5 @@
 from django.db import models
+from django.db.models.functions import Concat
 from django.utils import timezone
 
 from prumo.contracts.models import Contract
@@ -7,6 +8,7 @@ from prumo.core.limits import NAME_MAX_LENGTH
 from prumo.core.models import ClientRecord, Membership, TenantRecord
 from prumo.core.roles import MANAGERS, Audience
 from prumo.locations.models import Location
+from prumo.orders.search import build_search_field
 
 
 class OrderStatus(models.TextChoices):
@@ -22,6 +24,7 @@ OPEN_ORDER_STATUSES = (OrderStatus.NEW, OrderStatus.SCHEDULED, OrderStatus.IN_PR
 
 class ServiceOrder(ClientRecord):
     entity = Entity.SERVICE_ORDER
+    audit_excluded_fields = ("search_text",)
 
     number = models.PositiveIntegerField()
     customer = models.CharField(max_length=NAME_MAX_LENGTH)
@@ -32,6 +35,7 @@ class ServiceOrder(ClientRecord):
     status = models.CharField(max_length=12, choices=OrderStatus, default=OrderStatus.NEW)
     created_by = models.ForeignKey(Membership, models.PROTECT, related_name="+")
     updated_at = models.DateTimeField(default=timezone.now)
+    search_text = build_search_field(models.F("customer"))
 
     class Meta:
         constraints = [
@@ -61,6 +65,7 @@ class ServiceOrder(ClientRecord):
 class OrderAssignment(TenantRecord):
     order = models.ForeignKey(ServiceOrder, models.CASCADE, related_name="assignments")
     member = models.ForeignKey(Membership, models.PROTECT, related_name="+")
+    added_by_shift = models.BooleanField(default=False)
 
     class Meta:
         constraints = [
@@ -102,6 +107,7 @@ class RequestStatus(models.TextChoices):
 
 class CustomerRequest(ClientRecord):
     entity = Entity.CUSTOMER_REQUEST
+    audit_excluded_fields = ("search_text",)
 
     customer = models.CharField(max_length=NAME_MAX_LENGTH)
     contact = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
@@ -109,6 +115,7 @@ class CustomerRequest(ClientRecord):
     status = models.CharField(max_length=10, choices=RequestStatus, default=RequestStatus.NEW)
     close_reason = models.TextField(blank=True)
     order = models.OneToOneField(ServiceOrder, models.PROTECT, null=True, related_name="request")
+    search_text = build_search_field(Concat("customer", models.Value(" "), "contact"))
 
     class Meta(ClientRecord.Meta):
         indexes = [

@@ -28,7 +28,7 @@ def render_order_status_changed(notification: Notification) -> NotificationText:
         OrderStatus.SCHEDULED: _("Order %(number)s was scheduled"),
         OrderStatus.IN_PROGRESS: _("Order %(number)s was started"),
         OrderStatus.DONE: _("Order %(number)s was completed"),
-        OrderStatus.CANCELLED: _("Order %(number)s was cancelled"),
+        OrderStatus.CANCELLED: _("Order %(number)s was canceled"),
     }
     return build_order_text(titles[notification.params["status"]], notification)
 

@@ -1,5 +1,5 @@
 import datetime
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -12,6 +12,15 @@ from prumo.accounts.selectors import select_members
 from prumo.core.models import Membership
 from prumo.scheduling.intervals import Interval, get_period_interval
 from prumo.scheduling.models import MAX_SHIFT_DURATION, Shift, ShiftGrouping
+
+DISPLAYED_FIELDS = (
+    "starts_at",
+    "ends_at",
+    "series_id",
+    "member__name",
+    *(f"location__{name}" for name in ("name", "address", "lat", "lng", "archived")),
+    *(f"order__{name}" for name in ("number", "customer", "description", "contract", "location")),
+)
 
 
 @dataclass(frozen=True)
@@ -28,6 +37,11 @@ def select_shifts(actor: Membership) -> QuerySet[Shift]:
     return shifts if actor.is_manager else shifts.filter(member=actor)
 
 
+def select_labeled_shifts(actor: Membership) -> QuerySet[Shift]:
+    """For display: loads only the columns that a shift's response holds."""
+    return select_shifts(actor).only(*DISPLAYED_FIELDS)
+
+
 def filter_ending_after(shifts: QuerySet[Shift], instant: datetime.datetime) -> QuerySet[Shift]:
     return shifts.filter(starts_at__gt=instant - MAX_SHIFT_DURATION, ends_at__gt=instant)
 
@@ -36,16 +50,32 @@ def filter_overlapping(shifts: QuerySet[Shift], interval: Interval) -> QuerySet[
     return filter_ending_after(shifts, interval.starts_at).filter(starts_at__lt=interval.ends_at)
 
 
-def list_availability(
-    actor: Membership, interval: Interval, *, ignored_shift_id: UUID | None = None
-) -> list[Availability]:
+def list_availability(actor: Membership, interval: Interval) -> list[Availability]:
     """List the active members that `actor` may see, by name."""
-    shifts = filter_overlapping(select_shifts(actor), interval)
-    if ignored_shift_id:
-        shifts = shifts.exclude(id=ignored_shift_id)
+    shifts = filter_overlapping(select_labeled_shifts(actor), interval)
     first_shifts = {shift.member_id: shift for shift in shifts.reverse()}
     members = select_members(actor).filter(active=True)
     return [Availability(member, first_shifts.get(member.id)) for member in members]
+
+
+def list_conflicts(
+    actor: Membership, interval: Interval, *, ignored_shift_id: UUID | None = None
+) -> list[Mapping[str, Any]]:
+    """List the first shift of each member that has one in `interval`."""
+    shifts = filter_overlapping(select_shifts(actor), interval)
+    if ignored_shift_id:
+        shifts = shifts.exclude(id=ignored_shift_id)
+    return list(
+        shifts.order_by("member_id", "starts_at")
+        .distinct("member_id")
+        .values(
+            "member_id",
+            "starts_at",
+            "ends_at",
+            member_name=F("member__name"),
+            location_name=F("location__name"),
+        )
+    )
 
 
 def list_booked_shifts(

@@ -7,9 +7,9 @@ from rest_framework import serializers
 
 from prumo.accounts.selectors import select_members
 from prumo.core.fields import DateField, EnumField, InstantField, ReferenceField
-from prumo.core.roles import Role
 from prumo.core.serializers import (
     CreateSerializer,
+    Field,
     InputSerializer,
     ModelOutputSerializer,
     OutputSerializer,
@@ -85,6 +85,18 @@ class ShiftTotalsQuerySerializer(InputSerializer):
         return attrs
 
 
+def get_zone(field: Field) -> ZoneInfo:
+    zone: ZoneInfo = field.context["actor"].tenant.zone_info
+    return zone
+
+
+class LocalTimeField(serializers.CharField):
+    """An instant as `HH:MM` in the tenant's zone."""
+
+    def to_representation(self, value: Any) -> str:
+        return f"{value.astimezone(get_zone(self)):%H:%M}"
+
+
 class ShiftOrderSerializer(ModelOutputSerializer[ServiceOrder]):
     contract_id = serializers.UUIDField(allow_null=True)
     location_id = serializers.UUIDField(allow_null=True)
@@ -107,9 +119,11 @@ class ShiftSerializer(ModelOutputSerializer[Shift]):
     location = LocationSerializer()
     order_id = serializers.UUIDField(allow_null=True)
     order = ShiftOrderSerializer(allow_null=True)
+    starts_at = serializers.DateTimeField(default_timezone=datetime.UTC)
+    ends_at = serializers.DateTimeField(default_timezone=datetime.UTC)
     date = serializers.SerializerMethodField()
-    start = serializers.SerializerMethodField()
-    end = serializers.SerializerMethodField()
+    start = LocalTimeField(source="starts_at")
+    end = LocalTimeField(source="ends_at")
     ends_next_day = serializers.SerializerMethodField()
 
     class Meta:
@@ -131,21 +145,11 @@ class ShiftSerializer(ModelOutputSerializer[Shift]):
             "ends_next_day",
         ]
 
-    def get_zone(self) -> ZoneInfo:
-        zone: ZoneInfo = self.context["actor"].tenant.zone_info
-        return zone
-
     def get_date(self, shift: Shift) -> datetime.date:
-        return shift.interval.get_date(self.get_zone())
-
-    def get_start(self, shift: Shift) -> str:
-        return f"{shift.starts_at.astimezone(self.get_zone()):%H:%M}"
-
-    def get_end(self, shift: Shift) -> str:
-        return f"{shift.ends_at.astimezone(self.get_zone()):%H:%M}"
+        return shift.starts_at.astimezone(get_zone(self)).date()
 
     def get_ends_next_day(self, shift: Shift) -> bool:
-        return shift.ends_at.astimezone(self.get_zone()).date() > self.get_date(shift)
+        return shift.ends_at.astimezone(get_zone(self)).date() > self.get_date(shift)
 
 
 class OccurrenceSerializer(OutputSerializer):
@@ -157,15 +161,16 @@ class OccurrenceListSerializer(OutputSerializer):
     occurrences = OccurrenceSerializer(many=True)
 
 
+class ShiftConflictSerializer(OutputSerializer):
+    member_id = serializers.UUIDField()
+    member_name = serializers.CharField()
+    location_name = serializers.CharField()
+    start = LocalTimeField(source="starts_at")
+    end = LocalTimeField(source="ends_at")
+
+
 class AvailabilitySerializer(OutputSerializer):
-    member_id = serializers.UUIDField(source="member.id")
-    name = serializers.CharField(source="member.name")
-    role = EnumField(Role, source="member.role")
-    conflict = ShiftSerializer(allow_null=True)
-
-
-class AvailabilityListSerializer(OutputSerializer):
-    members = AvailabilitySerializer(many=True)
+    conflicts = ShiftConflictSerializer(many=True)
 
 
 class ShiftTotalSerializer(OutputSerializer):

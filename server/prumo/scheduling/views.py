@@ -1,6 +1,5 @@
 from typing import Any
 
-from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins, status
 from rest_framework.decorators import action
@@ -13,10 +12,10 @@ from prumo.core.viewsets import TenantViewSet
 from prumo.scheduling.filters import ShiftFilter
 from prumo.scheduling.intervals import Interval
 from prumo.scheduling.models import Shift
-from prumo.scheduling.selectors import list_availability, list_daily_totals, select_shifts
+from prumo.scheduling.selectors import list_conflicts, list_daily_totals, select_labeled_shifts
 from prumo.scheduling.serializers import (
-    AvailabilityListSerializer,
     AvailabilityQuerySerializer,
+    AvailabilitySerializer,
     CancelledShiftsSerializer,
     FutureShiftsSerializer,
     OccurrenceListSerializer,
@@ -28,21 +27,15 @@ from prumo.scheduling.serializers import (
     ShiftTotalsQuerySerializer,
     ShiftUpdateSerializer,
 )
-from prumo.scheduling.services import (
-    cancel_future_shifts,
-    create_shift,
-    delete_shift,
-    list_occurrences,
-    update_shift,
-)
+from prumo.scheduling.services.booking import create_shift, list_occurrences
+from prumo.scheduling.services.changes import cancel_future_shifts, delete_shift, update_shift
 from prumo.scheduling.services.rules import validate_interval
 
 
 class ShiftViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewSet[Shift]):
     queryset = Shift.objects.none()
-    selector = staticmethod(select_shifts)
+    selector = staticmethod(select_labeled_shifts)
     serializer_class = ShiftSerializer
-    filter_backends = (DjangoFilterBackend,)
     filterset_class = ShiftFilter
     allowed_roles = {
         "list": ALL_ROLES,
@@ -92,17 +85,17 @@ class ShiftViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewS
         )
         return self.build_output(ShiftTotalListSerializer, totals=totals)
 
-    @extend_schema(parameters=[AvailabilityQuerySerializer], responses=AvailabilityListSerializer)
+    @extend_schema(parameters=[AvailabilityQuerySerializer], responses=AvailabilitySerializer)
     @action(detail=False)
     def availability(self, request: Request) -> Response:
-        """List the active members, each with the shift that occupies them in the interval."""
+        """List each busy member's first shift in the interval. The other members are free."""
         query = self.validate_query(AvailabilityQuerySerializer)
         interval = Interval(query["starts_at"], query["ends_at"])
         validate_interval(interval)
-        members = list_availability(
+        conflicts = list_conflicts(
             self.actor, interval, ignored_shift_id=query.get("ignored_shift_id")
         )
-        return self.build_output(AvailabilityListSerializer, members=members)
+        return self.build_output(AvailabilitySerializer, conflicts=conflicts)
 
     @extend_schema(parameters=[OccurrenceQuerySerializer], responses=OccurrenceListSerializer)
     @action(detail=False)

@@ -42,6 +42,11 @@ export function CalendarToolbar({ calendar }: { calendar: Calendar }) {
       </Row>
       {isManager && (
         <>
+          <Chip
+            label={t(`calendar.groupings.${grouping}`)}
+            icon={ArrowLeftRight}
+            onPress={() => update({ grouping: grouping === 'member' ? 'location' : 'member' })}
+          />
           <MemberPicker
             variant="chip"
             label={t('calendar.technician')}
@@ -52,11 +57,6 @@ export function CalendarToolbar({ calendar }: { calendar: Calendar }) {
             variant="chip"
             value={calendar.location_id}
             onChange={(location_id) => update({ location_id })}
-          />
-          <Chip
-            label={t(`calendar.groupings.${grouping}`)}
-            icon={ArrowLeftRight}
-            onPress={() => update({ grouping: grouping === 'member' ? 'location' : 'member' })}
           />
         </>
       )}

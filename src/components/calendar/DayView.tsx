@@ -8,10 +8,10 @@ import {
 } from '../../hooks/calendar/useCalendarResources';
 import { useShifts } from '../../hooks/scheduling/useShifts';
 import { layoutBlocks, type GridColumn } from '../../utils/calendarLayout';
-import { QueryFallback } from '../feedback/QueryView';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Stack';
+import { CalendarFallback } from './CalendarFallback';
 import { CreateShiftButton } from './CreateShiftButton';
 import { NoResources } from './NoResources';
 import { TimeGrid } from './TimeGrid';
@@ -63,9 +63,9 @@ export function DayView({ date, grouping, filters, focusedId, onSelectDate }: Pr
   }
 
   function renderGrid() {
-    if (!columns) return <QueryFallback query={query} />;
+    if (!columns) return <CalendarFallback query={query} />;
     if (!shifts && (!shiftsQuery.isFetching || focusedId))
-      return <QueryFallback query={shiftsQuery} />;
+      return <CalendarFallback query={shiftsQuery} />;
     if (columns.length === 0) return <NoResources date={date} />;
     const focusedIndex = columns.findIndex(({ key }) => key === focusedId);
     return (

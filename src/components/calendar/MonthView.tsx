@@ -1,30 +1,21 @@
-import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import type { CalendarFilters, CalendarGrouping } from '../../hooks/calendar/useCalendarResources';
+import type { CalendarGrouping } from '../../hooks/calendar/useCalendarResources';
 import { useShiftGrouping } from '../../hooks/scheduling/useShiftGrouping';
-import { useShiftPages, useShiftTotals } from '../../hooks/scheduling/useShifts';
+import { useShiftPages } from '../../hooks/scheduling/useShifts';
 import { useRole, useToday } from '../../hooks/session/useMe';
-import { createThemedStyles } from '../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../theme/tokens';
-import { listMonthWeeks } from '../../utils/calendarLayout';
 import { formatDayHeading } from '../../utils/dateFormats';
-import { getMonthPeriod, getWeekPeriod, listDates } from '../../utils/dates';
-import { formatDuration } from '../../utils/numbers';
-import { formatWeekday } from '../../utils/shifts';
+import { formatOrderNumber } from '../../utils/orders';
+import type { Shift } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
 import { PagedList } from '../layout/PagedList';
 import { ShiftRow } from '../scheduling/ShiftRow';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
 import { CreateShiftButton } from './CreateShiftButton';
+import { MonthGrid } from './MonthGrid';
 
-type GridProps = { date: string; filters: CalendarFilters; onSelectDate: (date: string) => void };
-type Props = GridProps & { grouping: CalendarGrouping };
+type Props = ComponentProps<typeof MonthGrid> & { grouping: CalendarGrouping };
 
 /** The month's shift counts, above the shifts of the selected day. */
 export function MonthView({ grouping, ...gridProps }: Props) {
@@ -32,18 +23,23 @@ export function MonthView({ grouping, ...gridProps }: Props) {
   const { t } = useTranslation();
   const { isManager } = useRole();
   const today = useToday();
+
+  function renderShift(shift: Shift) {
+    if (!isManager) return <ShiftRow shift={shift} />;
+    const { member_name, location, order } = shift;
+    const [title, detail] =
+      grouping === 'member' ? [member_name, location.name] : [location.name, member_name];
+    const subtitle = joinDetails(detail, order && formatOrderNumber(order.number));
+    return <ShiftRow shift={shift} title={title} subtitle={subtitle} />;
+  }
+
   return (
     <>
       <PagedList
         query={useShiftPages({ date_from: date, date_to: date, ...filters })}
         header={<MonthGrid {...gridProps} />}
         grouping={useShiftGrouping()}
-        renderRow={(shift) => (
-          <ShiftRow
-            shift={shift}
-            showsMember={isManager && (grouping === 'member' || !!filters.location_id)}
-          />
-        )}
+        renderRow={renderShift}
         empty={{
           icon: CalendarDays,
           title: t('calendar.empty.title'),
@@ -54,77 +50,3 @@ export function MonthView({ grouping, ...gridProps }: Props) {
     </>
   );
 }
-
-function MonthGrid({ date, filters, onSelectDate }: GridProps) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const today = useToday();
-  const month = getMonthPeriod(date);
-  const totals = useShiftTotals({ ...month, ...filters }).data?.totals;
-  const shiftCount = totals?.reduce((sum, total) => sum + total.shift_count, 0) ?? 0;
-  const minutes = totals?.reduce((sum, total) => sum + total.minutes, 0) ?? 0;
-
-  function renderDay(day: string | null, index: number) {
-    if (!day) return <View key={index} style={styles.day} />;
-    const count = totals?.find((total) => total.date === day)?.shift_count ?? 0;
-    const isSelected = day === date;
-    const selectedColor = isSelected ? 'onBrand' : undefined;
-    return (
-      <Touchable
-        key={day}
-        aria-label={joinDetails(
-          formatDayHeading(day, today),
-          count > 0 && t('calendar.shiftCount', { count }),
-        )}
-        onPress={() => onSelectDate(day)}
-        style={[styles.day, day === today && styles.today, isSelected && styles.selectedDay]}
-      >
-        <AppText variant="strong" color={selectedColor} maxFontSizeMultiplier={1.2}>
-          {dayjs(day).date()}
-        </AppText>
-        {count > 0 && (
-          <View style={[styles.count, !isSelected && styles.countPill]}>
-            <AppText
-              variant="caption"
-              color={selectedColor ?? 'brandText'}
-              allowFontScaling={false}
-            >
-              {count}
-            </AppText>
-          </View>
-        )}
-      </Touchable>
-    );
-  }
-
-  return (
-    <Card style={styles.card}>
-      <Row gap="none" aria-hidden>
-        {listDates(getWeekPeriod(date)).map((day) => (
-          <AppText key={day} variant="caption" align="center" style={styles.weekday}>
-            {formatWeekday(day)}
-          </AppText>
-        ))}
-      </Row>
-      {listMonthWeeks(month).map((week, index) => (
-        <Row key={index} gap="none">
-          {week.map(renderDay)}
-        </Row>
-      ))}
-      <AppText variant="secondary" align="center">
-        {totals &&
-          t('calendar.monthSummary', { count: shiftCount, duration: formatDuration(minutes) })}
-      </AppText>
-    </Card>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, tones }) => ({
-  card: { paddingHorizontal: SPACING.xs, gap: SPACING.xs },
-  weekday: { flex: 1 },
-  day: { flex: 1, height: 50, alignItems: 'center', paddingTop: 5, borderRadius: RADIUS.input },
-  today: { backgroundColor: colors.surfaceRaised },
-  selectedDay: { backgroundColor: colors.brand },
-  count: { minWidth: 22, alignItems: 'center', paddingHorizontal: 5, paddingVertical: 1 },
-  countPill: { borderRadius: RADIUS.pill, backgroundColor: tones.brand.background },
-}));

@@ -67,7 +67,7 @@ export const ShiftBlock = memo(function ShiftBlock(props: Props) {
           onPress={() => navigation.navigate('ShiftDetail', { id: shift.id })}
           style={[styles.block, { backgroundColor: background, borderColor: foreground }]}
         >
-          <BlockText shift={shift} grouping={grouping} {...size} />
+          {!isMoving && <BlockText shift={shift} grouping={grouping} {...size} />}
         </Touchable>
       </View>
     </GestureDetector>

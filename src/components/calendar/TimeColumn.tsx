@@ -44,6 +44,8 @@ export const TimeColumn = memo(function TimeColumn(props: Props) {
         onPress={bookSlot}
         style={styles.slots}
       />
+      {/* Under the blocks, where it would strike through their text. */}
+      <NowLine date={column.date} />
       {column.blocks.map((block) => (
         <ShiftBlock
           key={block.shift.id}
@@ -55,7 +57,6 @@ export const TimeColumn = memo(function TimeColumn(props: Props) {
           dragHandlers={dragHandlers}
         />
       ))}
-      <NowLine date={column.date} />
     </View>
   );
 });

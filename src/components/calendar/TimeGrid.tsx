@@ -13,9 +13,10 @@ import {
   isColumnRendered,
   type GridColumn,
 } from '../../utils/calendarLayout';
+import { DropPreview } from './DropPreview';
 import { EmptyGridHint } from './EmptyGridHint';
 import { HourLines } from './HourLines';
-import { DropPreview, MoveBanner } from './MoveFeedback';
+import { MoveBanner } from './MoveBanner';
 import { TimeColumn } from './TimeColumn';
 
 type Props = {

@@ -4,8 +4,8 @@ import type { CalendarFilters, CalendarGrouping } from '../../hooks/calendar/use
 import { useShifts } from '../../hooks/scheduling/useShifts';
 import { layoutBlocks, type GridColumn } from '../../utils/calendarLayout';
 import { getWeekPeriod, listDates } from '../../utils/dates';
-import { QueryFallback } from '../feedback/QueryView';
 import { Touchable } from '../ui/Touchable';
+import { CalendarFallback } from './CalendarFallback';
 import { CreateShiftButton } from './CreateShiftButton';
 import { TimeGrid } from './TimeGrid';
 import { DayLabel } from './WeekStrip';
@@ -34,7 +34,7 @@ export function WeekGridView({ date, grouping, filters, onOpenDay }: Props) {
       })),
     [date, filters, shifts],
   );
-  if (!shifts && !query.isFetching) return <QueryFallback query={query} />;
+  if (!shifts && !query.isFetching) return <CalendarFallback query={query} />;
   return (
     <TimeGrid
       columns={columns}

@@ -1,51 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useMemo, type ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { Schemas } from '../../api/types';
-import {
-  useCalendarResources,
-  type CalendarFilters,
-  type CalendarGrouping,
-  type CalendarResource,
-} from '../../hooks/calendar/useCalendarResources';
+import { useCalendarResources } from '../../hooks/calendar/useCalendarResources';
 import { useShiftTotals } from '../../hooks/scheduling/useShifts';
-import { useToday } from '../../hooks/session/useMe';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { getAccent } from '../../theme/theme';
-import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
 import { WEEK_STRIP_PADDING } from '../../utils/calendarLayout';
-import { formatDayHeading } from '../../utils/dateFormats';
-import { getWeekPeriod, listDates } from '../../utils/dates';
-import { formatDuration } from '../../utils/numbers';
-import { joinDetails } from '../../utils/text';
-import { QueryFallback } from '../feedback/QueryView';
-import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { getWeekPeriod } from '../../utils/dates';
+import { CalendarFallback } from './CalendarFallback';
 import { CreateShiftButton } from './CreateShiftButton';
 import { NoResources } from './NoResources';
+import { WeekRow } from './WeekRow';
 import { WeekStrip } from './WeekStrip';
 
-type Props = {
-  date: string;
-  grouping: CalendarGrouping;
-  filters: CalendarFilters;
-  onOpenDay: (date: string, resourceId?: string) => void;
-  onOpenResource: (resourceId: string) => void;
-};
+type Props = Omit<ComponentProps<typeof WeekRow>, 'resource' | 'totals'>;
 
 /** One row per technician or location, with the hours booked on each day. */
 export function WeekOverview(props: Props) {
   const { date, grouping, filters, onOpenDay } = props;
-  const styles = useStyles();
   const refreshProps = usePullToRefresh();
   const totalsQuery = useShiftTotals({ ...getWeekPeriod(date), ...filters, group_by: grouping });
   const totals = totalsQuery.data?.totals;
@@ -53,8 +25,8 @@ export function WeekOverview(props: Props) {
   const { resources, query } = useCalendarResources(grouping, filters, bookedIds);
 
   function renderRows() {
-    if (!resources) return <QueryFallback query={query} />;
-    if (!totals) return <QueryFallback query={totalsQuery} />;
+    if (!resources) return <CalendarFallback query={query} />;
+    if (!totals) return <CalendarFallback query={totalsQuery} />;
     if (resources.length === 0) return <NoResources date={date} />;
     return (
       <>
@@ -62,7 +34,7 @@ export function WeekOverview(props: Props) {
           data={resources}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <ResourceRow
+            <WeekRow
               {...props}
               resource={item}
               totals={totals.filter(({ group_id }) => group_id === item.id)}
@@ -85,84 +57,6 @@ export function WeekOverview(props: Props) {
   );
 }
 
-type RowProps = Props & { resource: CalendarResource; totals: Schemas['ShiftTotal'][] };
-
-function ResourceRow({ resource, totals, date, grouping, filters, ...handlers }: RowProps) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const today = useToday();
-  const { background, foreground } = getAccent(useTheme(), resource.name);
-  const owner = { ...filters, [`${grouping}_id`]: resource.id };
-
-  function renderDay(day: string) {
-    const total = totals.find((row) => row.date === day);
-    const duration = total && formatDuration(total.minutes);
-    return (
-      <Touchable
-        key={day}
-        aria-label={joinDetails(
-          resource.name,
-          formatDayHeading(day, today),
-          duration ?? t('calendar.create'),
-        )}
-        onPress={() =>
-          total
-            ? handlers.onOpenDay(day, resource.id)
-            : navigation.navigate('ShiftEditor', { ...owner, date: day })
-        }
-        style={[styles.cell, total && { backgroundColor: background, borderColor: background }]}
-      >
-        {duration ? (
-          <AppText variant="chip" maxFontSizeMultiplier={1.1} style={{ color: foreground }}>
-            {duration.replace(/\s(00)?/, '')}
-          </AppText>
-        ) : (
-          <View style={styles.emptyMark}>
-            <Icon icon={Plus} size={14} />
-          </View>
-        )}
-      </Touchable>
-    );
-  }
-
-  return (
-    <View>
-      <Touchable onPress={() => handlers.onOpenResource(resource.id)} style={styles.heading}>
-        {grouping === 'member' ? <Avatar name={resource.name} size={26} /> : <Icon icon={MapPin} />}
-        <AppText variant="strong" numberOfLines={1} style={styles.name}>
-          {resource.name}
-        </AppText>
-        <AppText variant="secondary" tabular>
-          {formatDuration(totals.reduce((sum, { minutes }) => sum + minutes, 0))}
-        </AppText>
-        <Icon icon={ChevronRight} size={16} />
-      </Touchable>
-      <View style={styles.cells}>{listDates(getWeekPeriod(date)).map(renderDay)}</View>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { paddingHorizontal: WEEK_STRIP_PADDING, paddingBottom: 88 },
-  heading: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-  },
-  name: { flex: 1 },
-  cells: { flexDirection: 'row', paddingBottom: SPACING.sm },
-  cell: {
-    flex: 1,
-    height: SIZES.touchTarget,
-    marginHorizontal: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.small,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  emptyMark: { opacity: 0.5 },
-}));
+});

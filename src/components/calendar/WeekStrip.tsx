@@ -1,24 +1,21 @@
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CalendarFilters } from '../../hooks/calendar/useCalendarResources';
-import { useShiftTotals } from '../../hooks/scheduling/useShifts';
+import { useDailyShiftCounts } from '../../hooks/calendar/useDailyShiftCounts';
 import { useToday } from '../../hooks/session/useMe';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS } from '../../theme/tokens';
 import { WEEK_STRIP_PADDING } from '../../utils/calendarLayout';
-import { formatDayHeading } from '../../utils/dateFormats';
 import { getWeekPeriod, listDates } from '../../utils/dates';
 import { formatWeekday } from '../../utils/shifts';
-import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 type Props = {
   date: string;
   filters: CalendarFilters;
-  /** Marks `date` as the day on show. */
+  /** Marks `date` as the selected day. */
   marksDate?: boolean;
   /** The date under a dragged shift. */
   dropDate?: string | null;
@@ -27,22 +24,17 @@ type Props = {
 
 export function WeekStrip({ date, filters, marksDate, dropDate, onSelect }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const today = useToday();
   const week = getWeekPeriod(date);
-  const totals = useShiftTotals({ ...week, ...filters }).data?.totals;
+  const { describeDate } = useDailyShiftCounts(week, filters);
   return (
     <View style={styles.strip}>
       {listDates(week).map((day) => {
         const isSelected = Boolean(marksDate) && day === date;
-        const count = totals?.find((total) => total.date === day)?.shift_count ?? 0;
+        const { count, label } = describeDate(day);
         return (
           <Touchable
             key={day}
-            aria-label={joinDetails(
-              formatDayHeading(day, today),
-              count > 0 && t('calendar.shiftCount', { count }),
-            )}
+            aria-label={label}
             onPress={() => onSelect(day)}
             style={[styles.day, isSelected && styles.selected, day === dropDate && styles.dropDay]}
           >

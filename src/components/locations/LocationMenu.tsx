@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useChangeLocationStatus } from '../../hooks/locations/useLocations';
+import { useArchiveLocation } from '../../hooks/locations/useLocations';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { MenuButton } from '../layout/MenuButton';
 
@@ -15,7 +15,7 @@ export function LocationMenu({ location }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm, runAction } = useFeedback();
-  const { mutateAsync: changeStatus } = useChangeLocationStatus(location.id);
+  const { mutateAsync: changeArchived } = useArchiveLocation(location.id);
 
   async function archiveLocation(): Promise<void> {
     const isConfirmed = await confirm({
@@ -23,7 +23,7 @@ export function LocationMenu({ location }: Props) {
       message: t('locations.archive.message'),
       confirmLabel: t('locations.archive.action'),
     });
-    if (isConfirmed) await runAction(() => changeStatus('archive'), t('locations.archive.done'));
+    if (isConfirmed) await runAction(() => changeArchived('archive'), t('locations.archive.done'));
   }
 
   return (
@@ -39,7 +39,8 @@ export function LocationMenu({ location }: Props) {
           ? {
               label: t('locations.restore.action'),
               icon: ArchiveRestore,
-              onPress: () => runAction(() => changeStatus('restore'), t('locations.restore.done')),
+              onPress: () =>
+                runAction(() => changeArchived('restore'), t('locations.restore.done')),
             }
           : { label: t('locations.archive.action'), icon: Archive, onPress: archiveLocation },
       ]}

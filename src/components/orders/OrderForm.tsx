@@ -72,6 +72,7 @@ export function OrderForm({ order, request }: Props) {
         autoCapitalize="words"
         {...form.bind('customer')}
       />
+      <ContactField {...form.bind('contact')} />
       <TextField
         label={t('orders.fields.description')}
         optional
@@ -86,7 +87,6 @@ export function OrderForm({ order, request }: Props) {
       />
       <ContractPicker optional valueLabel={order?.contract_name} {...form.bind('contract_id')} />
       <TechniciansField {...form.bind('technician_ids')} />
-      <ContactField {...form.bind('contact')} />
     </FormScreen>
   );
 }

@@ -1,33 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCancelOrder, useReopenOrder } from '../../hooks/orders/useOrders';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useReopenOrder } from '../../hooks/orders/useOrders';
+import { useCancelFutureShifts } from '../../hooks/scheduling/useShifts';
 import { formatOrderTitle, isOpenStatus, type Order } from '../../utils/orders';
 import { useFeedback } from '../feedback/FeedbackContext';
-import { Notice } from '../feedback/Notice';
-import { OfflineHint } from '../feedback/OfflineHint';
-import { SwitchRow } from '../form/SwitchRow';
 import { MenuButton } from '../layout/MenuButton';
-import { Sheet } from '../layout/Sheet';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
+import { CancelOrderSheet } from './CancelOrderSheet';
 
 type Props = { order: Order; futureShiftCount: number | undefined };
 
-export function OrderMenu({ order, futureShiftCount }: Props) {
+export function OrderMenu({ order, futureShiftCount = 0 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { runAction } = useFeedback();
+  const { confirm, runAction } = useFeedback();
   const reopenOrder = useReopenOrder(order.id);
-  const [isCancelling, setIsCancelling] = useState(false);
+  const { mutateAsync: cancelFutureShifts } = useCancelFutureShifts();
+  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const isOpen = isOpenStatus(order.status);
+  const removeShiftsLabel = t('orders.cancel.removeShifts', { count: futureShiftCount });
+
+  async function removeFutureShifts(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `${removeShiftsLabel}?`,
+      message: t('orders.cancel.removeShiftsHint'),
+      confirmLabel: t('calendar.remove.confirm'),
+      destructive: true,
+    });
+    if (isConfirmed)
+      await runAction(() => cancelFutureShifts({ order_id: order.id }), t('orders.shifts.removed'));
+  }
+
   return (
     <>
       <MenuButton
@@ -47,66 +56,28 @@ export function OrderMenu({ order, futureShiftCount }: Props) {
             label: t('orders.cancel.action'),
             icon: Ban,
             destructive: true,
-            onPress: () => setIsCancelling(true),
+            onPress: () => setIsCancelSheetOpen(true),
           },
           !isOpen && {
             label: t('orders.reopen.action'),
             icon: RotateCcw,
             onPress: () => runAction(() => reopenOrder.mutateAsync(), t('orders.reopen.done')),
           },
+          !isOpen &&
+            futureShiftCount > 0 && {
+              label: removeShiftsLabel,
+              icon: CalendarX,
+              destructive: true,
+              onPress: removeFutureShifts,
+            },
         ]}
       />
-      <Sheet
-        title={t('orders.cancel.title')}
-        isVisible={isCancelling}
-        onClose={() => setIsCancelling(false)}
-      >
-        <CancelOptions
-          order={order}
-          futureShiftCount={futureShiftCount}
-          onDone={() => setIsCancelling(false)}
-        />
-      </Sheet>
-    </>
-  );
-}
-
-function CancelOptions({ order, futureShiftCount = 0, onDone }: Props & { onDone: () => void }) {
-  const { t } = useTranslation();
-  const { showToast } = useFeedback();
-  const isOnline = useIsOnline();
-  const cancelOrder = useCancelOrder(order.id);
-  const [removesShifts, setRemovesShifts] = useState(true);
-
-  function handleSuccess(): void {
-    onDone();
-    showToast(t('orders.cancel.done'));
-  }
-
-  return (
-    <>
-      <AppText color="textSecondary">{t('orders.cancel.message')}</AppText>
-      {futureShiftCount > 0 && (
-        <ListCard>
-          <SwitchRow
-            label={t('orders.cancel.removeShifts', { count: futureShiftCount })}
-            hint={t('orders.cancel.removeShiftsHint')}
-            value={removesShifts}
-            onChange={setRemovesShifts}
-          />
-        </ListCard>
-      )}
-      {cancelOrder.error && <Notice tone="danger" message={cancelOrder.error.message} />}
-      <Button
-        label={t('orders.cancel.action')}
-        variant="danger"
-        loading={cancelOrder.isPending}
-        disabled={!isOnline}
-        onPress={() =>
-          cancelOrder.mutate(futureShiftCount > 0 && removesShifts, { onSuccess: handleSuccess })
-        }
+      <CancelOrderSheet
+        orderId={order.id}
+        futureShiftCount={futureShiftCount}
+        isVisible={isCancelSheetOpen}
+        onClose={() => setIsCancelSheetOpen(false)}
       />
-      <OfflineHint />
     </>
   );
 }

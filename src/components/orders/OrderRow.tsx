@@ -20,6 +20,7 @@ type Props = { order: Order };
 
 export const OrderRow = memo(function OrderRow({ order }: Props) {
   const navigation = useNavigation();
+  const { location } = order;
   const needsTechnician = order.technicians.length === 0 && isOpenStatus(order.status);
   return (
     <Touchable
@@ -42,10 +43,10 @@ export const OrderRow = memo(function OrderRow({ order }: Props) {
           color={needsTechnician ? 'warning' : 'textSecondary'}
           style={styles.technicians}
         />
-        {order.location && (
+        {location && (
           <RowDetail
             icon={MapPin}
-            text={order.location.name}
+            text={location.name === order.customer ? location.address : location.name}
             color="textSecondary"
             style={styles.location}
           />

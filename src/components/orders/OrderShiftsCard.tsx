@@ -4,10 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShifts } from '../../hooks/scheduling/useShifts';
-import { useRole } from '../../hooks/session/useMe';
+import { useRole, useToday } from '../../hooks/session/useMe';
 import { useNow } from '../../hooks/useNow';
+import { formatDayHeading } from '../../utils/dateFormats';
 import { isOpenStatus, type Order } from '../../utils/orders';
 import { getShiftPhase } from '../../utils/shifts';
+import { joinDetails } from '../../utils/text';
 import { ShiftRow } from '../scheduling/ShiftRow';
 import { CardHeader, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
@@ -22,6 +24,7 @@ export function OrderShiftsCard({ order }: { order: Order }) {
   const { isManager } = useRole();
   const [isExpanded, setIsExpanded] = useState(false);
   const now = useNow();
+  const today = useToday();
   const shifts = useShifts({ order_id: order.id }).data;
   // An order stays scheduled when its last shift is removed.
   const needsShift = isManager && order.status === 'scheduled';
@@ -42,7 +45,15 @@ export function OrderShiftsCard({ order }: { order: Order }) {
         action={isManager && isOpenStatus(order.status) ? scheduleAction : undefined}
       />
       {visibleShifts.map((shift) => (
-        <ShiftRow key={shift.id} shift={shift} showsDate hidesOrder showsMember={isManager} />
+        <ShiftRow
+          key={shift.id}
+          shift={shift}
+          title={formatDayHeading(shift.date, today)}
+          subtitle={joinDetails(
+            isManager && shift.member_name,
+            shift.location_id !== order.location_id && shift.location.name,
+          )}
+        />
       ))}
       {shifts.length === 0 && (
         <ListRow

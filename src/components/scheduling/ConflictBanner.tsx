@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Schemas } from '../../api/types';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import type { Shift } from '../../utils/shifts';
 import { getFirstName } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -27,13 +27,13 @@ export function ErrorBanner({ title, message, children }: BannerProps) {
   );
 }
 
-export function ConflictBanner({ conflict }: { conflict: Shift }) {
+export function ConflictBanner({ conflict }: { conflict: Schemas['ShiftConflict'] }) {
   const { t } = useTranslation();
-  const { member_name, location, start, end } = conflict;
+  const { member_name, location_name: location, start, end } = conflict;
   return (
     <ErrorBanner
       title={t('calendar.conflict.title', { name: getFirstName(member_name) })}
-      message={t('calendar.conflict.detail', { location: location.name, start, end })}
+      message={t('calendar.conflict.detail', { location, start, end })}
     />
   );
 }

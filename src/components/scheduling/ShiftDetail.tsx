@@ -19,10 +19,12 @@ import {
   formatTimeRange,
   getDurationMinutes,
   getShiftPhase,
+  isAwayFromOrder,
   isShiftStartable,
   type Shift,
 } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
+import { Notice } from '../feedback/Notice';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { LocationCard } from '../locations/LocationCard';
@@ -100,6 +102,7 @@ export function ShiftDetail({ shift }: Props) {
             />
           )}
         </ListCard>
+        {isAwayFromOrder(shift) && <Notice tone="warning" message={t('calendar.awayFromOrder')} />}
         <LocationCard location={shift.location} />
       </ScrollBody>
     </Screen>

@@ -17,34 +17,29 @@ import { StatusPill } from '../ui/StatusPill';
 
 type Props = {
   shift: Shift;
+  /** Defaults to the location's name. */
+  title?: string;
+  /** Defaults to the order, or else the address. */
+  subtitle?: string;
   /** For a list that is not grouped by date. */
   showsDate?: boolean;
-  /** Titles the row with the technician instead of the location. */
-  showsMember?: boolean;
-  /** For a list that belongs to one order. */
-  hidesOrder?: boolean;
 };
 
-export const ShiftRow = memo(function ShiftRow({
-  shift,
-  showsDate,
-  showsMember,
-  hidesOrder,
-}: Props) {
+function describeWork({ order, location }: Shift): string {
+  return joinDetails(order && formatOrderNumber(order.number), order?.summary || location.address);
+}
+
+export const ShiftRow = memo(function ShiftRow(props: Props) {
+  const { shift, title = shift.location.name, subtitle = describeWork(shift), showsDate } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const phase = getShiftPhase(shift, useNow());
-  const { location } = shift;
-  const order = hidesOrder ? null : shift.order;
-  const details = showsMember
-    ? joinDetails(location.name, order && formatOrderNumber(order.number))
-    : joinDetails(order && formatOrderNumber(order.number), order?.summary || location.address);
   return (
     <ListRow
-      title={showsMember ? shift.member_name : location.name}
-      subtitle={joinDetails(showsDate && formatDayHeading(shift.date, today), details)}
+      title={title}
+      subtitle={joinDetails(showsDate && formatDayHeading(shift.date, today), subtitle)}
       leading={
         <View style={styles.leading}>
           <View>

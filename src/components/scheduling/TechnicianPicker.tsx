@@ -22,7 +22,7 @@ export function TechnicianPicker({ instants, ignoredShiftId, showsConflict, ...b
   const { t } = useTranslation();
   const query = useMemberOptions();
   const availability = useAvailability({ ...instants, ignored_shift_id: ignoredShiftId }).data;
-  const conflicts = new Map(availability?.members.map((row) => [row.member_id, row.conflict]));
+  const conflicts = new Map(availability?.conflicts.map((row) => [row.member_id, row]));
   const members = (query.data ?? [])
     .filter(({ id, active }) => active || id === binding.value)
     .map((member) => ({ ...member, conflict: conflicts.get(member.id) }))
@@ -32,17 +32,17 @@ export function TechnicianPicker({ instants, ignoredShiftId, showsConflict, ...b
         Number(!!first.conflict) - Number(!!second.conflict),
     );
   const providers = members.filter(({ role }) => role === 'provider');
-  const freeCount = providers.filter(({ conflict }) => conflict === null).length;
+  const freeCount = providers.filter(({ conflict }) => !conflict).length;
   const selectedConflict = binding.value ? conflicts.get(binding.value) : undefined;
 
   const options = members.map(({ id, name, role, conflict }) => ({
     id,
     title: name,
     subtitle: conflict
-      ? joinDetails(formatTimeRange(conflict), conflict.location.name)
+      ? joinDetails(formatTimeRange(conflict), conflict.location_name)
       : t(`common.roles.${role}`),
     leading: <Avatar name={name} />,
-    trailing: conflict !== undefined && (
+    trailing: availability && (
       <StatusPill
         label={conflict ? t('calendar.availability.busy') : t('calendar.availability.free')}
         tone={conflict ? 'danger' : 'success'}

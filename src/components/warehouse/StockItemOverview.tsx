@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { calculateLevelPercent, formatQuantity, type StockItem } from '../../utils/stock';
+import { formatQuantity, type StockItem } from '../../utils/stock';
 import { capitalize } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
+import { StockLevelBar } from './StockLevelBar';
 import { StockLevelPill } from './StockLevelPill';
 
 export function StockItemOverview({ item }: { item: StockItem }) {
@@ -29,11 +29,7 @@ export function StockItemOverview({ item }: { item: StockItem }) {
             {formatQuantity(item.on_hand, item.unit)}
           </AppText>
         </Column>
-        <ProgressBar
-          label={t('warehouse.onHand')}
-          percent={calculateLevelPercent(item)}
-          color={item.is_low ? 'warning' : 'brand'}
-        />
+        <StockLevelBar item={item} />
         <AppText variant="secondary">{capitalize(minimum)}</AppText>
       </HeroCard>
     </>

@@ -76,7 +76,7 @@ function scrollAtEdges({ pointer, hasMoved }: Gesture, { scroller, viewport }: O
   scroller.scrollTo({ x: Math.max(0, x + stepX), y: Math.max(0, y + stepY) });
 }
 
-/** `drag` changes only when the snapped target does, and `handlers` never, so columns stay memoised. */
+/** `drag` changes only when the snapped target does, and `handlers` never, so columns stay memoized. */
 export function useShiftDrag(options: Options): { drag: ShiftDrag | null; handlers: DragHandlers } {
   const { haptics } = useRuntime().services;
   const [drag, setDrag] = useState<ShiftDrag | null>(null);

@@ -7,7 +7,7 @@ import { useFeedback } from '../../components/feedback/FeedbackContext';
 import { useRuntime } from '../../runtime';
 import { findConflictingShift } from '../../utils/calendarLayout';
 import { addDays, getWeekPeriod } from '../../utils/dates';
-import { convertToInstants, type Shift } from '../../utils/shifts';
+import { convertToInstants, isAwayFromOrder, type Shift } from '../../utils/shifts';
 import { useShifts, useUpdateShift } from '../scheduling/useShifts';
 import { useTimeZone } from '../session/useMe';
 import type { ShiftMove } from './useShiftDrag';
@@ -17,18 +17,26 @@ export type MoveFailure = { move: ShiftMove; message: string };
 /** Sends a drop to the server. `pendingMove` lasts until the calendar shows the result. */
 export function useShiftMove() {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
+  const { confirm, showToast } = useFeedback();
   const { queryClient, services } = useRuntime();
   const timeZone = useTimeZone();
   const { mutateAsync: updateShift } = useUpdateShift();
   const [pendingMove, setPendingMove] = useState<ShiftMove | null>(null);
   const [failure, setFailure] = useState<MoveFailure | null>(null);
 
-  async function moveShift(move: ShiftMove): Promise<void> {
+  async function confirmLocation({ shift, target: { location_id } }: ShiftMove): Promise<boolean> {
+    if (location_id === shift.location_id || !isAwayFromOrder({ ...shift, location_id }))
+      return true;
+    return confirm({
+      title: t('calendar.drag.otherLocation.title'),
+      message: t('calendar.drag.otherLocation.message', { number: shift.order?.number }),
+      confirmLabel: t('calendar.drag.otherLocation.confirm'),
+    });
+  }
+
+  async function saveMove(move: ShiftMove): Promise<void> {
     const { shift, target } = move;
     const { member_id, location_id } = target;
-    setFailure(null);
-    setPendingMove(move);
     try {
       await updateShift({
         id: shift.id,
@@ -42,6 +50,12 @@ export function useShiftMove() {
       services.haptics.play('error');
       setFailure({ move, message: convertToApiError(error).message });
     }
+  }
+
+  async function moveShift(move: ShiftMove): Promise<void> {
+    setFailure(null);
+    setPendingMove(move);
+    if (await confirmLocation(move)) await saveMove(move);
     setPendingMove((current) => (current === move ? null : current));
   }
 

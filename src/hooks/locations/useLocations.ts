@@ -29,7 +29,7 @@ export function useSaveLocation(id: string | undefined) {
   );
 }
 
-export function useChangeLocationStatus(id: string) {
+export function useArchiveLocation(id: string) {
   return useApiMutation(ENTITIES, (api, verb: 'archive' | 'restore') =>
     api.post(`/locations/{id}/${verb}`, { id }),
   );

@@ -61,7 +61,7 @@ export function useOccurrences(query: QueryParams<'get', '/shifts/occurrences'> 
   return useApiQuery('/shifts/occurrences', { query, entities: ['shift'], enabled: !!query });
 }
 
-// Booking a shift can schedule its order and assign the technician to it.
+// A shift can schedule its order, and add or remove one of the order's technicians.
 const BOOKING_ENTITIES = ['shift', 'service_order'] as const;
 
 export function useCreateShift() {
@@ -80,7 +80,7 @@ export function useUpdateShift() {
 }
 
 export function useDeleteShift(id: string) {
-  return useApiMutation(['shift'], (api, scope: Schemas['ShiftScope']) =>
+  return useApiMutation(BOOKING_ENTITIES, (api, scope: Schemas['ShiftScope']) =>
     api.delete('/shifts/{id}', { id, query: { scope } }),
   );
 }

@@ -8,6 +8,7 @@ export const calendar = {
   logShift: 'Log this shift',
   logged: 'Hours logged',
   endsNextDay: 'Ends the next day',
+  awayFromOrder: 'This shift is not at the location of its order.',
   shiftCount_one: '{{count}} shift',
   shiftCount_other: '{{count}} shifts',
   monthSummary_zero: 'No shifts this month',
@@ -20,13 +21,18 @@ export const calendar = {
     title: 'No shifts booked',
     grid: 'Tap a time to book one.',
     noResources: 'Your providers and locations appear here once they are added.',
-    provider: 'You are notified when a shift is booked for you.',
+    provider: 'You will be notified when a shift is booked for you.',
   },
   drag: {
     hint: 'Drop it on another time, column or weekday.',
     moved: 'Shift moved',
     movedOne: 'Only this shift of the series was moved',
     failed: 'The shift was not moved',
+    otherLocation: {
+      title: 'Move it away from its order?',
+      message: 'Order {{number}} is at another location, and stays there. Only this shift moves.',
+      confirm: 'Move shift',
+    },
   },
   conflict: {
     title: '{{name}} already has a shift',
@@ -57,7 +63,7 @@ export const calendar = {
   },
   scope: { label: 'Change', single: 'Only this shift', following: 'This and following' },
   remove: {
-    message: "{{name}}'s calendar is freed, and a notification is sent.",
+    message: '{{name}} will be notified, and the time becomes free.',
     confirm: 'Remove',
     single: { action: 'Remove this shift', title: 'Remove this shift?', done: 'Shift removed' },
     following: {
@@ -71,7 +77,7 @@ export const calendar = {
     currentShift: 'Current shift · until {{end}}',
     idleTitle: 'Starting work?',
     idleMessage: 'Start the timer, or log what you have done.',
-    todayShifts: "Today's shifts",
+    todayShifts: 'Today’s shifts',
     noShiftToday: 'No shifts today',
     unloggedShifts: 'Shifts not logged',
     logShift: 'Log shift',

@@ -30,13 +30,13 @@ export const locations = {
   position: {
     use: 'My position',
     denied: 'Allow location access to use your position.',
-    blocked: "Allow location access in the phone's settings.",
+    blocked: 'Allow location access in the phone’s settings.',
     unavailable: 'Your position is not available right now.',
   },
   map: {
     label: 'Map of the location',
     unavailable: 'The map did not load. Use the address or the coordinates.',
-    open: 'Open in the map app',
+    open: 'Open in Maps',
     noApp: 'No map app was found on this phone.',
   },
   archive: {

@@ -16,7 +16,7 @@ export const orders = {
     scheduled: 'Scheduled',
     in_progress: 'In progress',
     done: 'Done',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   filters: {
     open: 'Open',
@@ -25,7 +25,7 @@ export const orders = {
     scheduled: 'Scheduled',
     in_progress: 'In progress',
     done: 'Done',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
     all: 'All',
   },
   empty: {
@@ -70,6 +70,7 @@ export const orders = {
     title: 'Shifts',
     own: 'Your shifts',
     add: 'Schedule',
+    removed: 'Future shifts removed',
     schedule: 'Schedule technician',
   },
   timeline: {
@@ -110,8 +111,8 @@ export const orders = {
       'Its technicians will be notified. Hours and materials already logged stay on the order.',
     removeShifts_one: 'Remove the future shift',
     removeShifts_other: 'Remove the {{count}} future shifts',
-    removeShiftsHint: 'Frees the technicians’ calendar.',
-    done: 'Order cancelled',
+    removeShiftsHint: 'Frees the technicians’ calendars.',
+    done: 'Order canceled',
   },
   reopen: {
     action: 'Reopen order',

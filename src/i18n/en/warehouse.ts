@@ -46,8 +46,8 @@ export const warehouse = {
   movement: {
     title: 'Stock movement',
     type: 'Movement type',
-    adjustAction: 'Adjust to a count',
-    result: 'Will be',
+    adjustAction: 'Adjust after a count',
+    result: 'After this',
     balance: 'balance {{quantity}}',
     overdrawn: 'This is more than the stock on hand.',
     becomesLow: 'Time to restock: the minimum is {{quantity}}.',
@@ -78,7 +78,7 @@ export const warehouse = {
     pendingCount_one: '{{count}} awaiting approval',
     pendingCount_other: '{{count}} awaiting approval',
     nonePending: 'No pending requests',
-    remainder: 'In stock: {{onHand}}. Will be: {{remainder}}.',
+    remainder: 'In stock: {{onHand}}. After approval: {{remainder}}.',
     shortage: 'In stock: {{onHand}}. Restock before approving.',
     restock: 'Restock',
     filters: {
@@ -89,19 +89,20 @@ export const warehouse = {
       pending: 'Pending',
       approved: 'Approved',
       declined: 'Declined',
-      cancelled: 'Cancelled',
+      cancelled: 'Canceled',
     },
     empty: {
       title: 'No requests yet',
       manager: 'Technicians’ requests appear here for your approval.',
-      provider: 'Request the material you need and follow the answer here.',
+      provider: 'Request the material you need and track your requests here.',
     },
     approve: {
       action: 'Approve',
-      done: 'Request approved and stock out recorded',
+      done: 'Request approved and taken from stock',
     },
     decline: {
       action: 'Decline',
+      title: 'Decline the request for {{item}}?',
       reason: 'Reason',
       confirm: 'Decline request',
       done: 'Request declined',
@@ -109,7 +110,7 @@ export const warehouse = {
     cancel: {
       action: 'Cancel request',
       title: 'Cancel this request?',
-      done: 'Request cancelled',
+      done: 'Request canceled',
     },
   },
 };

@@ -8,6 +8,7 @@ export const calendar = {
   logShift: 'Registrar este turno',
   logged: 'Horas registradas',
   endsNextDay: 'Termina no dia seguinte',
+  awayFromOrder: 'Este turno não é no local da OS.',
   shiftCount_one: '{{count}} turno',
   shiftCount_other: '{{count}} turnos',
   monthSummary_zero: 'Nenhum turno neste mês',
@@ -27,6 +28,11 @@ export const calendar = {
     moved: 'Turno movido',
     movedOne: 'Só este turno da série foi movido',
     failed: 'O turno não foi movido',
+    otherLocation: {
+      title: 'Mover para fora do local da OS?',
+      message: 'A OS {{number}} é em outro local e continua lá. Só este turno muda.',
+      confirm: 'Mover turno',
+    },
   },
   conflict: {
     title: '{{name}} já tem um turno',
@@ -57,7 +63,7 @@ export const calendar = {
   },
   scope: { label: 'Alterar', single: 'Só este turno', following: 'Este e os próximos' },
   remove: {
-    message: 'A agenda de {{name}} fica livre, e um aviso é enviado.',
+    message: '{{name}} recebe um aviso, e o horário fica livre.',
     confirm: 'Remover',
     single: { action: 'Remover este turno', title: 'Remover este turno?', done: 'Turno removido' },
     following: {

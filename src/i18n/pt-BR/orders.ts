@@ -70,6 +70,7 @@ export const orders = {
     own: 'Seus turnos',
     empty: 'Nenhum turno marcado para esta ordem.',
     add: 'Agendar',
+    removed: 'Turnos futuros removidos',
     schedule: 'Agendar técnico',
   },
   timeline: {

@@ -28,7 +28,7 @@ export const warehouse = {
     sku: 'Código (SKU)',
     unit: 'Unidade',
     minLevel: 'Estoque mínimo',
-    minLevelHint: 'Os administradores são avisados ao chegar nesta quantidade.',
+    minLevelHint: 'Os administradores são avisados quando o estoque chega a esta quantidade.',
     quantity: 'Quantidade',
     counted: 'Quantidade contada',
     notes: 'Observação',
@@ -78,7 +78,7 @@ export const warehouse = {
     pendingCount_one: '{{count}} aguardando aprovação',
     pendingCount_other: '{{count}} aguardando aprovação',
     nonePending: 'Nenhum pedido pendente',
-    remainder: 'Em estoque: {{onHand}}. Vai ficar: {{remainder}}.',
+    remainder: 'Em estoque: {{onHand}}. Após aprovar: {{remainder}}.',
     shortage: 'Em estoque: {{onHand}}. Reponha antes de aprovar.',
     restock: 'Repor estoque',
     filters: {
@@ -102,6 +102,7 @@ export const warehouse = {
     },
     decline: {
       action: 'Recusar',
+      title: 'Recusar o pedido de {{item}}?',
       reason: 'Motivo',
       confirm: 'Recusar pedido',
       done: 'Pedido recusado',

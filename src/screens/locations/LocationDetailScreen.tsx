@@ -50,7 +50,7 @@ export function LocationDetailScreen({ route, navigation }: Props) {
               </>
             }
             grouping={grouping}
-            renderRow={(shift) => <ShiftRow shift={shift} showsMember />}
+            renderRow={(shift) => <ShiftRow shift={shift} title={shift.member_name} />}
             empty={{
               icon: CalendarPlus,
               title: t('locations.noShifts.title'),

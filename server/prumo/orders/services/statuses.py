@@ -14,12 +14,8 @@ from prumo.orders.models import OrderStatus, OrderStatusChange, ServiceOrder
 from prumo.orders.notification_templates import ORDER_REOPENED, ORDER_STATUS_CHANGED
 from prumo.orders.selectors import select_timeline
 from prumo.orders.services.notifications import get_participant_ids, notify_members
-from prumo.orders.services.orders import (
-    clamp_instant,
-    get_technician_ids,
-    lock_order,
-    save_assignments,
-)
+from prumo.orders.services.orders import clamp_instant, lock_order
+from prumo.orders.services.technicians import add_shift_technician, remove_shift_technician
 
 
 def describe_status(status: str) -> str:
@@ -28,7 +24,7 @@ def describe_status(status: str) -> str:
         OrderStatus.SCHEDULED: _("This order has not been started yet."),
         OrderStatus.IN_PROGRESS: _("This order is in progress."),
         OrderStatus.DONE: _("This order is already done."),
-        OrderStatus.CANCELLED: _("This order was cancelled."),
+        OrderStatus.CANCELLED: _("This order was canceled."),
     }
     return messages[status]
 
@@ -67,7 +63,7 @@ def save_status(
     return change
 
 
-def schedule_order(actor: Membership, order: ServiceOrder, member: Membership) -> None:
+def schedule_order(*, actor: Membership, order: ServiceOrder, member: Membership) -> None:
     """Apply a shift of `member` to `order`: assign `member`, and make a new order scheduled."""
     lock_order(order)
     if not order.is_open:
@@ -75,10 +71,14 @@ def schedule_order(actor: Membership, order: ServiceOrder, member: Membership) -
     # Before the assignment, so that `member` gets only the shift's own notification.
     if order.status == OrderStatus.NEW:
         save_status(actor=actor, order=order, status=OrderStatus.SCHEDULED, action="scheduled")
-    previous_ids = get_technician_ids(order)
-    save_assignments(
-        actor=actor, order=order, previous_ids=previous_ids, member_ids=previous_ids | {member.id}
-    )
+    add_shift_technician(actor=actor, order=order, member=member)
+
+
+def unschedule_order(*, actor: Membership, order: ServiceOrder, member: Membership) -> None:
+    """Call after a shift of `member` left `order`. A closed order keeps its technicians."""
+    lock_order(order)
+    if order.is_open:
+        remove_shift_technician(actor=actor, order=order, member=member)
 
 
 def start_order(*, actor: Membership, order: ServiceOrder, **origin: Any) -> OrderStatusChange:

@@ -98,7 +98,7 @@ def test_assignment_notifies_only_the_added_technician(staff, provider):
 def test_removed_technician_gets_a_live_event(staff, provider):
     order = create_assigned_order(provider)
 
-    with patch("prumo.orders.services.orders.publish_event") as publish_event:
+    with patch("prumo.orders.services.technicians.publish_event") as publish_event:
         set_technicians(staff, order, [])
 
     (audience,) = publish_event.call_args.kwargs["ids_by_audience"]
@@ -129,6 +129,8 @@ def test_provider_lists_only_assigned_orders(provider):
         ("status=scheduled", ["Torre Sul"]),
         ("member_id={member_id}", ["Torre Sul"]),
         ("search=CLINICA", ["Clínica Vida"]),
+        ("search=vída clí", ["Clínica Vida"]),
+        ("search=%25", []),
         ("search=OS 3", ["Escola Sol"]),
     ],
 )

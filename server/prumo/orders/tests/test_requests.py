@@ -97,3 +97,13 @@ def test_summary_counts_only_new_requests(staff, customer_request):
     CustomerRequestFactory(tenant=staff.tenant, status=RequestStatus.CLOSED)
 
     assert create_client(staff).get("/customer-requests/summary").json() == {"new_count": 1}
+
+
+@pytest.mark.parametrize("search", ["CLINICA", "98765"])
+def test_search_matches_the_customer_or_the_contact(staff, search):
+    CustomerRequestFactory(tenant=staff.tenant, customer="Clínica Vida", contact="(11) 98765-4321")
+    CustomerRequestFactory(tenant=staff.tenant, customer="Escola Sol")
+
+    results = create_client(staff).get("/customer-requests", {"search": search}).json()["results"]
+
+    assert [request["customer"] for request in results] == ["Clínica Vida"]

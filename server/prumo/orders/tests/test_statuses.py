@@ -11,7 +11,7 @@ from prumo.notifications.models import Notification
 from prumo.notifications.registry import render_notification
 from prumo.orders.models import OrderStatus
 from prumo.orders.selectors import select_timeline
-from prumo.orders.services import schedule_order
+from prumo.orders.services.statuses import schedule_order
 from prumo.orders.tests.factories import AssignmentFactory, OrderFactory, create_assigned_order
 from prumo.scheduling.models import Shift
 from prumo.scheduling.tests.factories import ShiftFactory
@@ -164,7 +164,7 @@ def test_refused_cancel_keeps_future_shifts(staff):
 def test_first_shift_schedules_a_new_order_and_assigns_its_technician(staff, provider):
     order = OrderFactory(tenant=staff.tenant)
 
-    schedule_order(staff, order, provider)
+    schedule_order(actor=staff, order=order, member=provider)
 
     assert (order.status, order.assignments.get().member) == (OrderStatus.SCHEDULED, provider)
 
@@ -172,7 +172,7 @@ def test_first_shift_schedules_a_new_order_and_assigns_its_technician(staff, pro
 def test_later_shift_keeps_the_status(staff, provider):
     order = create_assigned_order(provider, status=OrderStatus.IN_PROGRESS)
 
-    schedule_order(staff, order, provider)
+    schedule_order(actor=staff, order=order, member=provider)
 
     assert order.status == OrderStatus.IN_PROGRESS
 
@@ -181,6 +181,6 @@ def test_closed_order_takes_no_shift(staff, provider):
     order = OrderFactory(tenant=staff.tenant, status=OrderStatus.CANCELLED)
 
     with pytest.raises(RuleError) as error:
-        schedule_order(staff, order, provider)
+        schedule_order(actor=staff, order=order, member=provider)
 
     assert error.value.code == "order_closed"

@@ -39,7 +39,7 @@ from prumo.orders.serializers.orders import (
 from prumo.orders.services.orders import add_comment, create_order, update_order
 from prumo.orders.services.statuses import cancel_order, complete_order, reopen_order, start_order
 from prumo.scheduling.selectors import select_shifts
-from prumo.scheduling.services import cancel_future_shifts
+from prumo.scheduling.services.changes import cancel_future_shifts
 from prumo.timesheets.models import EntryStatus
 from prumo.timesheets.selectors import select_time_entries
 from prumo.warehouse.selectors import get_order_materials

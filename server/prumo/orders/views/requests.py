@@ -1,13 +1,12 @@
-from django_filters.rest_framework import DjangoFilterBackend
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins
 from rest_framework.decorators import action
-from rest_framework.filters import SearchFilter
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from prumo.core.roles import MANAGERS
 from prumo.core.viewsets import TenantViewSet
+from prumo.orders.filters import CustomerRequestFilter
 from prumo.orders.models import CustomerRequest
 from prumo.orders.selectors import (
     count_new_requests,
@@ -38,9 +37,7 @@ class CustomerRequestViewSet(
     queryset = CustomerRequest.objects.none()
     selector = staticmethod(select_customer_requests)
     serializer_class = CustomerRequestSerializer
-    filter_backends = (DjangoFilterBackend, SearchFilter)
-    filterset_fields = ("status",)
-    search_fields = ("customer__unaccent", "contact")
+    filterset_class = CustomerRequestFilter
     allowed_roles = {
         "list": MANAGERS,
         "retrieve": MANAGERS,

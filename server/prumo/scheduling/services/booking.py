@@ -12,7 +12,7 @@ from prumo.core.locks import lock_member
 from prumo.core.models import Membership
 from prumo.locations.models import Location
 from prumo.orders.models import ServiceOrder
-from prumo.orders.services import schedule_order
+from prumo.orders.services.statuses import schedule_order
 from prumo.scheduling.intervals import Interval, repeat_interval
 from prumo.scheduling.models import Shift
 from prumo.scheduling.notification_templates import SHIFTS_CREATED

@@ -15,12 +15,12 @@ from prumo.core.locks import lock_members
 from prumo.core.models import Membership
 from prumo.core.roles import Audience
 from prumo.orders.models import ServiceOrder
-from prumo.orders.services import schedule_order
 from prumo.scheduling.intervals import Interval
 from prumo.scheduling.models import Shift, ShiftScope
 from prumo.scheduling.notification_templates import SHIFTS_CHANGED, SHIFTS_CREATED, SHIFTS_REMOVED
 from prumo.scheduling.selectors import find_conflicting_shift, list_booked_shifts, select_shifts
 from prumo.scheduling.services.notifications import group_by_member, notify_technicians
+from prumo.scheduling.services.orders import update_technicians
 from prumo.scheduling.services.rules import (
     build_conflict_error,
     validate_interval,
@@ -99,17 +99,6 @@ def validate_no_conflict(actor: Membership, shifts: list[Shift]) -> None:
         other_shifts.append(shift)
 
 
-def assign_orders(actor: Membership, shifts: list[Shift], *, is_new_order: bool) -> None:
-    """A closed order refuses new shifts, but the shifts that it has can still be reassigned."""
-    assignments = {
-        (shift.order, shift.member)
-        for shift in shifts
-        if shift.order and (is_new_order or shift.order.is_open)
-    }
-    for order, member in sorted(assignments, key=lambda assignment: assignment[0].id):
-        schedule_order(actor=actor, order=order, member=member)
-
-
 def notify_edit(actor: Membership, shifts: list[Shift], originals: dict[UUID, Shift]) -> None:
     """A reassigned shift is new to its technician, and removed for the previous one."""
     kept = [shift for shift in shifts if shift.member_id == originals[shift.id].member_id]
@@ -141,25 +130,26 @@ def update_shift(
     edited_shifts = [shifts_by_id[change.record.id] for change in changes]
     if edited_shifts:
         validate_no_conflict(actor, edited_shifts)
-        if "member" in values or "order" in values:
-            assign_orders(actor, edited_shifts, is_new_order="order" in values)
         Shift.objects.bulk_update(edited_shifts, EDITABLE_FIELDS)
         log_changes(actor=actor, action="updated", changes=changes)
+        previous_shifts = [originals[edited.id] for edited in edited_shifts]
+        update_technicians(actor, before=previous_shifts, after=edited_shifts)
         notify_edit(actor, edited_shifts, originals)
     return shifts_by_id[shift.id]
 
 
-def delete_shifts(actor: Membership, shifts: QuerySet[Shift]) -> int:
+def delete_shifts(actor: Membership, shifts: QuerySet[Shift]) -> list[Shift]:
     locked_shifts = list(shifts.select_for_update(of=["self"]))
     changes = [Change(shift, take_snapshot(shift), None) for shift in locked_shifts]
     log_changes(actor=actor, action="deleted", changes=changes)
     notify_technicians(actor, SHIFTS_REMOVED, locked_shifts)
     Shift.objects.filter(id__in=[shift.id for shift in locked_shifts]).delete()
-    return len(locked_shifts)
+    return locked_shifts
 
 
 def delete_shift(*, actor: Membership, shift: Shift, scope: str = ShiftScope.SINGLE) -> None:
-    delete_shifts(actor, select_scope(actor, shift, scope))
+    deleted_shifts = delete_shifts(actor, select_scope(actor, shift, scope))
+    update_technicians(actor, before=deleted_shifts, after=[])
 
 
 def cancel_future_shifts(
@@ -173,4 +163,4 @@ def cancel_future_shifts(
         shifts = shifts.filter(order=order)
     if member:
         shifts = shifts.filter(member=member)
-    return delete_shifts(actor, shifts)
+    return len(delete_shifts(actor, shifts))

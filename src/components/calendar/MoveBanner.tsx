@@ -3,13 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CalendarGrouping } from '../../hooks/calendar/useCalendarResources';
-import type { ShiftDrag, ShiftMove } from '../../hooks/calendar/useShiftDrag';
+import type { ShiftDrag } from '../../hooks/calendar/useShiftDrag';
 import type { MoveFailure } from '../../hooks/calendar/useShiftMove';
 import { useToday } from '../../hooks/session/useMe';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../theme/tokens';
-import { COLUMN_HEADER_HEIGHT, measureInterval, type GridColumn } from '../../utils/calendarLayout';
+import { SPACING } from '../../theme/tokens';
+import { COLUMN_HEADER_HEIGHT } from '../../utils/calendarLayout';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { formatTimeRange, type Shift } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
@@ -19,32 +18,8 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { LinkButton } from '../ui/LinkButton';
 import { Column } from '../ui/Stack';
-import { BLOCK_GAP, BlockText } from './ShiftBlock';
 
-type PreviewProps = {
-  move: ShiftMove;
-  columns: GridColumn[];
-  columnWidth: number;
-  grouping: CalendarGrouping;
-  hasConflict: boolean;
-};
-
-/** The dragged shift, drawn at its snapped target. */
-export function DropPreview({ move, columns, columnWidth, grouping, hasConflict }: PreviewProps) {
-  const styles = useStyles();
-  const { columnIndex, start, end } = move.target;
-  if (columnIndex === null) return null;
-  const bounds = measureInterval(move.target, columns[columnIndex]?.date ?? move.target.date);
-  if (!bounds) return null;
-  const frame = { ...bounds, left: columnIndex * columnWidth, width: columnWidth - BLOCK_GAP };
-  return (
-    <View style={[styles.preview, hasConflict && styles.conflictingPreview, frame]}>
-      <BlockText shift={{ ...move.shift, start, end }} grouping={grouping} {...frame} />
-    </View>
-  );
-}
-
-type BannerProps = {
+type Props = {
   drag: ShiftDrag | null;
   failure: MoveFailure | null;
   conflict: Shift | undefined;
@@ -52,7 +27,7 @@ type BannerProps = {
 };
 
 /** Describes the drag's target or conflict, clear of the finger; after the drop, the refusal. */
-export function MoveBanner({ drag, failure, conflict, onDismiss }: BannerProps) {
+export function MoveBanner({ drag, failure, conflict, onDismiss }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -64,7 +39,7 @@ export function MoveBanner({ drag, failure, conflict, onDismiss }: BannerProps) 
         style={[styles.banner, styles.passive, drag.isInLowerHalf ? styles.top : styles.bottom]}
       >
         {conflict ? (
-          <ConflictBanner conflict={conflict} />
+          <ConflictBanner conflict={{ ...conflict, location_name: conflict.location.name }} />
         ) : (
           <Card style={styles.target}>
             <AppText variant="strong">
@@ -99,21 +74,7 @@ export function MoveBanner({ drag, failure, conflict, onDismiss }: BannerProps) 
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
-  preview: {
-    position: 'absolute',
-    overflow: 'hidden',
-    pointerEvents: 'none',
-    borderRadius: RADIUS.small,
-    borderWidth: 1.5,
-    borderColor: colors.brandText,
-    backgroundColor: tones.brand.background,
-  },
-  conflictingPreview: {
-    borderStyle: 'dashed',
-    borderColor: colors.danger,
-    backgroundColor: tones.danger.background,
-  },
+const useStyles = createThemedStyles(({ colors }) => ({
   banner: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   top: { top: COLUMN_HEADER_HEIGHT },
   bottom: { bottom: SPACING.md },
