@@ -4,7 +4,7 @@ from devtools.sample.company import SampleCompany
 from prumo.announcements.services import create_announcement
 from prumo.orders.models import ServiceOrder
 from prumo.orders.services.orders import add_comment, create_order
-from prumo.orders.services.requests import create_request
+from prumo.orders.services.requests import close_request, create_request
 from prumo.orders.services.statuses import complete_order, start_order
 from prumo.scheduling.services.booking import create_shift
 from prumo.warehouse.services.items import create_item, create_movement
@@ -26,7 +26,7 @@ ITEMS = [
     ("DJ-63", "Disjuntor 63 A", "un", 4, 10, 7),
     ("CB-25", "Cabo flexível 2,5 mm", "m", 100, 500, 180),
     ("LD-18", "Lâmpada LED 18 W", "un", 20, 60, 42),
-    ("FT-19", "Fita isolante", "rolo", 10, 36, 6),
+    ("FT-19", "Fita isolante", "rolos", 10, 36, 6),
     ("TM-20", "Tomada 20 A", "un", 15, 50, 12),
 ]
 SHIFT_HOURS = [(8, 12.5), (9, 12), (8, 11), (13, 17)]
@@ -42,11 +42,17 @@ def add_orders(company: SampleCompany) -> list[ServiceOrder]:
                 create_order(
                     actor=company.staff,
                     customer=site.contract.customer,
+                    contact=f"(11) 97654-321{index}",
                     contract=site.contract,
                     location=site.location,
                     description=description,
                 )
             )
+    with company.travel_to(-3, 11):
+        request = create_request(
+            actor=company.staff, customer="Sítio Bela Vista", description="Bomba do poço parada."
+        )
+        close_request(actor=company.staff, request=request, reason="Fora da área de atendimento.")
     with company.travel_to(-1, 16.5):
         for customer, contact, description in REQUESTS:
             create_request(
