@@ -12,6 +12,12 @@ const esmPackages = [
   '@reduxjs',
 ];
 
+// Only these tests reach code that differs by platform, so the others run once, as iOS.
+const TEST_PATTERNS = {
+  ios: ['**/*.test.ts?(x)'],
+  android: ['App.test.tsx', '{kit,release,services}/*.test.ts?(x)'],
+};
+
 function createProject(platform) {
   // jest-expo's platform presets set no Babel preset, and React Native ships Flow syntax.
   const babel = [
@@ -24,13 +30,10 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
-    testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
-    testEnvironment: '<rootDir>/tests/support/environment.js',
-    setupFiles: [
-      'react-native-gesture-handler/jestSetup',
-      '@shopify/react-native-skia/jestSetup.js',
-      '<rootDir>/tests/support/setup.js',
-    ],
+    testMatch: TEST_PATTERNS[platform].map((pattern) => `<rootDir>/tests/${pattern}`),
+    // A Wednesday morning, so that no test with fake timers depends on when it runs.
+    fakeTimers: { now: Date.parse('2026-03-04T13:00:00Z') },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/setup.js'],
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       `/node_modules/(?!(${esmPackages.join('|')}))`,
@@ -40,4 +43,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // On a cold cache, a file's first render transforms the modules that React Native loads lazily.
+  testTimeout: 300_000,
+};

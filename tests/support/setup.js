@@ -25,3 +25,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasurer(100),
   };
 });
+
+// Each Skia component renders as a host element of its name, so no test loads CanvasKit.
+jest.mock('@shopify/react-native-skia', () => new Proxy({}, { get: (_target, name) => name }));

@@ -1,9 +1,0 @@
-const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
-const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
-
-module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
-  async setup() {
-    await super.setup();
-    this.global.CanvasKit = await initializeCanvasKit();
-  }
-};
