@@ -11,23 +11,25 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
 import { FeedbackProvider } from './src/components/feedback/FeedbackProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { createRuntime, RuntimeContext, type Runtime } from './src/runtime';
-import type { Services } from './src/services/types';
+import { RuntimeContext, type Runtime } from './src/runtime';
 import { FONT_ASSETS } from './src/theme/fonts';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
-type Props = { services: Services };
+type Props = {
+  /** Created once by the entry point: Android mounts App again each time it recreates the activity. */
+  runtimePromise: Promise<Runtime>;
+};
 
-export function App({ services }: Props) {
+export function App({ runtimePromise }: Props) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [runtime, setRuntime] = useState<Runtime>();
   const isReady = runtime !== undefined && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void createRuntime(services).then(setRuntime);
-  }, [services]);
+    void runtimePromise.then(setRuntime);
+  }, [runtimePromise]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -41,8 +43,8 @@ export function App({ services }: Props) {
           <QueryClientProvider client={runtime.queryClient}>
             <SafeAreaProvider>
               <KeyboardProvider>
-                <ThemeProvider>
-                  <ErrorBoundary onError={services.crashReporter.recordError}>
+                <ThemeProvider appearance={runtime.services.appearance}>
+                  <ErrorBoundary onError={runtime.services.crashReporter.recordError}>
                     <FeedbackProvider>
                       <RootNavigator />
                     </FeedbackProvider>

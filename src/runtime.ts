@@ -9,6 +9,7 @@ import { startLiveUpdates } from './offline/liveUpdates';
 import type { OfflineQueue } from './offline/OfflineQueue';
 import { startPersistedCache } from './offline/persistedCache';
 import { startQueue } from './offline/startQueue';
+import { startTokenRevocation } from './offline/tokenRevocation';
 import type { PushGateway } from './services/notifications';
 import type { Services } from './services/types';
 import { loadState, persistState } from './state/persistence';
@@ -32,6 +33,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   await startPersistedCache(store, queryClient);
   const api = createApiClient({ services, store, queryClient });
   const probeServer = monitorConnection({ services, store, api });
+  startTokenRevocation({ store, api, tokenStore: services.tokenStore });
   const queue = startQueue({ store, api, queryClient });
   const pushGateway = services.createPushGateway({
     subscribeToEvents: startLiveUpdates({ store, api, queryClient, onStreamLost: probeServer }),

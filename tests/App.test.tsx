@@ -3,11 +3,16 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { getInitialURL } from 'expo-linking';
 import { getItemAsync } from 'expo-secure-store';
+import { t } from 'i18next';
+import { Appearance } from 'react-native';
 
 import { App } from '../App';
 import type { Me, Role } from '../src/api/types';
 import { navigationRef } from '../src/navigation/navigationRef';
+import { createRuntime } from '../src/runtime';
 import { createDeviceServices } from '../src/services/device';
+import { updatePreferences } from '../src/state/preferencesSlice';
+import { endSession } from '../src/state/sessionSlice';
 import { writeJson } from '../src/utils/storage';
 
 // Only the native side is replaced: the adapters in src/services/device are the real ones.
@@ -20,6 +25,7 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: async () => {},
 }));
 jest.mock('expo-secure-store');
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => {} }));
 jest.mock('expo-linking', () => ({
   getInitialURL: jest.fn(),
   addEventListener: () => ({ remove: jest.fn() }),
@@ -45,11 +51,13 @@ const ME: Me = {
   },
 };
 
-async function launchApp(role: Role = 'admin'): Promise<void> {
+async function launchApp(role: Role = 'admin') {
   await writeJson('@prumo/session:v1', { me: { ...ME, role }, ended: null });
   await writeJson('@prumo/tenant:v1', ME.tenant);
-  render(<App services={createDeviceServices('https://api.invalid')} />);
+  const runtimePromise = createRuntime(createDeviceServices('https://api.invalid'));
+  render(<App runtimePromise={runtimePromise} />);
   await act(() => jest.advanceTimersByTimeAsync(100));
+  return runtimePromise;
 }
 
 beforeEach(async () => {
@@ -59,7 +67,9 @@ beforeEach(async () => {
   axios.defaults.adapter = () => new Promise(() => {});
   jest
     .mocked(getItemAsync)
-    .mockResolvedValue(JSON.stringify({ token: 'token', memberId: 'marina' }));
+    .mockImplementation(async (key) =>
+      key === 'prumo.token.v1' ? JSON.stringify({ token: 'token', memberId: 'marina' }) : null,
+    );
   jest.mocked(getInitialURL).mockResolvedValue(null);
 });
 
@@ -98,5 +108,51 @@ test('an invitation link that launches the app opens the invitation', async () =
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'AcceptInvitation',
     params: { code: 'ABC123' },
+  });
+});
+
+test('a recreated Android activity keeps the state of the process', async () => {
+  const runtime = await launchApp();
+  screen.unmount();
+  runtime.store.dispatch(endSession('signed_out'));
+
+  render(<App runtimePromise={Promise.resolve(runtime)} />);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+test("the theme preference reaches the phone's own controls", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const { store } = await launchApp();
+
+  act(() => void store.dispatch(updatePreferences({ theme: 'dark' })));
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+describe('with a confirmation open', () => {
+  async function openConfirmation() {
+    const runtime = await launchApp();
+    await act(async () => navigationRef.navigate('Profile'));
+    fireEvent.press(screen.getByText(t('session.signOut.action')));
+    screen.getByText(t('session.signOut.message'));
+    return runtime;
+  }
+
+  test('a screen that a notification opens dismisses it', async () => {
+    await openConfirmation();
+
+    await act(async () => navigationRef.navigate('Notifications'));
+
+    expect(screen.queryByText(t('session.signOut.message'))).toBeNull();
+  });
+
+  test('an expired session dismisses it', async () => {
+    const { store } = await openConfirmation();
+
+    await act(async () => void store.dispatch(endSession('expired')));
+
+    expect(screen.queryByText(t('session.signOut.message'))).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../../App';
+import { createRuntime } from '../../src/runtime';
 import { createDeviceServices } from '../../src/services/device';
 import { createScriptedPushGateway } from '../push/scriptedPushGateway';
 
@@ -8,4 +9,5 @@ const services = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? 'http:/
 if (process.env.EXPO_PUBLIC_PUSH === 'scripted')
   services.createPushGateway = createScriptedPushGateway;
 
-registerRootComponent(() => <App services={services} />);
+const runtimePromise = createRuntime(services);
+registerRootComponent(() => <App runtimePromise={runtimePromise} />);

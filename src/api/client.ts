@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { create, isCancel } from 'axios';
+import { AxiosError, create, isAxiosError, isCancel } from 'axios';
 import i18next from 'i18next';
 
 import type { Services } from '../services/types';
@@ -73,6 +73,8 @@ export function createApiClient({ services, store, queryClient }: Dependencies):
     const { url, headers } = describeRequest(path, options);
     const isUpload = options.body instanceof FormData;
     if (isUpload) headers['Content-Type'] = 'multipart/form-data';
+    const timeout = isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const deadline = Date.now() + timeout;
     try {
       const response = await http.request<Body>({
         method,
@@ -80,12 +82,15 @@ export function createApiClient({ services, store, queryClient }: Dependencies):
         headers,
         data: options.body,
         signal: options.signal,
-        timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        timeout,
       });
       store.dispatch(setServerReachable(true));
       return response.data;
     } catch (cause) {
       if (isCancel(cause)) throw cause;
+      // React Native on Android reports an expired call timeout as a network error.
+      if (isAxiosError(cause) && !cause.response && Date.now() >= deadline)
+        cause.code = AxiosError.ETIMEDOUT;
       const error = convertToApiError(cause);
       if (error.code !== 'timeout')
         store.dispatch(setServerReachable(error.code !== 'unreachable'));

@@ -1,18 +1,15 @@
-import { onlineManager } from '@tanstack/react-query';
-
 import type { ApiClient } from './client';
 import { convertToApiError } from './errors';
 
-/** Ends a session on the server. Offline, it tries again on reconnect while the app runs. */
-export async function revokeToken(api: ApiClient, token: string): Promise<void> {
+/**
+ * Ends a session on the server. Resolves with false when the server gave no definite answer;
+ * `startTokenRevocation` then repeats the request.
+ */
+export async function revokeToken(api: ApiClient, token: string): Promise<boolean> {
   try {
     await api.post('/auth/logout', { token });
+    return true;
   } catch (error) {
-    if (convertToApiError(error).code !== 'unreachable') return;
-    const unsubscribe = onlineManager.subscribe((isOnline) => {
-      if (!isOnline) return;
-      unsubscribe();
-      void revokeToken(api, token);
-    });
+    return convertToApiError(error).isRefusal;
   }
 }

@@ -1,13 +1,14 @@
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 
 import { ApiError, convertToApiError } from '../api/errors';
 import { useRuntime } from '../runtime';
 
 /** What `onSubmit` returns when the user declined a confirmation, so the changes stay unsaved. */
-export const CANCELLED = Symbol('cancelled');
+export const CANCELLED = Symbol('canceled');
 
 export type FieldBinding<Value> = {
   value: Value;
@@ -27,7 +28,7 @@ export type FormState = {
 
 export type Form<Values> = FormState & {
   values: Values;
-  /** Props for a field. `onChange` keeps its identity, so memoised fields skip re-rendering. */
+  /** Props for a field. `onChange` keeps its identity, so memoized fields skip re-rendering. */
   bind: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
   setValues: (values: Partial<Values>) => void;
 };
@@ -94,6 +95,13 @@ export function useForm<Values extends FormikValues, Output>({
     if (fieldName === undefined) return serverError?.message;
     return fieldName in values ? t('common.validation.summary') : messages?.[0];
   }
+
+  // VoiceOver has no live regions, so it would not read an error that appears.
+  const announceError = useEffectEvent(() => {
+    const message = getFormError();
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  });
+  useEffect(() => announceError(), [submitCount]);
 
   function submit(): void {
     if (isSubmittingRef.current) return;

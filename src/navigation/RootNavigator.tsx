@@ -3,14 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactElement } from 'react';
 
+import { useFeedback } from '../components/feedback/FeedbackContext';
 import { useAppLinks } from '../hooks/session/useAppLinks';
 import { useEndedSession } from '../hooks/session/useEndedSession';
-import { MeContext } from '../hooks/session/useMe';
 import { AccessRevokedScreen } from '../screens/session/AccessRevokedScreen';
 import { SignInScreen } from '../screens/session/SignInScreen';
 import { TenantEntryScreen } from '../screens/session/TenantEntryScreen';
 import { useAppSelector } from '../state/store';
 import { useTheme } from '../theme/ThemeProvider';
+import { MeProvider } from './MeProvider';
 import { navigationRef } from './navigationRef';
 import { RoleTabs } from './RoleTabs';
 import { MEMBER_SCREENS, PUBLIC_SCREENS, type ScreenMap } from './screens';
@@ -38,7 +39,8 @@ function useSignedOutScreen(): ScreenMap {
 
 export function RootNavigator() {
   const { colors, scheme } = useTheme();
-  const me = useAppSelector((state) => state.session.me);
+  const isSignedIn = useAppSelector((state) => state.session.me !== null);
+  const { dismissDialog } = useFeedback();
   const signedOutScreen = useSignedOutScreen();
   const startHandlingLinks = useAppLinks();
   const navigationTheme = {
@@ -53,17 +55,28 @@ export function RootNavigator() {
       notification: colors.badge,
     },
   };
+  // The navigator mounts again when the session changes.
+  function handleReady(): void {
+    dismissDialog();
+    startHandlingLinks();
+  }
+
   return (
-    // The key drops every screen of the previous member or role at once.
-    <MeContext key={`${me?.member_id}:${me?.role}`} value={me}>
+    <MeProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={startHandlingLinks}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        onReady={handleReady}
+        // A dialog is outside the stack, and would cover the screen that a notification or a link opens.
+        onStateChange={dismissDialog}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {renderScreens(me ? { Tabs: RoleTabs, ...MEMBER_SCREENS } : signedOutScreen)}
+          {renderScreens(isSignedIn ? { Tabs: RoleTabs, ...MEMBER_SCREENS } : signedOutScreen)}
           {renderScreens(PUBLIC_SCREENS)}
         </Stack.Navigator>
-        {me && <SessionTasks />}
+        {isSignedIn && <SessionTasks />}
       </NavigationContainer>
-    </MeContext>
+    </MeProvider>
   );
 }

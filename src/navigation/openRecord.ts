@@ -3,7 +3,7 @@ import { StackActions } from '@react-navigation/native';
 import type { Entity, Role } from '../api/types';
 import type { PushMessage } from '../services/notifications';
 import { navigationRef } from './navigationRef';
-import type { TabParamList } from './types';
+import type { RootStackParamList, TabParamList } from './types';
 
 /** A null `id` refers to the list of `entity`. */
 type RecordReference = { entity: Entity; id: string | null };
@@ -14,6 +14,13 @@ const { navigate } = navigationRef;
 
 function openTab<Name extends keyof TabParamList>(screen: Name, params?: TabParamList[Name]): void {
   navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params }));
+}
+
+/** `navigate` would reuse a screen that shows another record, along with its drafts. */
+function openDetail(name: Extract<keyof RootStackParamList, `${string}Detail`>, id: string): void {
+  const route = navigationRef.getCurrentRoute();
+  const isOpen = route?.name === name && (route.params as { id: string }).id === id;
+  if (!isOpen) navigationRef.dispatch(StackActions.push(name, { id }));
 }
 
 function openOrders(role: Role): void {
@@ -28,37 +35,37 @@ function openPayouts(role: Role): void {
 
 function openMember(id: string | null, role: Role): void {
   if (role === 'provider') navigate('Profile');
-  else if (id) navigate('PersonDetail', { id });
+  else if (id) openDetail('PersonDetail', id);
   else navigate('People');
 }
 
 // A record without a screen of its own opens the list that holds it.
 const OPENERS: Record<Entity, Opener> = {
-  announcement: (id) => (id ? navigate('AnnouncementDetail', { id }) : navigate('Announcements')),
-  contract: (id) => (id ? navigate('ContractDetail', { id }) : navigate('Contracts')),
+  announcement: (id) => (id ? openDetail('AnnouncementDetail', id) : navigate('Announcements')),
+  contract: (id) => (id ? openDetail('ContractDetail', id) : navigate('Contracts')),
   customer_request: (id) =>
-    id ? navigate('CustomerRequestDetail', { id }) : navigate('CustomerRequests'),
+    id ? openDetail('CustomerRequestDetail', id) : navigate('CustomerRequests'),
   deletion_request: (_id, role) => navigate(role === 'admin' ? 'DeletionRequests' : 'PersonalData'),
   finance_settings: () => openTab('FinanceTab', { section: 'ledger' }),
   invoice: (id) =>
-    id ? navigate('InvoiceDetail', { id }) : openTab('FinanceTab', { section: 'invoices' }),
-  location: (id) => (id ? navigate('LocationDetail', { id }) : navigate('Locations')),
+    id ? openDetail('InvoiceDetail', id) : openTab('FinanceTab', { section: 'invoices' }),
+  location: (id) => (id ? openDetail('LocationDetail', id) : navigate('Locations')),
   member: openMember,
   member_rate: (_id, role) => openMember(null, role),
   notification: () => navigate('Notifications'),
   order_comment: (_id, role) => openOrders(role),
-  payout: (id, role) => (id ? navigate('PayoutDetail', { id }) : openPayouts(role)),
+  payout: (id, role) => (id ? openDetail('PayoutDetail', id) : openPayouts(role)),
   pix_key: () => navigate('PixKey'),
-  service_order: (id, role) => (id ? navigate('OrderDetail', { id }) : openOrders(role)),
-  shift: (id) => (id ? navigate('ShiftDetail', { id }) : openTab('CalendarTab')),
-  stock_item: (id) => (id ? navigate('StockItemDetail', { id }) : navigate('StockItems')),
+  service_order: (id, role) => (id ? openDetail('OrderDetail', id) : openOrders(role)),
+  shift: (id) => (id ? openDetail('ShiftDetail', id) : openTab('CalendarTab')),
+  stock_item: (id) => (id ? openDetail('StockItemDetail', id) : navigate('StockItems')),
   stock_movement: () => navigate('StockItems'),
   stock_request: () => navigate('StockRequests'),
   tenant: () => navigate('CompanySettings'),
-  time_entry: (id) => (id ? navigate('TimeEntryDetail', { id }) : navigate('TimeEntries')),
-  time_entry_import: (id) => (id ? navigate('ImportDetail', { id }) : navigate('Imports')),
+  time_entry: (id) => (id ? openDetail('TimeEntryDetail', id) : navigate('TimeEntries')),
+  time_entry_import: (id) => (id ? openDetail('ImportDetail', id) : navigate('Imports')),
   transaction: (id) =>
-    id ? navigate('TransactionDetail', { id }) : openTab('FinanceTab', { section: 'ledger' }),
+    id ? openDetail('TransactionDetail', id) : openTab('FinanceTab', { section: 'ledger' }),
 };
 
 /** Opens the screen that shows a record, or its list, to a member with `role`. */

@@ -1,4 +1,5 @@
 import { convertToApiError, type ApiError } from '../api/errors';
+import { createSerialExecutor } from '../utils/serialExecutor';
 import { getBackoffDelay } from './backoff';
 import type { QueueDraft, QueueItem } from './queueItem';
 
@@ -22,7 +23,7 @@ export class OfflineQueue {
   private readonly itemsByMember = new Map<string, QueueItem[]>();
   private readonly listeners = new Set<() => void>();
   private readonly confirmedClientIds = new Set<string>();
-  private lastUpdate: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = createSerialExecutor();
   private lastSync: Promise<void> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
@@ -127,7 +128,7 @@ export class OfflineQueue {
     memberId: string,
     change: (items: QueueItem[]) => QueueItem[],
   ): Promise<QueueItem[]> {
-    const result = this.lastUpdate.then(async () => {
+    return this.runSerially(async () => {
       const items =
         this.itemsByMember.get(memberId) ?? (await this.dependencies.readItems(memberId));
       const changedItems = change(items);
@@ -136,8 +137,6 @@ export class OfflineQueue {
       this.listeners.forEach((listener) => listener());
       return changedItems;
     });
-    this.lastUpdate = Promise.allSettled([result]);
-    return result;
   }
 }
 

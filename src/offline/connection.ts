@@ -43,6 +43,7 @@ export function monitorConnection({ services, store, api }: Dependencies): () =>
     store.dispatch(setNetworkConnected(isConnected));
     if (isConnected && !selectIsOnline(store.getState())) void probeServer();
   });
-  AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+  // iOS is `inactive` under a permission prompt or the Control Center, where the stream can stay open.
+  AppState.addEventListener('change', (status) => focusManager.setFocused(status !== 'background'));
   return () => void probeServer();
 }

@@ -55,7 +55,9 @@ export function useQueueActions(): QueueActions {
     throw new ApiError(0, {
       code: `item_${error.reason}`,
       message:
-        error.reason === 'sending' ? t('common.errors.itemInFlight') : t('live.itemConfirmed'),
+        error.reason === 'sending'
+          ? t('common.errors.itemInFlight')
+          : t('common.errors.itemConfirmed'),
       fields: {},
     });
   }

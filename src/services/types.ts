@@ -12,6 +12,9 @@ export type TokenStore = {
   getToken: () => Promise<StoredToken | null>;
   setToken: (token: StoredToken) => Promise<void>;
   deleteToken: () => Promise<void>;
+  /** Tokens of ended sessions that the server may still accept. */
+  getTokensToRevoke: () => Promise<string[]>;
+  setTokensToRevoke: (tokens: string[]) => Promise<void>;
 };
 
 export type NetworkMonitor = {
@@ -20,6 +23,12 @@ export type NetworkMonitor = {
 };
 
 export type Haptics = { play: (feedback: 'success' | 'error' | 'selection') => void };
+
+/** Styles what the OS draws: pickers, the share sheet, spinners and the window behind the screens. */
+export type SystemAppearance = {
+  setScheme: (scheme: 'system' | 'dark' | 'light') => void;
+  setBackgroundColor: (color: string) => void;
+};
 
 /** `value` is `YYYY-MM-DD` in date mode and `HH:MM` in time mode. */
 export type DateTimePickerProps = {
@@ -38,6 +47,7 @@ export type Services = {
   tokenStore: TokenStore;
   network: NetworkMonitor;
   haptics: Haptics;
+  appearance: SystemAppearance;
   files: FileService;
   location: LocationService;
   notifier: LocalNotifier;

@@ -1,4 +1,5 @@
 /** Each member's timer. It is outside the Redux store because it outlives the session. */
+import { createSerialExecutor } from '../utils/serialExecutor';
 import { readJson, writeJson } from '../utils/storage';
 import type { Timer } from '../utils/timer';
 
@@ -6,7 +7,7 @@ export type TimerChange = (timer: Timer | null) => Timer | null;
 
 const timersByMember = new Map<string, Timer | null>();
 const listeners = new Set<() => void>();
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialExecutor();
 
 export function subscribeToTimers(listener: () => void): () => void {
   listeners.add(listener);
@@ -21,13 +22,11 @@ export function getTimer(memberId: string): Timer | null | undefined {
 /** Runs one change at a time, and publishes it only after storage accepted it. */
 export function updateTimer(memberId: string, change: TimerChange): Promise<void> {
   const key = `@prumo/timer:v1:${memberId}`;
-  const update = lastUpdate.then(async () => {
+  return runSerially(async () => {
     const timer = getTimer(memberId) ?? (await readJson<Timer>(key));
     const changedTimer = change(timer);
     if (changedTimer !== timer) await writeJson(key, changedTimer);
     timersByMember.set(memberId, changedTimer);
     listeners.forEach((listener) => listener());
   });
-  lastUpdate = Promise.allSettled([update]);
-  return update;
 }

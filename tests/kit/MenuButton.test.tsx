@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
-import { BackHandler } from 'react-native';
 
 import { MenuButton } from '../../src/components/layout/MenuButton';
 import { setNetworkConnected } from '../../src/state/connectionSlice';
+import { mockHardwareBack } from '../support/hardwareBack';
 import { renderKit } from '../support/kit';
 import { setLanguage } from '../support/language';
 
@@ -33,11 +33,10 @@ test('an offline menu says why its actions are disabled', () => {
 });
 
 test("Android's back button closes the menu", () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = mockHardwareBack();
   openMenu({ isOnline: true });
-  const handleBackPress = addListener.mock.lastCall![1] as () => boolean;
 
-  act(() => void handleBackPress());
+  pressBack();
 
   expect(screen.queryByText('Delete')).toBeNull();
 });

@@ -1,36 +1,33 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act } from '@testing-library/react-native';
-
 import { Sheet } from '../../src/components/layout/Sheet';
-import { renderKit } from '../support/kit';
 import { setLanguage } from '../support/language';
-
-type Routes = { List: undefined; Detail: undefined };
-
-const Stack = createNativeStackNavigator<Routes>();
+import { renderStack } from '../support/renderStack';
 
 beforeAll(() => setLanguage('en'));
 
 test('a sheet closes when another screen opens', () => {
-  const navigationRef = createNavigationContainerRef<Routes>();
   const handleClose = jest.fn();
-  renderKit(
-    <NavigationContainer ref={navigationRef}>
-      <Stack.Navigator>
-        <Stack.Screen name="List">
-          {() => (
-            <Sheet title="Period" isVisible onClose={handleClose}>
-              {null}
-            </Sheet>
-          )}
-        </Stack.Screen>
-        <Stack.Screen name="Detail">{() => null}</Stack.Screen>
-      </Stack.Navigator>
-    </NavigationContainer>,
+  const { pushScreen } = renderStack(
+    <Sheet title="Period" isVisible onClose={handleClose}>
+      {null}
+    </Sheet>,
   );
 
-  act(() => navigationRef.navigate('Detail'));
+  pushScreen();
 
   expect(handleClose).toHaveBeenCalled();
+});
+
+test('a sheet under another modal stays open when another screen opens', () => {
+  const handleClose = jest.fn();
+  const { pushScreen } = renderStack(
+    <Sheet title="Period" isVisible onClose={handleClose}>
+      <Sheet title="Date" isVisible onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </Sheet>,
+  );
+
+  pushScreen();
+
+  expect(handleClose).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient } from '@tanstack/react-query';
 import axios, { AxiosError } from 'axios';
+import { AppState } from 'react-native';
 
 import { createApiClient } from '../../src/api/client';
 import { monitorConnection } from '../../src/offline/connection';
@@ -34,4 +35,15 @@ test('the app is online again once a probe succeeds', async () => {
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(selectIsOnline(store.getState())).toBe(true);
+});
+
+test.each([
+  ['background', false],
+  ['inactive', true],
+] as const)('the app state %s has isFocused=%s', async (status, expectedFocus) => {
+  await failFirstProbe('ERR_NETWORK');
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](status);
+
+  expect(focusManager.isFocused()).toBe(expectedFocus);
 });

@@ -18,7 +18,7 @@ let streams: FakeStream[];
 let store: AppStore;
 let queryFn: jest.Mock;
 
-const wait = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
+const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 const buildFrame = (type: Entity) => `data: ${JSON.stringify({ type, ids: [] })}\n\n`;
 
 function acceptStream(_url: unknown, { signal }: { signal: AbortSignal }) {
@@ -47,7 +47,7 @@ beforeEach(async () => {
   new QueryObserver(queryClient, { queryKey: ['entries'], queryFn, meta }).subscribe(() => {});
   startLiveUpdates({ store, api, queryClient, onStreamLost: () => {} });
   streams[0]!.send(HEARTBEAT);
-  await wait(1_000);
+  await advanceTime(1_000);
   queryFn.mockClear();
 });
 
@@ -56,20 +56,20 @@ afterEach(() => store.dispatch(endSession('signed_out')));
 async function blockStream(): Promise<void> {
   (fetch as jest.Mock).mockResolvedValue({ ok: false, status: 502 });
   streams[0]!.close();
-  await wait(1_000);
+  await advanceTime(1_000);
   queryFn.mockClear();
 }
 
 test('a burst of events refetches a query once', async () => {
   streams[0]!.send(buildFrame('time_entry').repeat(50));
-  await wait(1_000);
+  await advanceTime(1_000);
 
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
 test('heartbeats and events of other entities refetch nothing', async () => {
   streams[0]!.send(HEARTBEAT + buildFrame('invoice'));
-  await wait(30_000);
+  await advanceTime(30_000);
 
   expect(queryFn).not.toHaveBeenCalled();
 });
@@ -77,12 +77,12 @@ test('heartbeats and events of other entities refetch nothing', async () => {
 test('an event during a fetch refetches after that fetch has finished', async () => {
   queryFn.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5_000, 'slow')));
   streams[0]!.send(buildFrame('time_entry'));
-  await wait(1_000);
+  await advanceTime(1_000);
 
   streams[0]!.send(buildFrame('time_entry'));
-  await wait(3_000);
+  await advanceTime(3_000);
   expect(queryFn).toHaveBeenCalledTimes(1);
-  await wait(3_000);
+  await advanceTime(3_000);
 
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
@@ -90,7 +90,7 @@ test('an event during a fetch refetches after that fetch has finished', async ()
 test('a blocked stream is replaced by polling', async () => {
   await blockStream();
 
-  await wait(30_000);
+  await advanceTime(30_000);
 
   expect(queryFn).toHaveBeenCalledTimes(3);
 });
@@ -98,31 +98,31 @@ test('a blocked stream is replaced by polling', async () => {
 test('reconnection attempts back off', async () => {
   await blockStream();
 
-  await wait(120_000);
+  await advanceTime(120_000);
 
   expect(jest.mocked(fetch).mock.calls.length).toBeLessThanOrEqual(10);
 });
 
 test('a reconnect refetches once and stops the polling', async () => {
   streams[0]!.close();
-  await wait(2_000);
+  await advanceTime(2_000);
   queryFn.mockClear();
 
   streams[1]!.send(HEARTBEAT);
-  await wait(30_000);
+  await advanceTime(30_000);
 
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
 test('a silent stream is replaced', async () => {
-  await wait(46_000);
+  await advanceTime(46_000);
 
   expect(streams.map(({ signal }) => signal.aborted)).toEqual([true, false]);
 });
 
 test('the background has neither a stream nor polling', async () => {
   focusManager.setFocused(false);
-  await wait(60_000);
+  await advanceTime(60_000);
 
   expect([streams.map(({ signal }) => signal.aborted), queryFn.mock.calls]).toEqual([[true], []]);
 });

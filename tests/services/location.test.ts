@@ -1,19 +1,26 @@
-import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
 import { location } from '../../src/services/device/location';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 
+const getPermission = getForegroundPermissionsAsync as jest.Mock;
 const requestPermission = requestForegroundPermissionsAsync as jest.Mock;
 const readPosition = getCurrentPositionAsync as jest.Mock;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  requestPermission.mockResolvedValue({ granted: true });
+  getPermission.mockResolvedValue({ granted: false });
+  requestPermission.mockClear().mockResolvedValue({ granted: true });
 });
 
 test('a granted permission returns the coordinates', async () => {
@@ -23,6 +30,15 @@ test('a granted permission returns the coordinates', async () => {
     status: 'granted',
     coordinates: { lat: -23.5, lng: -46.6 },
   });
+});
+
+test('a granted permission is not requested again', async () => {
+  getPermission.mockResolvedValue({ granted: true });
+  readPosition.mockResolvedValue({ coords: { latitude: -23.5, longitude: -46.6 } });
+
+  await location.getPosition();
+
+  expect(requestPermission).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetworkMonitor } from '../../src/services/device/network';
 
@@ -19,4 +20,12 @@ test("NetInfo's third-party probe is disabled", () => {
   createNetworkMonitor();
 
   expect(jest.mocked(NetInfo.configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false);
+});
+
+test('returning to the foreground reads the network again', () => {
+  createNetworkMonitor().subscribe(jest.fn());
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });

@@ -5,11 +5,13 @@ import type { PushMessage } from '../../src/services/notifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -17,7 +19,8 @@ jest.mock('expo-notifications', () => ({
 
 const MESSAGE: PushMessage = {
   id: 'notification',
-  title: 'Horas aprovadas',
+  kind: 'approval_pending',
+  title: 'Horas para aprovar',
   body: '4h 00',
   ref_type: 'time_entry',
   ref_id: 'entry',
@@ -33,6 +36,8 @@ function launchFromTap(content: object): jest.Mock {
   return handler;
 }
 
+beforeEach(() => jest.clearAllMocks());
+
 test.each([
   [{ granted: true, canAskAgain: false }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
@@ -41,6 +46,29 @@ test.each([
   (Notifications.getPermissionsAsync as jest.Mock).mockResolvedValue(response);
 
   expect(await createNotifier().getPermission()).toBe(expectedPermission);
+});
+
+test('a granted permission is not requested again', async () => {
+  (Notifications.getPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
+
+  await createNotifier().requestPermission();
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a reminder is scheduled under its id, at its date', async () => {
+  const date = new Date('2026-03-04T20:00:00Z');
+
+  await createNotifier().schedule({
+    id: 'reminder',
+    title: 'Cronômetro ligado',
+    body: '',
+    at: date,
+  });
+
+  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.calls).toMatchObject([
+    [{ identifier: 'reminder', trigger: { type: 'date', date } }],
+  ]);
 });
 
 test('a build without a push service has no device token', async () => {

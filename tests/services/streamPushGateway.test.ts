@@ -15,11 +15,13 @@ function createGateway(values: Partial<Schemas['Notification']> = {}) {
 
   async function emitEvent(type: Entity): Promise<void> {
     connection.subscribeToEvents.mock.calls[0][0]({ type, ids: ['id'] });
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.runAllTimersAsync();
   }
 
   return { gateway, connection, handler, unsubscribe, emitEvent };
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 test('register stores the token with its platform', async () => {
   const { gateway, connection } = createGateway();

@@ -31,3 +31,11 @@ test('the token is not restored to another device', () => {
     keychainAccessible: 'thisDeviceOnly',
   });
 });
+
+test('the tokens to revoke outlive the session token', async () => {
+  await tokenStore.setTokensToRevoke(['secret']);
+
+  await tokenStore.deleteToken();
+
+  expect(await tokenStore.getTokensToRevoke()).toEqual(['secret']);
+});

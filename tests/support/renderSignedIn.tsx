@@ -1,18 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
-import { Provider as StoreProvider } from 'react-redux';
 
 import type { ApiClient } from '../../src/api/client';
 import type { Me } from '../../src/api/types';
-import { FeedbackProvider } from '../../src/components/feedback/FeedbackProvider';
 import { MeContext } from '../../src/hooks/session/useMe';
 import { OfflineQueue } from '../../src/offline/OfflineQueue';
 import type { QueueItem } from '../../src/offline/queueItem';
-import { RuntimeContext, type Runtime } from '../../src/runtime';
+import type { Runtime } from '../../src/runtime';
 import { createStore } from '../../src/state/store';
+import { TestProviders } from './TestProviders';
 
 const Stack = createNativeStackNavigator();
 const EMPTY_PAGE = { results: [], next_cursor: null };
@@ -58,21 +57,15 @@ export async function renderSignedIn(
     pushGateway,
   } as Runtime;
   render(
-    <RuntimeContext value={runtime}>
-      <StoreProvider store={runtime.store}>
-        <QueryClientProvider client={runtime.queryClient}>
-          <MeContext value={me}>
-            <FeedbackProvider>
-              <NavigationContainer>
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="Test" component={component} />
-                </Stack.Navigator>
-              </NavigationContainer>
-            </FeedbackProvider>
-          </MeContext>
-        </QueryClientProvider>
-      </StoreProvider>
-    </RuntimeContext>,
+    <TestProviders runtime={runtime}>
+      <MeContext value={me}>
+        <NavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Test" component={component} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </MeContext>
+    </TestProviders>,
   );
   await advanceTime();
 }

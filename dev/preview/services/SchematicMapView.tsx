@@ -6,7 +6,7 @@ import { useTheme } from '../../../src/theme/ThemeProvider';
 
 const DEGREES_PER_PIXEL = 0.00002;
 
-/** A grid with the pin at its centre. Releasing the pointer moves the pin there. */
+/** A grid with the pin at its center. Releasing the pointer moves the pin there. */
 export function SchematicMapView({ pin, onPinChange, onLoad }: MapViewProps) {
   const { colors } = useTheme();
   useEffect(() => onLoad(), [onLoad]);

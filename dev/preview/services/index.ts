@@ -9,6 +9,7 @@ import { createNotifier } from './notifier';
 import { SchematicMapView } from './SchematicMapView';
 
 const TOKEN_KEY = 'preview.token';
+const TOKENS_TO_REVOKE_KEY = 'preview.tokensToRevoke';
 
 /**
  * Browser stand-ins for the phone's functions. `?api=` overrides the server's address,
@@ -24,6 +25,9 @@ export function createPreviewServices(): Services {
       getToken: async () => JSON.parse(localStorage.getItem(TOKEN_KEY) ?? 'null'),
       setToken: async (token) => localStorage.setItem(TOKEN_KEY, JSON.stringify(token)),
       deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+      getTokensToRevoke: async () => JSON.parse(localStorage.getItem(TOKENS_TO_REVOKE_KEY) ?? '[]'),
+      setTokensToRevoke: async (tokens) =>
+        localStorage.setItem(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens)),
     },
     network: {
       subscribe: (listener) => {
@@ -33,6 +37,14 @@ export function createPreviewServices(): Services {
       },
     },
     haptics: { play: (feedback) => console.debug(`Haptic feedback: ${feedback}`) },
+    appearance: {
+      setScheme: (scheme) => {
+        document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+      },
+      setBackgroundColor: (color) => {
+        document.body.style.backgroundColor = color;
+      },
+    },
     files,
     location,
     DateTimePicker: BrowserDateTimePicker,

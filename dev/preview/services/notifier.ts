@@ -21,6 +21,6 @@ export function createNotifier(): LocalNotifier {
     onOpen: () => () => {},
     dismissAll: async () => console.debug('Dismissed all notifications'),
     schedule: async (notification) => console.info('Scheduled notification', notification),
-    cancel: async (id) => console.info('Cancelled notification', id),
+    cancel: async (id) => console.info('Canceled notification', id),
   };
 }

@@ -1,10 +1,11 @@
-import { useEffect, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { SIZES, SPACING } from '../../theme/tokens';
-import { SheetFrame } from '../layout/Sheet';
+import { SheetFrame } from '../layout/SheetFrame';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -15,13 +16,7 @@ import { OfflineHint } from './OfflineHint';
 
 /** An overlay rather than a Modal, because iOS drops a Modal that opens while another closes. */
 function Dialog({ title, onClose, children }: ComponentProps<typeof SheetFrame>) {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>

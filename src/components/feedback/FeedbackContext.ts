@@ -22,6 +22,8 @@ export type Feedback = {
   showToast: (message: string, tone?: ToastTone) => void;
   confirm: (confirmation: Confirmation) => Promise<boolean>;
   showMenu: (title: string, actions: MenuAction[]) => void;
+  /** Closes the open menu or confirmation. A confirmation resolves with false. */
+  dismissDialog: () => void;
   /** Runs a write outside a form, and reports its success or its error in a toast. */
   runAction: (action: () => Promise<unknown>, successMessage: string) => Promise<boolean>;
 };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import { convertToApiError } from '../../api/errors';
@@ -15,6 +15,7 @@ export function FeedbackProvider({ children }: Props) {
   const { haptics } = useRuntime().services;
   const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
   const [dialog, setDialog] = useState<ReactNode>(null);
+  const resolveConfirmationRef = useRef<(isConfirmed: boolean) => void>(null);
 
   useEffect(() => {
     if (!toast) return;
@@ -28,20 +29,29 @@ export function FeedbackProvider({ children }: Props) {
       AccessibilityInfo.announceForAccessibility(message);
       setToast({ message, tone });
     };
+    function closeDialog(isConfirmed: boolean): void {
+      setDialog(null);
+      resolveConfirmationRef.current?.(isConfirmed);
+      resolveConfirmationRef.current = null;
+    }
+
+    function openDialog(element: ReactNode): void {
+      closeDialog(false);
+      Keyboard.dismiss();
+      setDialog(element);
+    }
+
+    const dismissDialog = () => closeDialog(false);
+
     return {
       showToast,
-      showMenu: (title, actions) => {
-        Keyboard.dismiss();
-        setDialog(<MenuDialog title={title} actions={actions} onClose={() => setDialog(null)} />);
-      },
+      dismissDialog,
+      showMenu: (title, actions) =>
+        openDialog(<MenuDialog title={title} actions={actions} onClose={dismissDialog} />),
       confirm: (confirmation) =>
         new Promise((resolve) => {
-          function handleAnswer(isConfirmed: boolean): void {
-            setDialog(null);
-            resolve(isConfirmed);
-          }
-          Keyboard.dismiss();
-          setDialog(<ConfirmDialog {...confirmation} onAnswer={handleAnswer} />);
+          openDialog(<ConfirmDialog {...confirmation} onAnswer={closeDialog} />);
+          resolveConfirmationRef.current = resolve;
         }),
       runAction: async (action, successMessage) => {
         try {

@@ -38,7 +38,7 @@ function LastUpdate() {
   if (!timeZone || !updatedAt) return null;
   return (
     <AppText variant="caption" color="warning">
-      {t('live.lastUpdate', { time: formatInstant(updatedAt, timeZone) })}
+      {t('common.offline.lastUpdate', { time: formatInstant(updatedAt, timeZone) })}
     </AppText>
   );
 }

@@ -1,9 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useToday } from '../../hooks/session/useMe';
+import { useNativeModal } from '../../hooks/useNativeModal';
 import { useRuntime } from '../../runtime';
 import { formatFullDate } from '../../utils/dateFormats';
 import type { FieldProps } from './Field';
@@ -27,13 +28,11 @@ export const DateTimeField = memo(function DateTimeField(props: Props) {
   const isNarrow = props.grow && width / fontScale < MIN_DATE_ICON_WINDOW_WIDTH;
   const dateIcon = isNarrow ? undefined : Calendar;
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
+  const closePicker = () => setIsOpen(false);
+  useNativeModal(isOpen, closePicker);
 
   function handleConfirm(pickedValue: string): void {
-    setIsOpen(false);
+    closePicker();
     onChange(pickedValue);
   }
 
@@ -43,7 +42,7 @@ export const DateTimeField = memo(function DateTimeField(props: Props) {
         {...fieldProps}
         icon={mode === 'date' ? dateIcon : Clock}
         valueLabel={value && mode === 'date' ? formatFullDate(value) : (value ?? undefined)}
-        onPress={openPicker}
+        onPress={() => setIsOpen(true)}
         onClear={props.optional ? () => props.onChange(null) : undefined}
       />
       <DateTimePicker
@@ -52,7 +51,7 @@ export const DateTimeField = memo(function DateTimeField(props: Props) {
         isVisible={isOpen}
         value={value ?? (mode === 'date' ? today : DEFAULT_TIME)}
         onConfirm={handleConfirm}
-        onCancel={() => setIsOpen(false)}
+        onCancel={closePicker}
       />
     </>
   );

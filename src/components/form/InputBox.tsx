@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
@@ -55,7 +55,10 @@ export function InputBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.brandText}
+        // Android draws the highlight opaque behind the text; iOS derives it from the caret's color.
+        selectionColor={Platform.OS === 'android' ? colors.brandBorder : colors.brandText}
+        cursorColor={colors.brandText}
+        selectionHandleColor={colors.brandText}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         {...inputProps}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -24,12 +24,17 @@ export function SelectField({ valueLabel, icon, onPress, onClear, ...fieldProps 
   const { t } = useTranslation();
   const text = valueLabel ?? t('common.select');
   const canClear = onClear !== undefined && valueLabel !== undefined;
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
   return (
     <Field {...fieldProps}>
       <View style={[fieldStyles.box, Boolean(fieldProps.error) && fieldStyles.invalidBox]}>
         <Touchable
           aria-label={`${fieldProps.label}: ${text}`}
-          onPress={onPress}
+          onPress={handlePress}
           style={styles.target}
         >
           {icon && <Icon icon={icon} />}

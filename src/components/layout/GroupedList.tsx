@@ -50,7 +50,7 @@ function buildCells<Item>(items: Item[], getGroupKey?: (item: Item) => string): 
   });
 }
 
-/** A virtualised list that draws each group of rows as one card. */
+/** A virtualized list that draws each group of rows as one card. */
 export function GroupedList<Item>({
   items,
   getItemKey,

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalRegistryContext, useModalRegistry } from '../../hooks/useNativeModal';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { OfflineBanner } from '../feedback/OfflineBanner';
@@ -23,10 +24,15 @@ export function Screen({ header, toolbar, footer, children, ...headerProps }: Sc
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsTabScreen() ? 0 : insets.bottom;
+  const windowHeight = useWindowDimensions().height;
+  const { hasOpenModal, registerModal } = useModalRegistry();
+  // A sheet's keyboard must not shrink the page, or a list could recycle the row that owns the sheet.
+  // `enabled={false}` would keep the last padding instead of removing it.
+  const keyboardOffset = hasOpenModal ? -windowHeight : -bottomInset;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={keyboardOffset}
       style={styles.page}
     >
       <View
@@ -40,17 +46,19 @@ export function Screen({ header, toolbar, footer, children, ...headerProps }: Sc
           },
         ]}
       >
-        <OfflineBanner />
-        <View style={[styles.fill, styles.column]}>
-          {header === undefined ? <ScreenHeader {...headerProps} /> : header}
-          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-          <View style={styles.fill}>{children}</View>
-        </View>
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+        <ModalRegistryContext value={registerModal}>
+          <OfflineBanner />
+          <View style={[styles.fill, styles.column]}>
+            {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+            {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+            <View style={styles.fill}>{children}</View>
           </View>
-        ) : null}
+          {footer ? (
+            <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+              <View style={[styles.column, styles.footerContent]}>{footer}</View>
+            </View>
+          ) : null}
+        </ModalRegistryContext>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -15,7 +16,7 @@ export type ScreenHeaderProps = {
   actions?: ReactNode;
   /** Shows a close button instead of a back arrow. */
   isEditor?: boolean;
-  /** Defaults to going back. */
+  /** Replaces going back, for the header's button and for Android's. */
   onBack?: () => void;
 };
 
@@ -27,6 +28,8 @@ export function useIsTabScreen(): boolean {
 export function ScreenHeader({ title, actions, isEditor, onBack }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  useHardwareBack(isFocused ? onBack : undefined);
 
   if (useIsTabScreen()) {
     return (
@@ -50,6 +53,7 @@ export function ScreenHeader({ title, actions, isEditor, onBack }: ScreenHeaderP
         role={title ? 'heading' : undefined}
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={[styles.title, styles.stackTitle]}
       >
         {title}

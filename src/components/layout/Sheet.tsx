@@ -1,68 +1,23 @@
-import { NavigationContext } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
-import { use, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '../../theme/ThemeProvider';
-import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
+import { ModalRegistryContext, useModalRegistry, useNativeModal } from '../../hooks/useNativeModal';
 import { FieldScrollContext } from '../form/FieldScrollContext';
-import { FieldScrollView } from '../form/FieldScrollView';
-import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
-type FrameProps = {
-  title: string;
-  /** False when `children` hold a virtualised list, which scrolls by itself. */
-  scrollable?: boolean;
-  /** The main action, fixed under the content. */
-  footer?: ReactNode;
-  onClose: () => void;
-  children: ReactNode;
-};
-
-type Props = FrameProps & { isVisible: boolean; onShow?: () => void };
-
-export function SheetFrame({ title, scrollable = true, footer, onClose, children }: FrameProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { t } = useTranslation();
-  return (
-    <View style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}>
-      <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.scrim} />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
-        <View style={styles.header}>
-          <AppText variant="heading" role="heading" style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon={X} color="textSecondary" label={t('common.close')} onPress={onClose} />
-        </View>
-        {scrollable ? (
-          <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
-        ) : (
-          <View style={[styles.content, styles.shrinkingContent]}>{children}</View>
-        )}
-        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
-      </View>
-    </View>
-  );
-}
+type Props = SheetFrameProps & { isVisible: boolean; onShow?: () => void };
 
 /** A bottom sheet above the keyboard. */
 export function Sheet({ isVisible, onShow, ...frameProps }: Props) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const navigation = use(NavigationContext);
+  const { hasOpenModal, registerModal } = useModalRegistry();
   const { title, onClose } = frameProps;
 
-  // A Modal would stay above the screen that a tapped notification or link opens.
-  useEffect(() => {
-    if (isVisible) return navigation?.addListener('blur', onClose);
-  }, [isVisible, navigation, onClose]);
+  // Closing under a date picker, iOS would dismiss only the picker and leave an empty modal open.
+  useNativeModal(isVisible, hasOpenModal ? undefined : onClose);
 
   return (
     <Modal
@@ -83,37 +38,13 @@ export function Sheet({ isVisible, onShow, ...frameProps }: Props) {
           keyboardVerticalOffset={-insets.bottom}
           style={styles.keyboardArea}
         >
-          <SheetFrame {...frameProps} />
+          <ModalRegistryContext value={registerModal}>
+            <SheetFrame {...frameProps} />
+          </ModalRegistryContext>
         </KeyboardAvoidingView>
       </FieldScrollContext>
     </Modal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  keyboardArea: { flex: 1 },
-  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  sheet: {
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
-    flexShrink: 1,
-    paddingTop: SPACING.sm,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
-    paddingBottom: SPACING.sm,
-  },
-  title: { flex: 1, fontSize: 18, lineHeight: 24 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  shrinkingContent: { flexShrink: 1 },
-  footer: { paddingTop: SPACING.md },
-}));
+const styles = StyleSheet.create({ keyboardArea: { flex: 1 } });

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,15 +20,16 @@ type Props = {
 };
 
 export function ListRow({ title, subtitle, leading, trailing, children, onPress }: Props) {
+  const maxLineCount = useIsLargeText() ? 4 : 2;
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}

@@ -21,7 +21,7 @@ export function PeriodStepper({ label, onStep }: Props) {
         label={t('common.period.previous')}
         onPress={() => onStep(-1)}
       />
-      <AppText variant="label" aria-live="polite" style={styles.label}>
+      <AppText variant="label" align="center" aria-live="polite" style={styles.label}>
         {label}
       </AppText>
       <IconButton
@@ -44,5 +44,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
-  label: { marginHorizontal: -6 },
+  label: { flexShrink: 1, marginHorizontal: -6 },
 }));

@@ -12,6 +12,7 @@ export function ProgressBar({ label, percent, color = 'brand' }: Props) {
   const clampedPercent = Math.max(0, Math.min(percent, 100));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

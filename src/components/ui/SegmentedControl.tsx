@@ -1,5 +1,6 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -12,9 +13,6 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
 };
 
-// Above this scale the labels would break inside words, so the segments wrap instead.
-const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
-
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -22,7 +20,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
-  const shouldWrap = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  // Large labels would break inside words, so the segments wrap instead.
+  const shouldWrap = useIsLargeText();
   return (
     <View
       role="radiogroup"

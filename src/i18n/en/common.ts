@@ -50,6 +50,7 @@ export const common = {
   },
   offline: {
     banner: 'No connection. Your entries stay on this phone.',
+    lastUpdate: 'Last updated: {{time}}',
     disabled: 'Available when you are back online.',
   },
   discardChanges: {
@@ -89,6 +90,7 @@ export const common = {
     staleList: 'This list may be out of date. Pull down to refresh.',
     download: 'Could not download the file. Try again.',
     itemInFlight: 'This is already being sent. Wait for the answer.',
+    itemConfirmed: 'This item was already sent. To change it, open it again from the list.',
   },
   validation: {
     summary: 'Check the highlighted fields.',

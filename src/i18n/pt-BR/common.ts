@@ -50,6 +50,7 @@ export const common = {
   },
   offline: {
     banner: 'Sem conexão. Seus registros ficam guardados.',
+    lastUpdate: 'Última atualização: {{time}}',
     disabled: 'Disponível quando a conexão voltar.',
   },
   discardChanges: {
@@ -89,6 +90,7 @@ export const common = {
     staleList: 'A lista pode estar desatualizada. Puxe para baixo para atualizar.',
     download: 'Não foi possível baixar o arquivo. Tente de novo.',
     itemInFlight: 'Este registro já está sendo enviado. Aguarde a resposta.',
+    itemConfirmed: 'Este registro já foi enviado. Para alterá-lo, abra-o de novo na lista.',
   },
   validation: {
     summary: 'Confira os campos destacados.',

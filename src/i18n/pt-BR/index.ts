@@ -9,7 +9,6 @@ export { finance } from './finance';
 export { home } from './home';
 export { imports } from './imports';
 export { invoices } from './invoices';
-export { live } from './live';
 export { locations } from './locations';
 export { notifications } from './notifications';
 export { orders } from './orders';

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { Services } from '../types';
+import { appearance } from './appearance';
 import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore,
     network: createNetworkMonitor(),
     haptics,
+    appearance,
     files,
     location,
     DateTimePicker,

@@ -17,9 +17,15 @@ function readPosition(): Promise<PositionResult> {
   });
 }
 
+/** On Android a repeated request pauses the activity, and asks to upgrade an approximate location. */
+async function ensurePermission(): Promise<Location.LocationPermissionResponse> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  return permission.granted ? permission : Location.requestForegroundPermissionsAsync();
+}
+
 export const location: LocationService = {
   getPosition: async () => {
-    const permission = await Location.requestForegroundPermissionsAsync();
+    const permission = await ensurePermission();
     if (permission.granted) return readPosition();
     return { status: permission.canAskAgain ? 'denied' : 'blocked' };
   },

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from '../types';
 
@@ -8,6 +9,10 @@ export function createNetworkMonitor(): NetworkMonitor {
   return {
     subscribe: (listener) => {
       NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+      // iOS delivers no network change to a suspended app.
+      AppState.addEventListener('change', (status) => {
+        if (status === 'active') void NetInfo.refresh();
+      });
     },
   };
 }

@@ -48,6 +48,8 @@ export function createNotifier(): LocalNotifier {
       return canAskAgain ? 'undetermined' : 'blocked';
     },
     requestPermission: async () => {
+      // On Android even a request for a granted permission pauses the activity.
+      if ((await Notifications.getPermissionsAsync()).granted) return true;
       await createChannel();
       return (await Notifications.requestPermissionsAsync()).granted;
     },
