@@ -45,7 +45,12 @@ export async function renderSignedIn(
   const request = async (_method: string, path: string, { query = {} } = {}) =>
     routes[path]?.(query) ?? EMPTY_PAGE;
   const runtime = {
-    services: { haptics: { play: () => {} }, DateTimePicker: () => null, ...services },
+    services: {
+      haptics: { play: () => {} },
+      location: { getPosition: async () => ({ status: 'unavailable' }) },
+      DateTimePicker: () => null,
+      ...services,
+    },
     store: createStore({}),
     queryClient: new QueryClient(),
     api: { request } as ApiClient,
