@@ -51,11 +51,15 @@ def get_account(member: Membership) -> User:
     return member.user
 
 
+def select_admins_with_account(tenant_id: UUID) -> QuerySet[Membership]:
+    return Membership.objects.filter(
+        tenant_id=tenant_id, role=Role.ADMIN, active=True, user__isnull=False
+    )
+
+
 def has_other_admin(member: Membership) -> bool:
     """Whether the tenant has another admin with an account that is not about to be deleted."""
-    admins = Membership.objects.filter(
-        tenant_id=member.tenant_id, role=Role.ADMIN, active=True, user__isnull=False
-    )
+    admins = select_admins_with_account(member.tenant_id)
     return admins.filter(user__deletion_requested_at=None).exclude(id=member.id).exists()
 
 

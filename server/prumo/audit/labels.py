@@ -38,12 +38,12 @@ RECORD_PHRASES = {
 }
 
 ACTION_SENTENCES = {
-    "anonymized": _("%(actor)s anonymised %(record)s"),
+    "anonymized": _("%(actor)s anonymized %(record)s"),
     "approved": _("%(actor)s approved %(record)s"),
     "archived": _("%(actor)s archived %(record)s"),
     "assigned": _("%(actor)s changed the team of %(record)s"),
     "became_overdue": _("%(actor)s marked %(record)s as overdue"),
-    "cancelled": _("%(actor)s cancelled %(record)s"),
+    "cancelled": _("%(actor)s canceled %(record)s"),
     "closed": _("%(actor)s closed %(record)s"),
     "completed": _("%(actor)s completed %(record)s"),
     "converted": _("%(actor)s turned %(record)s into an order"),
@@ -155,7 +155,7 @@ FIELD_LABELS = {
     "piece_rate": _("Piece rate"),
     "pix_city": _("Pix city"),
     "pix_key": _("Pix key"),
-    "primary_color": _("Brand colour"),
+    "primary_color": _("Brand color"),
     "qty": _("Quantity"),
     "quantity": _("Quantity"),
     "rate": _("Rate"),
@@ -185,7 +185,7 @@ CHOICE_LABELS = {
     "admin": _("Administrator"),
     "app": _("App"),
     "approved": _("Approved"),
-    "cancelled": _("Cancelled"),
+    "cancelled": _("Canceled"),
     "closed": _("Closed"),
     "completed": _("Completed"),
     "converted": _("Turned into an order"),

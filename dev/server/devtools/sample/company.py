@@ -1,4 +1,4 @@
-"""The sample company's people, contracts and places."""
+"""The sample company's people, contracts and locations."""
 
 import datetime
 from dataclasses import dataclass
@@ -11,7 +11,7 @@ from PIL import Image, ImageDraw
 
 from devtools.companies import create_member
 from devtools.logins import LOGINS
-from prumo.accounts.services.tenants import set_logo
+from prumo.accounts.services.logos import set_logo
 from prumo.contracts.models import Contract
 from prumo.contracts.services import create_contract
 from prumo.core.models import Membership, Tenant

@@ -41,7 +41,7 @@ class TenantUpdateSerializer(InputSerializer):
     primary_color = serializers.RegexField(
         r"^#[0-9A-Fa-f]{6}$",
         required=False,
-        error_messages={"invalid": gettext_lazy("Enter a colour such as #2563EB.")},
+        error_messages={"invalid": gettext_lazy("Enter a color such as #2563EB.")},
     )
     time_zone = serializers.CharField(required=False)
 

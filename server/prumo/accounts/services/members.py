@@ -26,6 +26,11 @@ def validate_email_is_unused(*, tenant_id: UUID, email: str) -> None:
         raise RuleError("duplicate_email", message, field="email")
 
 
+def validate_not_anonymized(member: Membership) -> None:
+    if not member.email:
+        raise RuleError("member_removed", _("This person's data was deleted at their request."))
+
+
 def validate_admin_remains(member: Membership, values: dict[str, Any]) -> None:
     if not (member.is_admin and member.active) or has_other_admin(member):
         return
@@ -76,8 +81,7 @@ def set_member_active(*, actor: Membership, member: Membership, active: bool) ->
 def update_member(*, actor: Membership, member: Membership, **values: Any) -> Membership:
     lock_admins(member.tenant_id)
     member = lock_member(member)
-    if not member.email:
-        raise RuleError("member_removed", _("This person's data was deleted at their request."))
+    validate_not_anonymized(member)
     validate_admin_remains(member, values)
     email, active = values.pop("email", member.email), values.pop("active", member.active)
     update_record(actor=actor, record=member, values=values)

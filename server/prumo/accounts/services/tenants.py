@@ -1,26 +1,15 @@
-from __future__ import annotations
-
-import hashlib
-from io import BytesIO
 from typing import Any
 
-from django.core.files.uploadedfile import UploadedFile
+from django.db import transaction
 from django.utils.translation import gettext as _
-from PIL import Image, ImageOps
 
-from prumo.accounts.models import TenantLogo
 from prumo.accounts.services.invitations import issue_invitation
 from prumo.audit.services import create_record, update_record
-from prumo.core.errors import ApiError, RuleError
+from prumo.core.errors import RuleError
 from prumo.core.locks import lock_key
 from prumo.core.models import Membership, Tenant
 from prumo.core.roles import Role
 from prumo.core.tenancy import tenant_transaction
-
-LOGO_MAX_BYTES = 2 * 1024 * 1024
-LOGO_MAX_SIDE = 4096
-LOGO_STORED_SIDE = 512
-LOGO_FORMATS = ("PNG", "JPEG", "WEBP")
 
 
 def validate_domain_is_unused(tenant: Tenant, domain: str | None) -> None:
@@ -28,7 +17,7 @@ def validate_domain_is_unused(tenant: Tenant, domain: str | None) -> None:
         return
     lock_key(f"domain:{domain}")
     if Tenant.objects.filter(domain=domain).exclude(id=tenant.id).exists():
-        message = _("Another company already uses this domain.")
+        message = _("Another company uses this domain. If it is yours, contact Prumo support.")
         raise RuleError("duplicate_domain", message, field="domain")
 
 
@@ -48,39 +37,13 @@ def update_tenant(*, actor: Membership, **values: Any) -> Tenant:
     return update_record(actor=actor, record=actor.tenant, values=values)
 
 
-def validate_logo_size(byte_count: int) -> None:
-    if byte_count > LOGO_MAX_BYTES:
-        message = _("The logo is over the limit of 2 MB.")
-        raise ApiError(413, "payload_too_large", message, {"file": [message]})
-
-
-def encode_logo(file: UploadedFile[bytes]) -> bytes:
-    """Return a new PNG that holds the pixels of `file` and none of its metadata."""
-    try:
-        with Image.open(file, formats=LOGO_FORMATS) as image:
-            if max(image.size) > LOGO_MAX_SIDE:
-                raise Image.DecompressionBombError
-            logo = ImageOps.exif_transpose(image).convert("RGBA")
-    except Image.DecompressionBombError as error:
-        message = _("The logo is over the limit of 4,096 pixels a side.")
-        raise RuleError("invalid_image", message, field="file") from error
-    except (OSError, SyntaxError, ValueError) as error:
-        message = _("Choose a PNG, JPEG or WebP image.")
-        raise RuleError("invalid_image", message, field="file") from error
-    logo.thumbnail((LOGO_STORED_SIDE, LOGO_STORED_SIDE))
-    logo.info.clear()
-    output = BytesIO()
-    logo.save(output, "PNG")
-    return output.getvalue()
-
-
-def set_logo(*, actor: Membership, file: UploadedFile[bytes]) -> Tenant:
-    validate_logo_size(file.size or 0)
-    content = encode_logo(file)
-    TenantLogo.objects.update_or_create(tenant=actor.tenant, defaults={"content": content})
-    return update_tenant(actor=actor, logo_checksum=hashlib.sha256(content).hexdigest())
-
-
-def delete_logo(*, actor: Membership) -> Tenant:
-    TenantLogo.objects.filter(tenant=actor.tenant).delete()
-    return update_tenant(actor=actor, logo_checksum="")
+@transaction.atomic
+def release_domain(*, holder: Tenant, new_holder: Tenant | None = None) -> None:
+    """Take the domain from `holder`, and give it to `new_holder` in the same transaction."""
+    domain = holder.domain
+    lock_key(f"domain:{domain}")
+    with tenant_transaction(holder.id):
+        update_record(actor=None, record=holder, values={"domain": None})
+    if new_holder:
+        with tenant_transaction(new_holder.id):
+            update_record(actor=None, record=new_holder, values={"domain": domain})

@@ -182,7 +182,7 @@ def test_company_name_stays_text_in_the_mail(admin):
 def test_refused_recipient_does_not_delay_other_mail(admin, invited_member):
     post_member(admin, email="next@example.com")
 
-    with patch("prumo.accounts.mail.send_mail", side_effect=[SMTPRecipientsRefused({}), 1]):
+    with patch("prumo.accounts.outbox.send_mail", side_effect=[SMTPRecipientsRefused({}), 1]):
         send_due_mail()
 
     members = Membership.objects.filter(user=None).order_by("created_at")
@@ -190,7 +190,7 @@ def test_refused_recipient_does_not_delay_other_mail(admin, invited_member):
 
 
 def test_retries_back_off(invited_member):
-    with patch("prumo.accounts.mail.send_mail", side_effect=TimeoutError) as send_mail:
+    with patch("prumo.accounts.outbox.send_mail", side_effect=TimeoutError) as send_mail:
         for minute in range(60):
             with time_machine.travel(timedelta(minutes=minute, seconds=minute)):
                 send_due_mail()

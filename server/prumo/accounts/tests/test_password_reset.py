@@ -149,7 +149,7 @@ def test_mail_survives_a_broker_outage(transactional_db, provider):
 
 def test_mail_survives_a_mail_server_outage(provider):
     request_reset(provider.email)
-    with patch("prumo.accounts.mail.send_mail", side_effect=ConnectionRefusedError):
+    with patch("prumo.accounts.outbox.send_mail", side_effect=ConnectionRefusedError):
         send_due_mail()
 
     with time_machine.travel(timedelta(minutes=1)):

@@ -36,11 +36,11 @@ def summarize_entries(entries: QuerySet[TimeEntry]) -> dict[str, Any]:
 class MemberWorkViewSet(TenantViewSet[Membership]):
     queryset = Membership.objects.none()
     selector = staticmethod(select_members)
-    allowed_roles = {"history": ALL_ROLES, "preview_deactivation": ADMIN_ONLY}
+    allowed_roles = {"get_history": ALL_ROLES, "preview_deactivation": ADMIN_ONLY}
 
     @extend_schema(responses=MemberHistorySerializer)
-    @action(detail=True)
-    def history(self, request: Request, id: str) -> Response:
+    @action(detail=True, url_path="history")
+    def get_history(self, request: Request, id: str) -> Response:
         """The months with entries since this month of last year, newest first."""
         member = self.get_object()
         today = self.actor.tenant.get_today()

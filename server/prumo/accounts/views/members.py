@@ -45,7 +45,7 @@ class MemberViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantView
         "partial_update": ADMIN_ONLY,
         "resend_invitation": ADMIN_ONLY,
         "revoke_invitation": ADMIN_ONLY,
-        "rates": ADMIN_ONLY,
+        "list_rates": ADMIN_ONLY,
         "preview_rates": ADMIN_ONLY,
     }
 
@@ -78,8 +78,8 @@ class MemberViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantView
         return self.build_response(revoke_invitation(actor=self.actor, member=self.get_object()))
 
     @extend_schema(responses=MemberRateSerializer(many=True))
-    @action(detail=True, filter_backends=())
-    def rates(self, request: Request, id: str) -> Response:
+    @action(detail=True, url_path="rates", filter_backends=())
+    def list_rates(self, request: Request, id: str) -> Response:
         """Newest first. The oldest rates also cover every date before their own."""
         paginator = KeysetPagination()
         history = self.get_object().rates.order_by("-effective_from")

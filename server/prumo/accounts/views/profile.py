@@ -23,7 +23,7 @@ class MeViewSet(TenantViewSet[Membership]):
     queryset = Membership.objects.none()
     selector = staticmethod(select_member_details)
     serializer_class = MeSerializer
-    allowed_roles = {"retrieve": ALL_ROLES, "partial_update": ALL_ROLES, "password": ALL_ROLES}
+    allowed_roles = dict.fromkeys(["retrieve", "partial_update", "change_password"], ALL_ROLES)
 
     def retrieve(self, request: Request) -> Response:
         return self.build_response(self.actor)
@@ -34,7 +34,7 @@ class MeViewSet(TenantViewSet[Membership]):
         return self.build_response(update_profile(actor=self.actor, **values))
 
     @extend_schema(request=PasswordChangeSerializer, responses={204: None})
-    def password(self, request: Request) -> Response:
+    def change_password(self, request: Request) -> Response:
         """Ends the account's other sessions."""
         change_password(session=self.session, **self.validate_body(PasswordChangeSerializer))
         return Response(status=status.HTTP_204_NO_CONTENT)

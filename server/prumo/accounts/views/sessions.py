@@ -27,7 +27,7 @@ class AuthViewSet(PublicViewSet):
         return BaseThrottle().get_ident(self.request)
 
     @extend_schema(request=SignInSerializer, responses={200: TokenSerializer})
-    def login(self, request: Request) -> Response:
+    def sign_in(self, request: Request) -> Response:
         token = sign_in(address=self.address, **self.validate_body(SignInSerializer))
         return Response({"token": token})
 

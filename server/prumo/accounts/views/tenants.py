@@ -16,12 +16,8 @@ from prumo.accounts.serializers.tenants import (
     TenantSerializer,
     TenantUpdateSerializer,
 )
-from prumo.accounts.services.tenants import (
-    delete_logo,
-    set_logo,
-    update_tenant,
-    validate_logo_size,
-)
+from prumo.accounts.services.logos import delete_logo, set_logo, validate_logo_size
+from prumo.accounts.services.tenants import update_tenant
 from prumo.contracts.models import Contract
 from prumo.core.errors import ApiError, NotFoundError
 from prumo.core.models import DEFAULT_PRIMARY_COLOR, Membership, Tenant

@@ -8,7 +8,7 @@ COMPLETION_SUBJECT = "Seus dados foram excluídos do Prumo"
 
 
 def fail_mail_server():
-    return patch("prumo.privacy.mail.send_mail", side_effect=ConnectionRefusedError)
+    return patch("prumo.accounts.outbox.send_mail", side_effect=ConnectionRefusedError)
 
 
 def test_request_is_confirmed_by_mail(provider, mailoutbox, django_capture_on_commit_callbacks):
