@@ -33,7 +33,7 @@ HANDLERS: dict[Intent, tuple[frozenset[Role], Callable[[Membership, Query], Answ
     Intent.WRITE: (ALL_ROLES, refusals.refuse_write),
     Intent.UNSUPPORTED: (ALL_ROLES, refusals.refuse_unsupported),
 }
-PLACE_PREPOSITIONS = "no|na|at|contrato"
+LOCATION_PREPOSITIONS = "no|na|at|contrato"
 
 
 def is_about_colleagues(query: Query) -> bool:
@@ -44,7 +44,7 @@ def is_about_colleagues(query: Query) -> bool:
 
 def is_unknown_location(query: Query) -> bool:
     name = normalize_text(query.unknown_name or "")
-    return bool(name and re.search(rf"\b({PLACE_PREPOSITIONS}) {name}\b", query.text))
+    return bool(name and re.search(rf"\b({LOCATION_PREPOSITIONS}) {name}\b", query.text))
 
 
 def answer_query(actor: Membership, query: Query) -> Answer:

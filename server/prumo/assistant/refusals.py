@@ -78,7 +78,7 @@ def refuse_invalid_period() -> Answer:
 
 
 def refuse_unknown_name(name: str) -> Answer:
-    text = _("I found no person, contract or place named “%(name)s”.") % {"name": name}
+    text = _("I found no person, contract or location named “%(name)s”.") % {"name": name}
     return Answer(text, outcome=Outcome.UNSUPPORTED)
 
 

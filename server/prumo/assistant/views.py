@@ -20,18 +20,20 @@ class AssistantViewSet(mixins.ListModelMixin, TenantViewSet[AssistantMessage]):
     queryset = AssistantMessage.objects.none()
     selector = staticmethod(select_messages)
     serializer_class = AssistantMessageSerializer
-    allowed_roles = {"ask": ALL_ROLES, "list": ALL_ROLES, "clear": ALL_ROLES, "suggest": ALL_ROLES}
+    allowed_roles = dict.fromkeys(
+        ["create", "list", "clear_history", "list_suggestions"], ALL_ROLES
+    )
 
     @extend_schema(request=QuestionSerializer, responses={200: AssistantMessageSerializer})
-    def ask(self, request: Request) -> Response:
+    def create(self, request: Request) -> Response:
         return Response(self.create_once(QuestionSerializer, ask_assistant).data)
 
     @extend_schema(responses={204: None})
-    def clear(self, request: Request) -> Response:
+    def clear_history(self, request: Request) -> Response:
         clear_history(actor=self.actor)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(responses=SuggestionsSerializer)
-    def suggest(self, request: Request) -> Response:
+    def list_suggestions(self, request: Request) -> Response:
         """Lists questions for the caller's role. The chat calls it on opening."""
         return Response({"suggestions": list_suggestions(self.actor)})

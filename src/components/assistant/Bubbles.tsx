@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { Fragment, memo } from 'react';
@@ -6,17 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { useMe } from '../../hooks/session/useMe';
-import { openRecord } from '../../navigation/openRecord';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
-import { ENTITY_ICONS } from '../../utils/entityIcons';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
+import { ReferenceRow } from './ReferenceRow';
 
 // Amounts, durations and percentages. The capture group keeps them at the odd indexes of a split.
 const FIGURE_PATTERN = /(-?R\$\s?[\d.,]*\d|\d+h \d\d|\d+%)/;
@@ -46,7 +42,7 @@ export const AnswerBubble = memo(function AnswerBubble({
         </AppText>
       )}
       <Row gap="sm" align="flex-start">
-        {message.outcome === 'forbidden' && (
+        {['forbidden', 'write_refused'].includes(message.outcome) && (
           <View>
             <Icon icon={Lock} />
           </View>
@@ -71,7 +67,7 @@ export const AnswerBubble = memo(function AnswerBubble({
           {message.refs.map((reference, index) => (
             <Fragment key={index}>
               {index > 0 && <Divider />}
-              <ReferenceRow reference={reference} />
+              <ReferenceRow reference={reference} intent={message.intent} />
             </Fragment>
           ))}
         </Column>
@@ -79,32 +75,6 @@ export const AnswerBubble = memo(function AnswerBubble({
     </View>
   );
 });
-
-function ReferenceRow({
-  reference: { type, id, label, detail },
-}: {
-  reference: Schemas['AssistantReference'];
-}) {
-  const styles = useStyles();
-  const { role } = useMe();
-  return (
-    <Touchable onPress={() => openRecord({ entity: type, id }, role)} style={styles.reference}>
-      <Icon icon={ENTITY_ICONS[type]} size={16} color="brandText" />
-      <AppText
-        variant="secondary"
-        color="textPrimary"
-        numberOfLines={3}
-        style={styles.referenceLabel}
-      >
-        {label}
-      </AppText>
-      <AppText variant="label" tabular>
-        {detail}
-      </AppText>
-      <Icon icon={ChevronRight} size={16} />
-    </Touchable>
-  );
-}
 
 /** Shown while the request is pending, or after it failed with `errorMessage`. */
 export function PendingBubble({
@@ -163,12 +133,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   linkedAnswer: { width: '94%', paddingBottom: SPACING.xs },
   sentence: { flexShrink: 1 },
-  reference: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-  },
-  referenceLabel: { flex: 1 },
 }));

@@ -6,7 +6,7 @@ export const assistant = {
   empty: {
     title: 'Ask in your own words',
     message:
-      "Hours, shifts, orders and stock. I only read what your role may see, and nothing leaves your company's server.",
+      'Hours, shifts, orders and stock. I only read what your role may see, and I never change anything.',
   },
   clear: {
     action: 'Clear conversation',

@@ -6,7 +6,7 @@ export const assistant = {
   empty: {
     title: 'Pergunte do seu jeito',
     message:
-      'Horas, turnos, ordens e estoque. Eu só consulto o que o seu perfil pode ver, e nada sai do servidor da empresa.',
+      'Horas, turnos, ordens e estoque. Eu só consulto o que o seu perfil pode ver e não altero nada.',
   },
   clear: {
     action: 'Limpar conversa',

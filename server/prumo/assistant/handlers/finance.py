@@ -83,8 +83,8 @@ def answer_cash_flow(actor: Membership, query: Query) -> Answer:
         )
     )
     sentence = _(
-        "%(paid_in)s came in and %(paid_out)s went out: a result of %(net)s. "
-        "Still to pay: %(unpaid_out)s. The company's balance today is %(balance)s."
+        "%(paid_in)s came in and %(paid_out)s went out: a result of %(net)s.\n"
+        "Still to pay: %(unpaid_out)s.\nThe company's balance today is %(balance)s."
     ) % {
         "paid_in": format_currency(totals.paid_in),
         "paid_out": format_currency(totals.paid_out),

@@ -19,6 +19,8 @@ from prumo.finance.selectors import (
 PAID_INVOICES_PATTERN = (
     r"(?<!nao )(?<!nao foram )\b(pagas|recebidas|quitadas)|(?<!not )invoices paid|paid invoices"
 )
+ISSUED_INVOICES_PATTERN = r"\b(emitid|emitimos|issued)"
+OVERDUE_INVOICES_PATTERN = r"\b(vencid|atras|overdue|late\b|past due)"
 INVOICE_NUMBER_PATTERN = re.compile(
     r"\b(?:fatura|nota|invoice) (?:n |numero |number )?(?:(?P<year>\d{4})-)?(?P<sequence>\d{1,9})\b"
 )
@@ -34,6 +36,11 @@ def list_invoice_references(invoices: QuerySet[Invoice]) -> list[Reference]:
     return [build_invoice_reference(invoice) for invoice in first_invoices]
 
 
+def format_totals(invoices: QuerySet[Invoice], field: str = "amount") -> dict[str, object]:
+    totals = invoices.aggregate(count=Count("id"), total=Sum(field, default=0))
+    return {"count": totals["count"], "total": format_currency(totals["total"])}
+
+
 def answer_invoice(actor: Membership, query: Query, *, year: str | None, sequence: int) -> Answer:
     """Without `year`, the newest invoice whose number ends in `sequence` is meant."""
     query.period = None
@@ -46,7 +53,7 @@ def answer_invoice(actor: Membership, query: Query, *, year: str | None, sequenc
         InvoiceStatus.ISSUED: _("It is unpaid, with due date %(day)s.")
         % {"day": format_day(invoice.due_on)},
         InvoiceStatus.PAID: _("It is paid."),
-        InvoiceStatus.CANCELLED: _("It was cancelled."),
+        InvoiceStatus.CANCELLED: _("It was canceled."),
     }
     return build_answer(
         query,
@@ -63,46 +70,50 @@ def answer_issued_invoices(actor: Membership, query: Query, period: Period) -> A
         issued_on__range=(period.date_from, period.date_to),
         **build_contract_filter(query),
     )
-    totals = invoices.aggregate(count=Count("id"), total=Sum("amount", default=0))
-    sentence = _("Issued invoices: %(count)s, worth %(total)s.") % {
-        "count": totals["count"],
-        "total": format_currency(totals["total"]),
-    }
+    sentence = _("Issued invoices: %(count)s, worth %(total)s.") % format_totals(invoices)
     references = list_invoice_references(invoices)
     return build_answer(query, _("Invoices by issue date"), sentence, references)
 
 
+def filter_invoices(
+    actor: Membership, query: Query, *, status: InvoiceStatus, date_field: str
+) -> QuerySet[Invoice]:
+    """The query's period applies to `date_field`."""
+    invoices = select_invoices(actor).filter(status=status, **build_contract_filter(query))
+    if not query.period:
+        return invoices
+    date_range = (query.period.date_from, query.period.date_to)
+    return invoices.filter(**{f"{date_field}__range": date_range})
+
+
+def answer_paid_invoices(actor: Membership, query: Query) -> Answer:
+    invoices = filter_invoices(
+        actor, query, status=InvoiceStatus.PAID, date_field="transaction__date"
+    )
+    sentence = _("Paid invoices: %(count)s, with %(total)s received.") % format_totals(
+        invoices, "transaction__amount"
+    )
+    references = list_invoice_references(invoices)
+    return build_answer(query, _("Invoices by payment date"), sentence, references)
+
+
+def answer_open_invoices(actor: Membership, query: Query) -> Answer:
+    invoices = filter_invoices(actor, query, status=InvoiceStatus.ISSUED, date_field="due_on")
+    overdue_invoices = invoices.filter(build_overdue_filter(actor.tenant.get_today()))
+    lines = [_("Overdue invoices: %(count)s, worth %(total)s.") % format_totals(overdue_invoices)]
+    if re.search(OVERDUE_INVOICES_PATTERN, query.text):
+        invoices = overdue_invoices
+    else:
+        lines.insert(0, _("Open invoices: %(count)s, worth %(total)s.") % format_totals(invoices))
+    references = list_invoice_references(invoices.order_by("due_on"))
+    return build_answer(query, _("Invoices by due date"), "\n".join(lines), references)
+
+
 def answer_invoices(actor: Membership, query: Query) -> Answer:
-    """A period applies to the payment date of paid invoices, and to the due date of open ones."""
     if match := INVOICE_NUMBER_PATTERN.search(query.text):
         return answer_invoice(actor, query, year=match["year"], sequence=int(match["sequence"]))
-    if query.period and re.search(r"\b(emitid|emitimos|issued)", query.text):
+    if query.period and re.search(ISSUED_INVOICES_PATTERN, query.text):
         return answer_issued_invoices(actor, query, query.period)
-    is_about_paid = re.search(PAID_INVOICES_PATTERN, query.text)
-    invoices = select_invoices(actor).filter(
-        status=InvoiceStatus.PAID if is_about_paid else InvoiceStatus.ISSUED,
-        **build_contract_filter(query),
-    )
-    if query.period:
-        lookup = "transaction__date__range" if is_about_paid else "due_on__range"
-        invoices = invoices.filter(**{lookup: (query.period.date_from, query.period.date_to)})
-    is_overdue = build_overdue_filter(actor.tenant.get_today())
-    totals = invoices.aggregate(
-        count=Count("id"),
-        total=Sum("transaction__amount" if is_about_paid else "amount", default=0),
-        overdue_count=Count("id", filter=is_overdue),
-        overdue=Sum("amount", filter=is_overdue, default=0),
-    )
-    values = {
-        **totals,
-        "total": format_currency(totals["total"]),
-        "overdue": format_currency(totals["overdue"]),
-    }
-    references = list_invoice_references(invoices if is_about_paid else invoices.order_by("due_on"))
-    if is_about_paid:
-        sentence = _("Paid invoices: %(count)s, with %(total)s received.") % values
-        return build_answer(query, _("Invoices by payment date"), sentence, references)
-    sentence = _(
-        "Open invoices: %(count)s, worth %(total)s. Overdue: %(overdue_count)s, worth %(overdue)s."
-    )
-    return build_answer(query, _("Invoices by due date"), sentence % values, references)
+    if re.search(PAID_INVOICES_PATTERN, query.text):
+        return answer_paid_invoices(actor, query)
+    return answer_open_invoices(actor, query)

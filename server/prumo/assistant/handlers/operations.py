@@ -32,7 +32,7 @@ ORDER_STATUS_LABELS: dict[str, Any] = {
     OrderStatus.SCHEDULED: gettext_lazy("Scheduled"),
     OrderStatus.IN_PROGRESS: gettext_lazy("In progress"),
     OrderStatus.DONE: gettext_lazy("Done"),
-    OrderStatus.CANCELLED: gettext_lazy("Cancelled"),
+    OrderStatus.CANCELLED: gettext_lazy("Canceled"),
 }
 ORDER_STATUS_PATTERNS = {
     OrderStatus.IN_PROGRESS: r"em andamento|em execucao|in progress|underway",

@@ -1,4 +1,4 @@
-"""Replaces a misspelt word with the known word that it resembles."""
+"""Replaces a misspelled word with the known word that it resembles."""
 
 from collections.abc import Sequence
 from functools import cache

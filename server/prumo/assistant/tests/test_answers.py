@@ -17,7 +17,7 @@ MANAGERS = ("admin", "staff")
 ENTRY_SUMMARY = "/time-entries/summary?date_from=2026-03-01&date_to=2026-03-31"
 
 
-def format_money(amount):
+def format_english_currency(amount):
     with translation.override("en"):
         return format_currency(Decimal(amount))
 
@@ -44,7 +44,7 @@ CASES = {
         "What are the earnings this month?",
         EVERYONE,
         ENTRY_SUMMARY,
-        lambda body: f"{format_money(body['approved']['value'])} approved",
+        lambda body: f"{format_english_currency(body['approved']['value'])} approved",
     ),
     "rejected_entries": (
         "Which entries were rejected?",
@@ -80,19 +80,19 @@ CASES = {
         "How is the Aurora contract going?",
         MANAGERS,
         "/contracts",
-        lambda body: format_money(body["results"][0]["consumed_value"]),
+        lambda body: format_english_currency(body["results"][0]["consumed_value"]),
     ),
     "cash_flow": (
         "How is the cash flow?",
         ("admin",),
         "/transactions",
-        lambda body: f"{format_money(body['results'][0]['amount'])} came in",
+        lambda body: f"{format_english_currency(body['results'][0]['amount'])} came in",
     ),
     "invoices": (
         "Which invoices are open?",
         ("admin",),
         "/invoices",
-        lambda body: f"worth {format_money(body['results'][0]['amount'])}",
+        lambda body: f"worth {format_english_currency(body['results'][0]['amount'])}",
     ),
     "stock_level": (
         "Quantos disjuntores temos?",
@@ -156,7 +156,7 @@ def test_earnings_include_unpaid_work_of_earlier_months(provider):
 
     text = get_answer_text(provider, "How much will I be paid?")
 
-    assert f"over all months: {format_money(1242)}" in text
+    assert f"over all months: {format_english_currency(1242)}" in text
 
 
 def test_order_named_by_number_states_its_technicians(admin, provider):
@@ -168,10 +168,18 @@ def test_order_named_by_number_states_its_technicians(admin, provider):
 def test_invoice_named_by_number_states_its_status(admin):
     InvoiceFactory(tenant=admin.tenant, number="2026-907", status="cancelled")
 
-    assert get_answer_text(admin, "a fatura 907 foi paga?").endswith("It was cancelled.")
+    assert get_answer_text(admin, "a fatura 907 foi paga?").endswith("It was canceled.")
 
 
 def test_issued_invoices_are_filtered_by_issue_date(admin):
     InvoiceFactory(tenant=admin.tenant, status="issued", issued_on=datetime.date(2025, 6, 30))
 
     assert "Issued invoices: 1," in get_answer_text(admin, "faturas emitidas em junho")
+
+
+def test_question_about_overdue_invoices_links_only_those(admin):
+    invoice = InvoiceFactory(tenant=admin.tenant, status="issued", due_on=datetime.date(2026, 3, 3))
+
+    answer = create_client(admin).post("/assistant", {"text": "faturas vencidas"}).json()
+
+    assert [reference["id"] for reference in answer["refs"]] == [str(invoice.id)]

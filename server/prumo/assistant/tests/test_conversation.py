@@ -71,7 +71,7 @@ def test_provider_is_declined_a_follow_up_about_a_colleague(provider):
     assert ask_questions(provider, "minhas horas", "e a ana?")["outcome"] == "forbidden"
 
 
-def test_word_with_another_initial_is_not_a_misspelt_name(admin):
+def test_word_with_another_initial_is_not_a_misspelled_name(admin):
     MemberFactory(tenant=admin.tenant, name="Maria Reis")
 
     answer = ask_questions(admin, "quantas horas a equipe faria hoje?")
