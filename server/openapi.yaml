@@ -1195,60 +1195,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /deletion-requests/{id}/payouts:
-    get:
-      operationId: deletion_requests_payouts_retrieve
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          pattern: ^[0-9a-fA-F-]{36}$
-        required: true
-      tags:
-      - deletion-requests
-      security:
-      - tokenAuth: []
-      responses:
-        '200':
-          content:
-            text/csv:
-              schema:
-                type: string
-          description: ''
-        4XX:
-          description: A refusal with a stable code.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /deletion-requests/{id}/time-entries:
-    get:
-      operationId: deletion_requests_time_entries_retrieve
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          pattern: ^[0-9a-fA-F-]{36}$
-        required: true
-      tags:
-      - deletion-requests
-      security:
-      - tokenAuth: []
-      responses:
-        '200':
-          content:
-            text/csv:
-              schema:
-                type: string
-          description: ''
-        4XX:
-          description: A refusal with a stable code.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
   /events:
     get:
       operationId: events_retrieve
@@ -2446,6 +2392,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /members/{id}/anonymize:
+    post:
+      operationId: members_anonymize_create
+      description: Delete the personal data of a person without an account. `password`
+        is the caller's.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /members/{id}/deactivation-preview:
     get:
       operationId: members_deactivation_preview_retrieve
@@ -2495,6 +2476,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MemberHistory'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/payment-records:
+    get:
+      operationId: members_payment_records_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
           description: ''
         4XX:
           description: A refusal with a stable code.
@@ -2640,6 +2648,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/time-records:
+    get:
+      operationId: members_time_records_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
           description: ''
         4XX:
           description: A refusal with a stable code.

@@ -130,7 +130,8 @@ export type RootStackParamList = {
   PayoutEditor: { member_id: string } | { id: string } | undefined;
   PixKey: undefined;
   Settlement: undefined;
-  DeletionRequestEditor: undefined;
+  /** With `member_id`, an admin deletes the data of a person who has no account. */
+  DeletionRequestEditor: { member_id: string } | undefined;
 
   Imports: undefined;
   ImportDetail: { id: string };

@@ -1,18 +1,19 @@
+from django.conf import settings
 from django.db.models import QuerySet
 
-from prumo.accounts.selectors import get_account, has_other_admin
+from prumo.accounts.selectors import get_account, has_other_admin, select_admins_with_account
 from prumo.core.models import Membership, User
-from prumo.core.roles import Role
 from prumo.privacy.models import DeletionRequest, DeletionStatus
 
 
 def select_deletion_requests(actor: Membership) -> QuerySet[DeletionRequest]:
+    """Open requests first, then completed ones."""
     requests = DeletionRequest.objects.filter(tenant_id=actor.tenant_id)
     visible_requests = requests if actor.is_admin else requests.none()
     return (
         visible_requests.exclude(status=DeletionStatus.WITHDRAWN)
         .select_related("member", "tenant")
-        .order_by("-requested_at", "-id")
+        .order_by("-status", "-requested_at", "-id")
     )
 
 
@@ -38,13 +39,11 @@ def select_account_members(user: User) -> QuerySet[Membership]:
     return Membership.objects.filter(user=user).select_related("tenant").order_by("tenant_id")
 
 
-def find_reader_language(member: Membership) -> str | None:
-    """Return the language of the tenant's oldest active admin other than `member`."""
-    admins = Membership.objects.filter(
-        tenant_id=member.tenant_id, role=Role.ADMIN, active=True, user__isnull=False
-    )
-    other_admins = admins.exclude(id=member.id).order_by("created_at", "id")
-    return other_admins.values_list("user__language", flat=True).first()
+def get_company_language(removed_member: Membership) -> str:
+    """Return the language of the tenant's oldest remaining admin, or the server's default."""
+    admins = select_admins_with_account(removed_member.tenant_id).exclude(id=removed_member.id)
+    languages = admins.order_by("created_at", "id").values_list("user__language", flat=True)
+    return languages.first() or settings.LANGUAGE_CODE
 
 
 def is_only_admin(member: Membership) -> bool:

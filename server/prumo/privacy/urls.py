@@ -1,10 +1,11 @@
 from django.urls import path
 from rest_framework.routers import SimpleRouter
 
-from prumo.privacy.views import DeletionRequestViewSet, OwnDataViewSet
+from prumo.privacy.views import DeletionRequestViewSet, MemberDataViewSet, OwnDataViewSet
 
 router = SimpleRouter(trailing_slash=False)
 router.register("deletion-requests", DeletionRequestViewSet)
+router.register("members", MemberDataViewSet, basename="member-data")
 
 urlpatterns = [
     *router.urls,

@@ -6,8 +6,9 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from prumo.accounts.selectors import get_account
+from prumo.accounts.selectors import get_account, select_members
 from prumo.accounts.services.passwords import verify_password
+from prumo.core.models import Membership
 from prumo.core.roles import ADMIN_ONLY, ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
 from prumo.privacy.download import build_download_response
@@ -28,7 +29,11 @@ from prumo.privacy.serializers import (
     OwnDeletionStateSerializer,
     PasswordConfirmationSerializer,
 )
-from prumo.privacy.services.requests import request_deletion, withdraw_deletion_request
+from prumo.privacy.services.requests import (
+    anonymize_member_without_account,
+    request_deletion,
+    withdraw_deletion_request,
+)
 from prumo.privacy.tasks import enqueue_deletion_mail
 
 CSV_RESPONSES = {(200, "text/csv"): OpenApiTypes.STR}
@@ -89,14 +94,31 @@ class DeletionRequestViewSet(mixins.ListModelMixin, TenantViewSet[DeletionReques
     queryset = DeletionRequest.objects.none()
     selector = staticmethod(select_deletion_requests)
     serializer_class = DeletionRequestSerializer
-    allowed_roles = {"list": ADMIN_ONLY, "time_entries": ADMIN_ONLY, "payouts": ADMIN_ONLY}
+    allowed_roles = {"list": ADMIN_ONLY}
+
+
+class MemberDataViewSet(TenantViewSet[Membership]):
+    queryset = Membership.objects.none()
+    selector = staticmethod(select_members)
+    allowed_roles = dict.fromkeys(
+        ["export_time_records", "export_payment_records", "anonymize"], ADMIN_ONLY
+    )
 
     @extend_schema(responses=CSV_RESPONSES)
-    @action(detail=True, url_path="time-entries")
-    def time_entries(self, request: Request, id: str) -> StreamingHttpResponse:
-        return build_time_records_response(self.get_object().member)
+    @action(detail=True, url_path="time-records")
+    def export_time_records(self, request: Request, id: str) -> StreamingHttpResponse:
+        return build_time_records_response(self.get_object())
 
     @extend_schema(responses=CSV_RESPONSES)
-    @action(detail=True)
-    def payouts(self, request: Request, id: str) -> StreamingHttpResponse:
-        return build_payment_records_response(self.get_object().member)
+    @action(detail=True, url_path="payment-records")
+    def export_payment_records(self, request: Request, id: str) -> StreamingHttpResponse:
+        return build_payment_records_response(self.get_object())
+
+    @extend_schema(request=PasswordConfirmationSerializer, responses=DeletionRequestSerializer)
+    @action(detail=True, methods=["post"])
+    def anonymize(self, request: Request, id: str) -> Response:
+        """Delete the personal data of a person without an account. `password` is the caller's."""
+        member = self.get_object()
+        verify_password(member=self.actor, **self.validate_body(PasswordConfirmationSerializer))
+        deletion_request = anonymize_member_without_account(actor=self.actor, member=member)
+        return Response(DeletionRequestSerializer(deletion_request).data)

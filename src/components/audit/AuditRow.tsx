@@ -6,7 +6,6 @@ import type { Schemas } from '../../api/types';
 import { useTimeZone } from '../../hooks/session/useMe';
 import { SPACING } from '../../theme/tokens';
 import { convertToZone } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
@@ -16,16 +15,18 @@ type Props = { row: Schemas['AuditLog'] };
 
 export const AuditRow = memo(function AuditRow({ row }: Props) {
   const navigation = useNavigation();
+  const { time } = convertToZone(row.at, useTimeZone());
   return (
     <Touchable onPress={() => navigation.navigate('AuditLogDetail', { id: row.id })}>
       <Row style={styles.row}>
         <AuditBadge row={row} />
         <Column gap="none" grow>
           <AppText numberOfLines={4}>{row.sentence}</AppText>
-          <AppText variant="secondary">
-            {joinDetails(convertToZone(row.at, useTimeZone()).time, row.owner_name)}
-          </AppText>
+          {row.owner_name && <AppText variant="secondary">{row.owner_name}</AppText>}
         </Column>
+        <AppText variant="secondary" tabular>
+          {time}
+        </AppText>
       </Row>
     </Touchable>
   );

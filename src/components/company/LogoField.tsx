@@ -18,7 +18,7 @@ const LOGO_MAX_BYTES = 2 * 1024 * 1024;
 export function LogoField() {
   const { t } = useTranslation();
   const { files } = useRuntime().services;
-  const { confirm, showToast } = useFeedback();
+  const { confirm, runAction, showToast } = useFeedback();
   const { tenant } = useMe();
   const isOnline = useIsOnline();
   const setLogo = useSetLogo();
@@ -45,7 +45,7 @@ export function LogoField() {
       confirmLabel: t('company.logo.remove'),
       destructive: true,
     });
-    if (isConfirmed) setLogo.mutate(null, { onError: ({ message }) => setError(message) });
+    if (isConfirmed) await runAction(() => setLogo.mutateAsync(null), t('company.logo.removed'));
   }
 
   return (

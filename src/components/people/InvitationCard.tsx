@@ -48,7 +48,7 @@ export function InvitationCard({ member }: Props) {
       </Column>
       <Row gap="sm" wrap>
         <Button
-          label={t('people.invitation.resend')}
+          label={t(`people.invitation.${status === 'revoked' ? 'send' : 'resend'}`)}
           icon={Send}
           compact
           disabled={isDisabled}

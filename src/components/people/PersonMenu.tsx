@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -11,12 +12,12 @@ import { MenuButton } from '../layout/MenuButton';
 
 type Props = { member: Schemas['Member'] };
 
-export function PersonMenu({ member: { id, name, active } }: Props) {
+export function PersonMenu({ member: { id, name, active, invitation_status } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runAction } = useFeedback();
   const updateMember = useUpdateMember();
-  const reactivate = () =>
+  const reactivateMember = () =>
     runAction(() => updateMember.mutateAsync({ id, active: true }), t('people.reactivated'));
   return (
     <MenuButton
@@ -34,7 +35,13 @@ export function PersonMenu({ member: { id, name, active } }: Props) {
               destructive: true,
               onPress: () => navigation.navigate('PersonDeactivation', { id }),
             }
-          : { label: t('people.reactivate'), icon: UserCheck, onPress: reactivate },
+          : { label: t('people.reactivate'), icon: UserCheck, onPress: reactivateMember },
+        invitation_status !== 'accepted' && {
+          label: t('privacy.anonymization.title'),
+          icon: Eraser,
+          destructive: true,
+          onPress: () => navigation.navigate('DeletionRequestEditor', { member_id: id }),
+        },
       ]}
     />
   );

@@ -1,18 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useTimeZone } from '../../hooks/session/useMe';
+import { SPACING } from '../../theme/tokens';
 import { formatInstant } from '../../utils/dateFormats';
+import { OfflineHint } from '../feedback/OfflineHint';
+import { UnpaidWorkRows } from '../people/UnpaidWorkRows';
+import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
+import { Column } from '../ui/Stack';
 import { StatusPill } from '../ui/StatusPill';
-import { OpenRequestActions } from './OpenRequestActions';
+import { RecordExports } from './RecordExports';
 
 type Props = { request: Schemas['DeletionRequest'] };
 
 export function DeletionRequestRow({ request }: Props) {
   const { t } = useTranslation();
-  const instant = formatInstant(request.completed_at ?? request.requested_at, useTimeZone());
+  const timeZone = useTimeZone();
+  const instant = formatInstant(request.completed_at ?? request.requested_at, timeZone);
   const state = request.status === 'open' ? 'open' : 'completed';
   return (
     <>
@@ -27,7 +34,20 @@ export function DeletionRequestRow({ request }: Props) {
           />
         }
       />
-      {state === 'open' && <OpenRequestActions request={request} />}
+      {state === 'open' && (
+        <Column gap="sm" style={styles.actions}>
+          <AppText variant="secondary">
+            {t('privacy.requests.exportBy', {
+              instant: formatInstant(request.withdrawable_until, timeZone),
+            })}
+          </AppText>
+          <RecordExports memberId={request.member_id} memberName={request.member_name} />
+          <OfflineHint />
+          <UnpaidWorkRows memberId={request.member_id} />
+        </Column>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { paddingBottom: SPACING.xs } });

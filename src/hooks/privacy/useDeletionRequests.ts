@@ -23,3 +23,11 @@ export function useRequestDeletion() {
 export function useWithdrawDeletionRequest() {
   return useApiMutation(['deletion_request'], (api) => api.post('/me/deletion-request/withdraw'));
 }
+
+export function useAnonymizeMember(id: string) {
+  return useApiMutation(
+    ['deletion_request', 'member', 'shift', 'time_entry'],
+    (api, body: Schemas['PasswordConfirmationRequest']) =>
+      api.post('/members/{id}/anonymize', { id, body }),
+  );
+}

@@ -6,9 +6,9 @@ export const company = {
   },
   fields: {
     name: 'Company name',
-    color: 'Primary colour',
-    colorCode: 'Colour code',
-    colorInvalid: 'Enter a colour such as {{example}}.',
+    color: 'Primary color',
+    colorCode: 'Color code',
+    colorInvalid: 'Enter a color such as {{example}}.',
     domain: 'Domain',
     domainHint:
       'Your team signs in with the domain or with the code “{{code}}”, which never changes.',
@@ -39,6 +39,7 @@ export const company = {
     removeTitle: 'Remove the logo?',
     removeMessage: 'The app will show the company’s initials.',
     saved: 'Logo saved',
+    removed: 'Logo removed',
     tooLarge: 'The logo is over the limit of 2 MB.',
   },
   setup: {
@@ -47,7 +48,7 @@ export const company = {
     dismiss: 'Hide',
     has_branding: {
       title: 'Apply your brand',
-      message: 'The company’s logo and colour',
+      message: 'The company’s logo and color',
       done: 'Brand applied',
     },
     has_people: {

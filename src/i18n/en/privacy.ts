@@ -36,6 +36,15 @@ export const privacy = {
     closeCompany: 'Close the company',
     closeCompanyHint: 'The whole team loses access when your data is deleted.',
   },
+  anonymization: {
+    title: 'Delete personal data',
+    message:
+      'Use this when the person asks. They have no account, so you file the request. Their name, email, notes and future shifts are erased; hours and amounts stay.',
+    exportFirst: 'First, export the records that the company has to keep and pay any unpaid work.',
+    warning: 'The deletion is immediate and cannot be undone.',
+    submit: 'Delete now',
+    done: 'Data deleted',
+  },
   own: {
     status: 'Deletion requested',
     dueOn: 'Your data will be deleted by',
@@ -49,14 +58,9 @@ export const privacy = {
       'Deletion runs by itself, 7 days after the request. Hours and amounts stay, without the name.',
     open: { status: 'In progress', subtitle: 'Requested {{instant}}' },
     completed: { status: 'Done', subtitle: 'Deleted {{instant}}' },
-    exportBy: 'Export the records that the company has to keep by {{instant}}.',
-    records: { 'time-entries': 'Time entries', payouts: 'Payouts' },
-    unpaid_zero: '{{amount}} is still unpaid. The Pix key will be erased too.',
-    unpaid_one:
-      '{{amount}} is still unpaid, and {{count}} entry is pending. The Pix key will be erased too.',
-    unpaid_other:
-      '{{amount}} is still unpaid, and {{count}} entries are pending. The Pix key will be erased too.',
-    settle: 'Settle payment',
+    exportBy:
+      'By {{instant}}, export the records that the company has to keep and pay any unpaid work.',
+    records: { time: 'Time entries', payment: 'Payouts' },
     empty: {
       title: 'No deletion requests',
       message:
@@ -76,7 +80,7 @@ export const privacy = {
     topics: {
       account: {
         title: 'Account',
-        text: 'Name, email, language and an irreversible hash of your password. Until you request deletion.',
+        text: 'Name, email, language and your password, stored irreversibly. Until you request deletion.',
       },
       work: {
         title: 'Work',
@@ -120,11 +124,11 @@ export const privacy = {
       },
       access: {
         title: 'See and correct',
-        text: 'Download everything in Profile, My data. You change your name and Pix key in Profile.',
+        text: 'Download everything in Profile › My data. You change your name and Pix key in Profile.',
       },
       deletion: {
         title: 'Delete',
-        text: 'Ask in Profile, My data; it is done within 15 days. If you no longer have access, contact the company.',
+        text: 'Ask in Profile › My data; it is done within 15 days. If you no longer have access, contact the company.',
       },
     },
   },

@@ -26,7 +26,7 @@ export const profile = {
   },
   devices: {
     title: 'Signed-in devices',
-    message: 'Do not recognise one? Sign it out and change your password.',
+    message: 'Don’t recognize one? Sign it out and change your password.',
     unnamed: 'Unnamed device',
     current: 'This device',
     lastUsed: 'Used on {{instant}}',
@@ -91,10 +91,15 @@ export const profile = {
       answer:
         'Open the person, change the rates and choose the start date. Pending entries from that date are re-priced; approved ones do not change.',
     },
-    leaver: {
+    deactivation: {
       question: 'Someone left the company. What now?',
       answer:
         'Open the person and choose Deactivate. The app shows their shifts, orders and unpaid work before it ends their access.',
+    },
+    deletion: {
+      question: 'Someone wants their data deleted. What now?',
+      answer:
+        'People with an account ask in Profile › My data. If the person never accepted the invitation, open their record and choose Delete personal data. If they have an account and were deactivated, contact Prumo support.',
     },
   },
 };

@@ -16,7 +16,7 @@ export const session = {
   signIn: {
     title: 'Sign in to {{name}}',
     submit: 'Sign in',
-    forgot: 'Forgot my password',
+    forgot: 'Forgot your password?',
     expired: 'Your session expired. Sign in again to continue.',
   },
   signOut: {
@@ -43,7 +43,7 @@ export const session = {
     message: 'Enter the code that the company sent to your email.',
     code: 'Invitation code',
     welcome: 'Welcome to {{name}}',
-    newAccount: 'All that is left is to choose your password.',
+    newAccount: 'Choose a password to finish.',
     existingAccount: 'You already use Prumo. Confirm your password to join this company too.',
     choosePassword: 'Choose a password',
     currentPassword: 'Your Prumo password',
@@ -67,18 +67,13 @@ export const session = {
     count_one: '{{count}} unsent item',
     count_other: '{{count}} unsent items',
     kept_one:
-      '{{count}} item is not sent yet. It stays on this phone, and goes when you sign in to this account again.',
+      '{{count}} item is not sent yet. It stays on this phone, and is sent when you sign in to this account again.',
     kept_other:
-      '{{count}} items are not sent yet. They stay on this phone, and go when you sign in to this account again.',
+      '{{count}} items are not sent yet. They stay on this phone, and are sent when you sign in to this account again.',
     open: 'View and share',
     message: 'The company has not received these items. They are still saved on this phone.',
     share: 'Share',
     fileName: 'unsent-items.txt',
-    savedOn: '{{kind}} · saved on {{date}}',
-    kinds: {
-      time_entry: 'Time entry',
-      order_comment: 'Comment',
-      order_status: 'Order status',
-    },
+    savedOn: 'Saved on {{date}}',
   },
 };

@@ -38,6 +38,7 @@ export const company = {
     removeTitle: 'Remover o logotipo?',
     removeMessage: 'O app passa a mostrar as iniciais da empresa.',
     saved: 'Logotipo salvo',
+    removed: 'Logotipo removido',
     tooLarge: 'O logotipo passa do limite de 2 MB.',
   },
   setup: {

@@ -36,6 +36,16 @@ export const privacy = {
     closeCompany: 'Encerrar a empresa',
     closeCompanyHint: 'Na exclusão, toda a equipe perde o acesso.',
   },
+  anonymization: {
+    title: 'Excluir dados pessoais',
+    message:
+      'Use quando a pessoa pedir. Como ela não tem conta, o pedido é feito por você. Nome, e-mail, observações e turnos futuros são apagados; horas e valores ficam.',
+    exportFirst:
+      'Antes, exporte os registros que a empresa precisa guardar e pague o que estiver em aberto.',
+    warning: 'A exclusão é imediata e não pode ser desfeita.',
+    submit: 'Excluir agora',
+    done: 'Dados excluídos',
+  },
   own: {
     status: 'Exclusão pedida',
     dueOn: 'Seus dados serão excluídos até',
@@ -48,14 +58,9 @@ export const privacy = {
     notice: 'A exclusão acontece sozinha, 7 dias após o pedido. Horas e valores ficam, sem o nome.',
     open: { status: 'Em andamento', subtitle: 'Pediu em {{instant}}' },
     completed: { status: 'Concluída', subtitle: 'Excluído em {{instant}}' },
-    exportBy: 'Exporte até {{instant}} os registros que a empresa precisa guardar.',
-    records: { 'time-entries': 'Apontamentos', payouts: 'Repasses' },
-    unpaid_zero: 'Falta pagar {{amount}}. A chave Pix também será apagada.',
-    unpaid_one:
-      'Falta pagar {{amount}}, e há {{count}} apontamento pendente. A chave Pix também será apagada.',
-    unpaid_other:
-      'Falta pagar {{amount}}, e há {{count}} apontamentos pendentes. A chave Pix também será apagada.',
-    settle: 'Acertar pagamento',
+    exportBy:
+      'Até {{instant}}, exporte os registros que a empresa precisa guardar e pague o que estiver em aberto.',
+    records: { time: 'Apontamentos', payment: 'Repasses' },
     empty: {
       title: 'Nenhum pedido de exclusão',
       message: 'Quando alguém pedir pelo Perfil, você recebe um aviso e exporta os registros aqui.',
@@ -74,7 +79,7 @@ export const privacy = {
     topics: {
       account: {
         title: 'Conta',
-        text: 'Nome, e-mail, idioma e um resumo irreversível da senha. Até você pedir a exclusão.',
+        text: 'Nome, e-mail, idioma e a senha, guardada de forma irreversível. Até você pedir a exclusão.',
       },
       work: {
         title: 'Trabalho',
@@ -118,11 +123,11 @@ export const privacy = {
       },
       access: {
         title: 'Ver e corrigir',
-        text: 'Baixe tudo em Perfil, Meus dados. Seu nome e sua chave Pix você altera no Perfil.',
+        text: 'Baixe tudo em Perfil › Meus dados. Seu nome e sua chave Pix você altera no Perfil.',
       },
       deletion: {
         title: 'Excluir',
-        text: 'Peça em Perfil, Meus dados; fica pronto em até 15 dias. Se você não tem mais acesso, fale com a empresa.',
+        text: 'Peça em Perfil › Meus dados; fica pronto em até 15 dias. Se você não tem mais acesso, fale com a empresa.',
       },
     },
   },

@@ -90,10 +90,15 @@ export const profile = {
       answer:
         'Abra a pessoa, altere os valores e escolha a data de início. Os apontamentos pendentes a partir dela são recalculados; os aprovados não mudam.',
     },
-    leaver: {
+    deactivation: {
       question: 'Alguém saiu da empresa. O que faço?',
       answer:
         'Abra a pessoa e escolha Desativar. O app mostra os turnos, as ordens e os valores pendentes antes de encerrar o acesso.',
+    },
+    deletion: {
+      question: 'Alguém pediu a exclusão dos dados. O que faço?',
+      answer:
+        'Quem tem conta pede em Perfil › Meus dados. Se a pessoa nunca aceitou o convite, abra o cadastro dela e escolha Excluir dados pessoais. Se tem conta e já foi desativada, fale com o suporte do Prumo.',
     },
   },
 };

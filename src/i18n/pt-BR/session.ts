@@ -73,11 +73,6 @@ export const session = {
     message: 'A empresa ainda não recebeu estes registros. Eles continuam guardados neste celular.',
     share: 'Compartilhar',
     fileName: 'registros-nao-enviados.txt',
-    savedOn: '{{kind}} · salvo em {{date}}',
-    kinds: {
-      time_entry: 'Apontamento',
-      order_comment: 'Comentário',
-      order_status: 'Andamento de OS',
-    },
+    savedOn: 'Salvo em {{date}}',
   },
 };

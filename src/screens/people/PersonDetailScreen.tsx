@@ -10,10 +10,12 @@ import { MonthlyHistory } from '../../components/people/MonthlyHistory';
 import { PersonMenu } from '../../components/people/PersonMenu';
 import { PersonOverview } from '../../components/people/PersonOverview';
 import { RatesCard } from '../../components/people/RatesCard';
+import { UpcomingShifts } from '../../components/people/UpcomingShifts';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Stack';
 import { useRole } from '../../hooks/session/useMe';
 import type { ScreenProps } from '../../navigation/types';
+import { isAnonymized } from '../../utils/members';
 
 type Props = ScreenProps<'PersonDetail'>;
 
@@ -44,14 +46,17 @@ export function PersonDetailScreen({ navigation, route }: Props) {
       {(member) => (
         <Screen
           title={t('common.person')}
-          actions={isAdmin && member.email !== '' && <PersonMenu member={member} />}
+          actions={isAdmin && !isAnonymized(member) && <PersonMenu member={member} />}
           footer={isManager && member.active && footer}
         >
           <ScrollBody>
             <PersonOverview member={member} />
             {isAdmin && <InvitationCard member={member} />}
-            {isAdmin && member.email !== '' && <RatesCard member={member} />}
+            {isAdmin && !isAnonymized(member) && (
+              <RatesCard rates={member} onEdit={() => navigation.navigate('RateEditor', { id })} />
+            )}
             <MonthlyHistory memberId={id} />
+            <UpcomingShifts memberId={id} />
           </ScrollBody>
         </Screen>
       )}

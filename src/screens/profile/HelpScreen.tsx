@@ -22,7 +22,7 @@ const COMMON_TOPICS = [
   'location',
   'lostPhone',
 ] as const;
-const ADMIN_TOPICS = ['invitation', 'rates', 'leaver'] as const;
+const ADMIN_TOPICS = ['invitation', 'rates', 'deactivation', 'deletion'] as const;
 
 export function HelpScreen() {
   const { t } = useTranslation();

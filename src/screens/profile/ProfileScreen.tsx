@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PersonHero } from '../../components/people/PersonHero';
+import { RatesCard } from '../../components/people/RatesCard';
 import { PreferencesCard } from '../../components/profile/PreferencesCard';
 import { UnsentItemsCard } from '../../components/session/UnsentItemsCard';
 import { Button } from '../../components/ui/Button';
@@ -22,9 +23,10 @@ import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { StatusPill } from '../../components/ui/StatusPill';
-import { useMe } from '../../hooks/session/useMe';
+import { useMe, useToday } from '../../hooks/session/useMe';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import type { ScreenProps } from '../../navigation/types';
+import { findRateInForce } from '../../utils/timeEntryValue';
 
 type Props = ScreenProps<'Profile'>;
 
@@ -45,6 +47,7 @@ const INFORMATION_ROWS = [
 export function ProfileScreen({ navigation }: Props) {
   const { t } = useTranslation();
   const me = useMe();
+  const rates = findRateInForce(me.rates, useToday());
   const signOut = useSignOut();
   const renderRows = (rows: typeof ACCOUNT_ROWS | typeof INFORMATION_ROWS) =>
     rows.map(({ route, label, icon }) => (
@@ -71,6 +74,7 @@ export function ProfileScreen({ navigation }: Props) {
           <StatusPill label={me.tenant.name} tone="neutral" />
         </PersonHero>
         <UnsentItemsCard memberId={me.member_id} />
+        {rates && <RatesCard rates={rates} />}
         <ListCard>{renderRows(ACCOUNT_ROWS)}</ListCard>
         <PreferencesCard />
         <ListCard>{renderRows(INFORMATION_ROWS)}</ListCard>

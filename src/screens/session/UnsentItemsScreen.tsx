@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFeedback } from '../../components/feedback/FeedbackContext';
 import { Notice } from '../../components/feedback/Notice';
@@ -9,11 +10,12 @@ import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { IconBadge } from '../../components/ui/IconBadge';
-import { ListRow } from '../../components/ui/ListRow';
+import { Column, Row } from '../../components/ui/Stack';
 import type { ScreenProps } from '../../navigation/types';
 import { useMemberQueueItems } from '../../offline/useQueue';
 import { useRuntime } from '../../runtime';
-import { describeUnsentItem, formatUnsentItems, getNotes } from '../../utils/unsentItems';
+import { SPACING } from '../../theme/tokens';
+import { describeSaveDate, formatUnsentItems } from '../../utils/unsentItems';
 
 type Props = ScreenProps<'UnsentItems'>;
 
@@ -46,15 +48,17 @@ export function UnsentItemsScreen({ route }: Props) {
         getItemKey={(item) => item.clientId}
         header={<Notice message={t('session.unsent.message')} />}
         renderRow={(item) => (
-          <ListRow
-            leading={<IconBadge icon={CloudUpload} tone="warning" />}
-            title={item.summary}
-            subtitle={describeUnsentItem(item)}
-          >
-            {getNotes(item) ? <AppText selectable>{getNotes(item)}</AppText> : null}
-          </ListRow>
+          <Row align="flex-start" style={styles.row}>
+            <IconBadge icon={CloudUpload} tone="warning" />
+            <Column gap="none" grow>
+              <AppText selectable>{item.summary}</AppText>
+              <AppText variant="secondary">{describeSaveDate(item)}</AppText>
+            </Column>
+          </Row>
         )}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });

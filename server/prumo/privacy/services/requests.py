@@ -2,18 +2,17 @@
 
 import datetime
 
-from django.conf import settings
 from django.db import transaction
 from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from prumo.accounts.models import PasswordReset
 from prumo.accounts.selectors import has_other_admin
-from prumo.accounts.services.members import lock_admins, set_member_active
+from prumo.accounts.services.members import lock_admins, set_member_active, validate_not_anonymized
 from prumo.accounts.services.throttling import clear_account_attempts
 from prumo.audit.services import create_record, update_record
 from prumo.core.errors import RuleError
-from prumo.core.locks import lock_members
+from prumo.core.locks import lock_member
 from prumo.core.models import Membership, User
 from prumo.core.roles import ADMIN_ONLY
 from prumo.core.tenancy import tenant_transaction
@@ -34,7 +33,7 @@ from prumo.privacy.notification_templates import (
 )
 from prumo.privacy.selectors import (
     find_open_request,
-    find_reader_language,
+    get_company_language,
     is_only_admin,
     select_account_members,
 )
@@ -128,16 +127,28 @@ def deactivate_colleagues(last_admin: Membership) -> None:
 
 def complete_request(request: DeletionRequest) -> None:
     lock_admins(request.tenant_id)
-    members = lock_members(tenant_id=request.tenant_id, member_ids=[request.member_id])
-    request.member = members[request.member_id]
+    request.member = lock_member(request.member)
     if request.closes_company and not has_other_admin(request.member):
         deactivate_colleagues(request.member)
-    with translation.override(find_reader_language(request.member) or settings.LANGUAGE_CODE):
+    with translation.override(get_company_language(request.member)):
         removed_name = _("Removed user")
     erase_member(member=request.member, removed_name=removed_name)
     values = {"status": DeletionStatus.COMPLETED, "completed_at": timezone.now()}
     update_record(actor=None, record=request, values=values, action="completed")
     notify_admins(request, DELETION_COMPLETED)
+
+
+def anonymize_member_without_account(*, actor: Membership, member: Membership) -> DeletionRequest:
+    """File and complete the request of a person who never accepted their invitation."""
+    lock_admins(member.tenant_id)
+    member = lock_member(member)
+    validate_not_anonymized(member)
+    if member.user_id:
+        message = _("This person has an account, and requests the deletion in their own Profile.")
+        raise RuleError("already_accepted", message)
+    request = DeletionRequest(tenant=actor.tenant, member=member, requested_at=timezone.now())
+    complete_request(create_record(actor=actor, record=request))
+    return request
 
 
 @transaction.atomic

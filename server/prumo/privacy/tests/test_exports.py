@@ -8,7 +8,7 @@ from prumo.core.tests.downloads import read_csv_records, read_stream
 from prumo.core.tests.factories import PASSWORD
 from prumo.payouts.tests.support import create_entry, post_payout
 from prumo.privacy.tables import PERSONAL_TABLES
-from prumo.privacy.tests.support import join_new_company, post_request, travel_days
+from prumo.privacy.tests.support import join_new_company, travel_days
 
 
 def download_data(member):
@@ -25,8 +25,7 @@ def list_member_ids(response):
 
 
 def export_records(admin, member, name):
-    request_id = post_request(member).json()["id"]
-    return read_csv_records(create_client(admin).get(f"/deletion-requests/{request_id}/{name}"))
+    return read_csv_records(create_client(admin).get(f"/members/{member.id}/{name}"))
 
 
 def test_every_model_that_references_a_member_is_a_personal_table():
@@ -105,7 +104,7 @@ def test_time_records_name_the_person(admin, provider, staff):
     create_entry(provider)
     create_entry(staff)
 
-    records = export_records(admin, provider, "time-entries")
+    records = export_records(admin, provider, "time-records")
 
     assert [(row["Person"], row["Date"], row["Amount"]) for row in records] == [
         ("Diego Souza", "2026-03-04", "200.00")
@@ -116,7 +115,7 @@ def test_payment_records_show_the_adjustments(admin, provider):
     create_entry(provider)
     post_payout(admin, provider, adjustments=[{"description": "Vale", "amount": "-50.00"}])
 
-    [row] = export_records(admin, provider, "payouts")
+    [row] = export_records(admin, provider, "payment-records")
 
     assert (row["Adjustments"], row["Adjustment descriptions"], row["Amount"]) == (
         "-50.00",
