@@ -43,7 +43,7 @@ def refuse_write(actor: Membership, query: Query) -> Answer:
     if screen is None:
         text = _("I can't do that here. I only look things up.")
         return Answer(text, outcome=Outcome.WRITE_REFUSED)
-    text = _("I can't do that here. I only look things up; you can make changes on this screen.")
+    text = _("I can't do that here. I only look things up; make changes on the screen below.")
     return Answer(text, [screen], Outcome.WRITE_REFUSED)
 
 
