@@ -78,7 +78,7 @@ class Servers:
             "SECRET_KEY": secrets.token_urlsafe(50),
             "PUBLIC_URL": "https://api.example.com",
             "DATABASE_URL": build_test_database_url(),
-            "DATABASE_POOL_SIZE": "10",
+            "API_THREAD_COUNT": "10",
             "PGAPPNAME": APPLICATION_NAME,
             "REDIS_URL": self.redis_url,
             "EMAIL_URL": f"filemail:///{mail_directory}",

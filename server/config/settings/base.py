@@ -51,16 +51,17 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # A NOLOGIN role that owns nothing, so row-level security binds it even under a superuser login.
 DATABASE_ROLE = "prumo_app"
+API_THREAD_COUNT = env.int("API_THREAD_COUNT", 10)
 
 
 def build_database_settings(url: str) -> dict[str, Any]:
-    database: dict[str, Any] = env.db_url_config(url, engine="config.postgresql")
-    database["OPTIONS"] = {
-        **database.get("OPTIONS", {}),
-        "options": f"-c role={DATABASE_ROLE} -c jit=off",
-        "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 10), "timeout": 10},
+    database: dict[str, Any] = env.db_url_config(url)
+    options = {"connect_timeout": 10, "options": f"-c role={DATABASE_ROLE} -c jit=off"}
+    return database | {
+        "CONN_MAX_AGE": 3600,
+        "CONN_HEALTH_CHECKS": True,
+        "OPTIONS": database.get("OPTIONS", {}) | options,
     }
-    return database
 
 
 AUTH_USER_MODEL = "core.User"

@@ -4,14 +4,13 @@ import codecs
 import csv
 import datetime
 import io
-from collections.abc import AsyncIterator, Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from itertools import islice
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import sync_to_async
 from django.db.models import QuerySet
 from django.http import StreamingHttpResponse
 from django.utils.http import content_disposition_header
@@ -92,18 +91,13 @@ def build_csv_response(
     csv_format = get_csv_format()
     row_iterator = iter(rows)
 
-    @sync_to_async
-    def encode_next_batch() -> bytes:
-        return csv_format.encode_rows(islice(row_iterator, BATCH_SIZE))
-
-    # Under ASGI, Django buffers a synchronous iterator whole.
-    async def stream_chunks() -> AsyncIterator[bytes]:
+    def iterate_chunks() -> Iterator[bytes]:
         yield codecs.BOM_UTF8 + csv_format.encode_rows([header])
-        while chunk := await encode_next_batch():
+        while chunk := csv_format.encode_rows(islice(row_iterator, BATCH_SIZE)):
             yield chunk
 
     return StreamingHttpResponse(
-        stream_chunks(),
+        iterate_chunks(),
         content_type="text/csv; charset=utf-8",
         headers={"Content-Disposition": content_disposition_header(True, file_name)},
     )

@@ -40,25 +40,18 @@ POLICY_SQL = """
 """
 
 
-def disconnect() -> None:
-    connection.close()
-    connection.close_pool()  # type: ignore[attr-defined]
-
-
 @contextmanager
 def connect_as_owner() -> Iterator[None]:
     """Reconnect as the login role, which owns the schema and bypasses row-level security."""
     application_options = connection.settings_dict["OPTIONS"]
-    disconnect()
+    connection.close()
     connection.settings_dict["OPTIONS"] = {
-        name: value
-        for name, value in application_options.items()
-        if name not in ("options", "pool")
+        name: value for name, value in application_options.items() if name != "options"
     }
     try:
         yield
     finally:
-        disconnect()
+        connection.close()
         connection.settings_dict["OPTIONS"] = application_options
 
 

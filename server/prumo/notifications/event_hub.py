@@ -7,10 +7,11 @@ from collections import defaultdict
 from collections.abc import AsyncGenerator
 from contextvars import Context
 from dataclasses import dataclass, field
+from functools import partial
 from uuid import UUID
 
 from django.conf import settings
-from django.db import DatabaseError, connection
+from django.db import DatabaseError
 from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
@@ -20,6 +21,7 @@ from redis.backoff import NoBackoff
 from prumo.core.authentication import select_unexpired_sessions
 from prumo.core.events import get_event_channel
 from prumo.core.models import SessionToken
+from prumo.core.threads import run_in_thread
 
 logger = logging.getLogger(__name__)
 
@@ -44,10 +46,7 @@ class Stream:
 def fetch_session_roles(session_ids: list[UUID]) -> dict[UUID, str]:
     """Return the current role of each session that is still valid, in one query."""
     sessions = select_unexpired_sessions().filter(id__in=session_ids, member__active=True)
-    try:
-        return dict(sessions.values_list("id", "member__role"))
-    finally:
-        connection.close()
+    return dict(sessions.values_list("id", "member__role"))
 
 
 class EventHub:
@@ -134,7 +133,7 @@ class EventHub:
             await pubsub.ping()
             streams = self.list_streams()
             session_ids = [stream.session_id for stream in streams]
-            roles_by_session = await asyncio.to_thread(fetch_session_roles, session_ids)
+            roles_by_session = await run_in_thread(partial(fetch_session_roles, session_ids))
             for stream in streams:
                 if roles_by_session.get(stream.session_id) == stream.role:
                     self.send_frame(stream, HEARTBEAT_FRAME)

@@ -1,11 +1,10 @@
 """A person's own copy of their account and of their data in each tenant, as JSON."""
 
 import json
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import Iterator
 from itertools import islice
 from typing import Any
 
-from asgiref.sync import sync_to_async
 from django.core.serializers.json import DjangoJSONEncoder
 from django.http import StreamingHttpResponse
 from django.utils import timezone
@@ -54,16 +53,12 @@ def iterate_json_fragments(user: User, members: list[Membership]) -> Iterator[st
 def build_download_response(user: User, members: list[Membership]) -> StreamingHttpResponse:
     fragments = iterate_json_fragments(user, members)
 
-    @sync_to_async
-    def join_next_batch() -> str:
-        return "".join(islice(fragments, BATCH_SIZE))
-
-    async def stream_chunks() -> AsyncIterator[bytes]:
-        while chunk := await join_next_batch():
-            yield chunk.encode()
+    def iterate_chunks() -> Iterator[str]:
+        while chunk := "".join(islice(fragments, BATCH_SIZE)):
+            yield chunk
 
     return StreamingHttpResponse(
-        stream_chunks(),
+        iterate_chunks(),
         content_type="application/json; charset=utf-8",
         headers={"Content-Disposition": content_disposition_header(True, "prumo.json")},
     )

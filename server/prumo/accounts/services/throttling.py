@@ -75,8 +75,6 @@ def use_independent_connection() -> Iterator[None]:
     """Run the block's queries on a new connection, so that they outlast the caller's rollback."""
     caller_connection = connections[DEFAULT_DB_ALIAS]
     independent_connection = caller_connection.copy()
-    # Callers already hold a pooled connection each, so taking a second could exhaust the pool.
-    del independent_connection.settings_dict["OPTIONS"]["pool"]
     connections[DEFAULT_DB_ALIAS] = independent_connection
     try:
         yield

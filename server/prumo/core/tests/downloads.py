@@ -1,19 +1,13 @@
 import csv
 import io
 
-from asgiref.sync import async_to_sync
-
 from prumo.core.tests.client import clear_connection_tenant
 
 
 def read_stream(response):
     """Return the body of a streaming response, read with no tenant set as in production."""
-
-    async def join_chunks():
-        return b"".join([chunk async for chunk in response.streaming_content])
-
     with clear_connection_tenant():
-        return async_to_sync(join_chunks)()
+        return b"".join(response.streaming_content)
 
 
 def read_csv_records(response):

@@ -1,29 +1,16 @@
-from collections.abc import AsyncIterator
-from contextlib import aclosing
 from typing import Any
 
-from asgiref.sync import sync_to_async
-from django.db import connections
 from django.http import StreamingHttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 
-from prumo.core.models import SessionToken
 from prumo.core.roles import ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
 from prumo.notifications.event_hub import event_hub
 from prumo.notifications.serializers import LiveEventSerializer
 
 EVENT_STREAM_TYPE = "text/event-stream"
-
-
-async def stream_events(session: SessionToken) -> AsyncIterator[bytes]:
-    # Django returns the request thread's connection to the pool only when the response ends.
-    await sync_to_async(connections.close_all)()
-    async with aclosing(event_hub.stream_frames(session)) as frames:
-        async for frame in frames:
-            yield frame
 
 
 class EventViewSet(TenantViewSet[Any]):
@@ -43,7 +30,7 @@ class EventViewSet(TenantViewSet[Any]):
         so refetch after the first one. A stream that ends before it means: poll and try again.
         """
         return StreamingHttpResponse(
-            stream_events(self.session),
+            event_hub.stream_frames(self.session),
             content_type=EVENT_STREAM_TYPE,
             headers={"Cache-Control": "no-store", "X-Accel-Buffering": "no"},
         )
