@@ -82,7 +82,7 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["prumo.core.authentication.BearerTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["prumo.core.permissions.HasAllowedRole"],
     "DEFAULT_PARSER_CLASSES": ["prumo.core.parsers.LimitedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["prumo.core.encoding.JSONRenderer"],
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_PAGINATION_CLASS": "prumo.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "prumo.core.openapi.PrumoAutoSchema",

@@ -1,9 +1,9 @@
-import json
 from collections.abc import Sequence
+from operator import attrgetter
 
-from django.core.serializers.json import DjangoJSONEncoder
 from django.db import connection
 
+from prumo.core.encoding import encode_json
 from prumo.core.models import TenantRecord
 
 
@@ -16,17 +16,14 @@ def insert_records(records: Sequence[TenantRecord]) -> None:
     if not records:
         return
     options = records[0]._meta
-    rows = [
-        {field.column: getattr(record, field.attname) for field in options.concrete_fields}
-        # DjangoJSONEncoder would cut the microseconds, which order the rows.
-        | {"created_at": record.created_at.isoformat()}
-        for record in records
-    ]
+    columns = [field.attname for field in options.concrete_fields]
+    get_values = attrgetter(*columns)
+    rows = [dict(zip(columns, get_values(record), strict=True)) for record in records]
     table = connection.ops.quote_name(options.db_table)
     with connection.cursor() as cursor:
         cursor.execute(
             f"INSERT INTO {table} SELECT * FROM json_populate_recordset(NULL::{table}, %s)",  # noqa: S608
-            [json.dumps(rows, cls=DjangoJSONEncoder)],
+            [encode_json(rows).decode()],
         )
     for record in records:
         record._state.adding = False

@@ -1,6 +1,5 @@
 """Publishes change events to Redis, from which each API process feeds its open streams."""
 
-import json
 from collections.abc import Mapping, Sequence
 from functools import cache
 from uuid import UUID
@@ -11,6 +10,7 @@ from redis import Redis
 from redis.backoff import NoBackoff
 from redis.retry import Retry
 
+from prumo.core.encoding import encode_json
 from prumo.core.entities import Entity
 from prumo.core.roles import Audience
 
@@ -39,9 +39,7 @@ def publish_event(
         {"roles": list(audience.roles), "member_ids": list(audience.member_ids), "ids": ids}
         for audience, ids in ids_by_audience.items()
     ]
-    message = json.dumps(
-        {"tenant_id": tenant_id, "type": entity, "deliveries": deliveries}, default=str
-    )
+    message = encode_json({"tenant_id": tenant_id, "type": entity, "deliveries": deliveries})
     transaction.on_commit(
         lambda: get_redis_client().publish(get_event_channel(), message), robust=True
     )

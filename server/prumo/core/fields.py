@@ -6,6 +6,7 @@ from collections.abc import Callable
 from decimal import Decimal
 from typing import Any
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db.models import Model, QuerySet, TextChoices
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
@@ -107,7 +108,8 @@ class ReferenceField(serializers.Field[Model, str, str, Any]):
 
     def to_internal_value(self, data: str) -> Model:
         record_id = serializers.UUIDField().run_validation(data)
-        record: Model | None = self.selector(self.context["actor"]).filter(id=record_id).first()
-        if record is None:
-            raise serializers.ValidationError(_("This record was not found."))
+        try:
+            record: Model = self.selector(self.context["actor"]).get(id=record_id)
+        except ObjectDoesNotExist as error:
+            raise serializers.ValidationError(_("This record was not found.")) from error
         return record

@@ -18,7 +18,7 @@ def lock_members(*, tenant_id: UUID, member_ids: Iterable[UUID]) -> dict[UUID, M
 
 def lock_member(member: Membership) -> Membership:
     """Lock `member` until commit, and return its current row."""
-    return lock_members(tenant_id=member.tenant_id, member_ids=[member.id])[member.id]
+    return Membership.objects.select_for_update(no_key=True).get(id=member.id)
 
 
 def lock_key(key: str) -> None:

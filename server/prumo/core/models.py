@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.utils import timezone
+from uuid_utils.compat import uuid7
 
 from prumo.core.entities import Entity
 from prumo.core.limits import NAME_MAX_LENGTH
@@ -16,13 +17,18 @@ NAME_COLLATION = "und-x-icu"
 DEFAULT_PRIMARY_COLOR = "#2563EB"
 
 
+def generate_id() -> uuid.UUID:
+    """Ids grow with time, so an insert touches the same few index pages as the previous one."""
+    return uuid7()
+
+
 class Record(models.Model):
     """A row that `prumo.audit.services` can audit and publish events for."""
 
     entity: ClassVar[Entity]
     audit_excluded_fields: ClassVar[tuple[str, ...]] = ()
 
-    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    id = models.UUIDField(primary_key=True, default=generate_id, editable=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
@@ -82,7 +88,7 @@ class User(AbstractBaseUser):
 
     USERNAME_FIELD = "email"
 
-    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    id = models.UUIDField(primary_key=True, default=generate_id, editable=False)
     name = models.CharField(max_length=NAME_MAX_LENGTH)
     email = models.EmailField(unique=True)
     language = models.CharField(max_length=5, default="pt-br")

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from prumo.core.errors import RuleError
 from prumo.core.limits import PAGE_MAX_SIZE
+from prumo.core.serializers import InputSerializer
 
 if TYPE_CHECKING:
     from rest_framework.request import Request
@@ -16,7 +17,7 @@ if TYPE_CHECKING:
 DEFAULT_PAGE_SIZE = 50
 
 
-class PageQuerySerializer(serializers.Serializer[Any]):
+class PageQuerySerializer(InputSerializer):
     cursor = serializers.CharField(required=False, allow_blank=True)
     limit = serializers.IntegerField(
         min_value=1, max_value=PAGE_MAX_SIZE, default=DEFAULT_PAGE_SIZE

@@ -1,5 +1,6 @@
+from copy import copy, deepcopy
 from functools import cached_property
-from typing import Any, TypeAlias, TypeVar
+from typing import Any, ClassVar, TypeAlias, TypeVar
 
 from django.db.models import Model
 from rest_framework import serializers
@@ -7,8 +8,25 @@ from rest_framework import serializers
 ModelT = TypeVar("ModelT", bound=Model)
 Field: TypeAlias = "serializers.Field[Any, Any, Any, Any]"
 
+CONTAINER_FIELDS = (serializers.BaseSerializer, serializers.ListField, serializers.DictField)
 
-class InputSerializer(serializers.Serializer[Any]):
+
+class BaseSerializer(serializers.Serializer[Any]):
+    """Builds the fields of each subclass once, where DRF builds them for every request."""
+
+    fields_by_class: ClassVar[dict[type, dict[str, Field]]] = {}
+
+    def get_fields(self) -> dict[str, Field]:
+        if type(self) not in self.fields_by_class:
+            self.fields_by_class[type(self)] = super().get_fields()
+        # A nested field reads its context through its parent, so it cannot be shared.
+        return {
+            name: deepcopy(field) if isinstance(field, CONTAINER_FIELDS) else copy(field)
+            for name, field in self.fields_by_class[type(self)].items()
+        }
+
+
+class InputSerializer(BaseSerializer):
     """A request body or query string. `validated_data` holds a service's keyword arguments."""
 
 
@@ -16,7 +34,7 @@ class CreateSerializer(InputSerializer):
     client_id = serializers.UUIDField(required=False)
 
 
-class OutputSerializer(serializers.Serializer[Any]):
+class OutputSerializer(BaseSerializer):
     """A response body built from any object or mapping."""
 
     def get_fields(self) -> dict[str, Field]:

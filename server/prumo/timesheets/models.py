@@ -17,6 +17,15 @@ WORKED_RANGE = models.Func(
 )
 
 
+def build_reference_index(field_name: str) -> models.Index:
+    """Leaves out null references, which most entries have while they are written and approved."""
+    return models.Index(
+        fields=[field_name],
+        condition=models.Q(**{f"{field_name}__isnull": False}),
+        name=f"time_entry_{field_name}",
+    )
+
+
 class EntryKind(models.TextChoices):
     HOURLY = "hourly"
     DAILY = "daily"
@@ -58,7 +67,9 @@ class TimeEntry(TenantRecord):
     contract = models.ForeignKey(
         Contract, models.PROTECT, null=True, related_name="time_entries", db_index=False
     )
-    order = models.ForeignKey(ServiceOrder, models.PROTECT, null=True, related_name="time_entries")
+    order = models.ForeignKey(
+        ServiceOrder, models.PROTECT, null=True, related_name="time_entries", db_index=False
+    )
     date = models.DateField()
     start = models.TimeField()
     end = models.TimeField()
@@ -78,13 +89,17 @@ class TimeEntry(TenantRecord):
     source = models.CharField(max_length=10, choices=EntrySource, default=EntrySource.APP)
     version = models.PositiveIntegerField(default=1)
     import_batch = models.ForeignKey(
-        "imports.TimeEntryImport", models.PROTECT, null=True, related_name="time_entries"
+        "imports.TimeEntryImport",
+        models.PROTECT,
+        null=True,
+        related_name="time_entries",
+        db_index=False,
     )
     payout = models.ForeignKey(
-        "payouts.Payout", models.PROTECT, null=True, related_name="time_entries"
+        "payouts.Payout", models.PROTECT, null=True, related_name="time_entries", db_index=False
     )
     invoice = models.ForeignKey(
-        "finance.Invoice", models.PROTECT, null=True, related_name="time_entries"
+        "finance.Invoice", models.PROTECT, null=True, related_name="time_entries", db_index=False
     )
     paid_externally = models.BooleanField(default=False)
     billed_externally = models.BooleanField(default=False)
@@ -134,6 +149,7 @@ class TimeEntry(TenantRecord):
                 ),
                 name="time_entry_unbilled",
             ),
+            *map(build_reference_index, ["order", "import_batch", "payout", "invoice"]),
         ]
 
     def __str__(self) -> str:

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -20,7 +22,7 @@ from prumo.timesheets.services.approvals import (
 from prumo.timesheets.services.entries import (
     create_time_entry,
     delete_time_entry,
-    find_submitted_entry,
+    reserve_client_id,
     resubmit_time_entry,
     update_time_entry,
 )
@@ -75,8 +77,8 @@ class TimeEntryViewSet(TenantViewSet[TimeEntry]):
         """A `client_id` that the member already sent returns the stored entry, unvalidated."""
         identity = self.validate_body(serializers.TimeEntryIdentitySerializer)
         member = identity.get("member") or self.actor
-        client_id = identity.get("client_id")
-        if client_id and (entry := find_submitted_entry(member=member, client_id=client_id)):
+        client_id = identity.get("client_id") or uuid4()
+        if entry := reserve_client_id(member=member, client_id=client_id):
             return self.build_response(entry)
         values = self.validate_body(serializers.TimeEntryUpdateSerializer)
         entry = create_time_entry(actor=self.actor, member=member, client_id=client_id, **values)

@@ -2,6 +2,7 @@ import datetime
 import random
 from decimal import Decimal
 from typing import Any
+from uuid import uuid4
 
 from devtools.sample.company import SampleCompany
 from prumo.orders.models import ServiceOrder
@@ -37,6 +38,7 @@ def log_day(company: SampleCompany, orders: list[ServiceOrder], day_offset: int)
                 create_time_entry(
                     actor=provider,
                     member=provider,
+                    client_id=uuid4(),
                     date=company.get_date(day_offset),
                     contract=site.contract,
                     order=orders[index] if day_offset > -6 else None,

@@ -2,9 +2,9 @@ from typing import Any
 
 from django.http import StreamingHttpResponse
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 
+from prumo.core.encoding import JSONRenderer
 from prumo.core.roles import ALL_ROLES
 from prumo.core.viewsets import TenantViewSet
 from prumo.notifications.event_hub import event_hub

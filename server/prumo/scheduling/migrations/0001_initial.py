@@ -1,5 +1,4 @@
 import datetime
-import uuid
 
 import django.contrib.postgres.constraints
 import django.contrib.postgres.fields.ranges
@@ -8,6 +7,8 @@ import django.db.models.deletion
 import django.db.models.expressions
 import django.utils.timezone
 from django.db import migrations, models
+
+import prumo.core.models
 
 
 class Migration(migrations.Migration):
@@ -26,7 +27,10 @@ class Migration(migrations.Migration):
                 (
                     "id",
                     models.UUIDField(
-                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                        default=prumo.core.models.generate_id,
+                        editable=False,
+                        primary_key=True,
+                        serialize=False,
                     ),
                 ),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from django.utils.translation import gettext as _
 
@@ -27,13 +27,6 @@ def validate_not_approved(entry: TimeEntry) -> None:
         raise RuleError("time_entry_locked", message)
 
 
-def find_submitted_entry(*, member: Membership, client_id: UUID) -> TimeEntry | None:
-    """Look `client_id` up under the member's lock, so that concurrent resends store one entry."""
-    lock_member(member)
-    entries = TimeEntry.objects.filter(tenant_id=member.tenant_id, member=member)
-    return entries.filter(client_id=client_id).first()
-
-
 def insert_entries(*, actor: Membership, entries: Sequence[TimeEntry]) -> None:
     """Store and audit drafts that `validate_drafts` accepted under their members' locks."""
     if not entries:
@@ -44,11 +37,19 @@ def insert_entries(*, actor: Membership, entries: Sequence[TimeEntry]) -> None:
     notify_approvers(actor=actor, entries=entries)
 
 
-def create_time_entry(
-    *, actor: Membership, member: Membership, client_id: UUID | None = None, **values: Any
-) -> TimeEntry:
+def reserve_client_id(*, member: Membership, client_id: UUID) -> TimeEntry | None:
+    """Lock `member`, so that concurrent resends store one entry, and return a stored one."""
     lock_member(member)
-    entry = build_draft(member=member, client_id=client_id or uuid4(), **values)
+    entries = TimeEntry.objects.filter(tenant_id=member.tenant_id, member=member)
+    submitted_entries = entries.filter(client_id=client_id)
+    return submitted_entries.get() if submitted_entries.exists() else None
+
+
+def create_time_entry(
+    *, actor: Membership, member: Membership, client_id: UUID, **values: Any
+) -> TimeEntry:
+    """The caller holds the lock of `member`, from `reserve_client_id`."""
+    entry = build_draft(member=member, client_id=client_id, **values)
     if entry.contract and entry.kind == EntryKind.PIECEWORK:
         lock_contract(entry.contract)  # A concurrent change of its piece rate must not be missed.
     validate_draft(entry)
