@@ -49,6 +49,9 @@ class TotalField(serializers.DecimalField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_digits=None, decimal_places=2, read_only=True, **kwargs)
 
+    def to_representation(self, value: Decimal | float | str) -> str:
+        return f"{Decimal(value):.2f}"
+
 
 def validate_year(value: datetime.date) -> None:
     if not MIN_YEAR <= value.year <= MAX_YEAR:

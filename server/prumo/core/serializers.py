@@ -1,6 +1,8 @@
+import datetime
 from copy import copy, deepcopy
 from functools import cached_property
 from typing import Any, ClassVar, TypeAlias, TypeVar
+from uuid import UUID
 
 from django.db.models import Model
 from rest_framework import serializers
@@ -9,6 +11,14 @@ ModelT = TypeVar("ModelT", bound=Model)
 Field: TypeAlias = "serializers.Field[Any, Any, Any, Any]"
 
 CONTAINER_FIELDS = (serializers.BaseSerializer, serializers.ListField, serializers.DictField)
+# The renderer encodes a value of this type exactly as the field would.
+ENCODABLE_TYPES: dict[type, type] = {
+    serializers.BooleanField: bool,
+    serializers.CharField: str,
+    serializers.DateField: datetime.date,
+    serializers.IntegerField: int,
+    serializers.UUIDField: UUID,
+}
 
 
 class BaseSerializer(serializers.Serializer[Any]):
@@ -45,16 +55,20 @@ class OutputSerializer(BaseSerializer):
         return fields
 
     @cached_property
-    def field_sources(self) -> list[tuple[str, Field, str]]:
-        return [(name, field, str(field.source)) for name, field in self.fields.items()]
+    def field_plan(self) -> list[tuple[str, Field, str, type | None]]:
+        return [
+            (name, field, str(field.source), ENCODABLE_TYPES.get(type(field)))
+            for name, field in self.fields.items()
+        ]
 
     def to_representation(self, instance: Any) -> dict[str, Any]:
-        """Read stored attributes directly: DRF's general lookup is half the cost of a list."""
+        """Skip DRF's attribute lookup and conversion where they change nothing."""
         attributes = instance if isinstance(instance, dict) else getattr(instance, "__dict__", {})
         data = {}
-        for name, field, source in self.field_sources:
+        for name, field, source, encodable_type in self.field_plan:
             value = attributes[source] if source in attributes else field.get_attribute(instance)
-            data[name] = None if value is None else field.to_representation(value)
+            is_encodable = value is None or type(value) is encodable_type
+            data[name] = value if is_encodable else field.to_representation(value)
         return data
 
 
