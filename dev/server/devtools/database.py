@@ -15,13 +15,7 @@ def connect_to_cluster() -> psycopg.Connection:
     database = settings.DATABASES["default"]
     try:
         return psycopg.connect(
-            dbname="postgres",
-            host=database["HOST"],
-            port=database["PORT"] or None,
-            user=database["USER"] or None,
-            password=database["PASSWORD"] or None,
-            connect_timeout=3,
-            autocommit=True,
+            settings.DATABASE_URL, dbname="postgres", connect_timeout=3, autocommit=True
         )
     except psycopg.OperationalError as error:
         address = f"{database['HOST']}:{database['PORT'] or 5432}"

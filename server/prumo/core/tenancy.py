@@ -1,8 +1,10 @@
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
 from django.db import connection, transaction
+
+from prumo.core.models import Tenant
 
 
 def set_transaction_tenant(tenant_id: UUID | str) -> str:
@@ -25,3 +27,10 @@ def tenant_transaction(tenant_id: UUID) -> Iterator[None]:
         yield
         if is_nested:
             set_transaction_tenant(previous_tenant_id)
+
+
+def run_for_each_tenant(function: Callable[[Tenant], None]) -> None:
+    """Call `function` in one transaction per tenant, for a periodic job."""
+    for tenant in Tenant.objects.all():
+        with tenant_transaction(tenant.id):
+            function(tenant)

@@ -8,7 +8,7 @@ from django.db import OperationalError
 from django.utils import timezone
 
 from prumo.core.models import Tenant
-from prumo.core.tenancy import tenant_transaction
+from prumo.core.tenancy import run_for_each_tenant, tenant_transaction
 from prumo.imports.models import UNFINISHED_STATUSES, TimeEntryImport
 from prumo.imports.services import fail_import, finish_import, purge_rejected_rows, start_import
 
@@ -42,21 +42,19 @@ def enqueue_import(entry_import: TimeEntryImport) -> None:
         run_import(entry_import.tenant_id, entry_import.id)
 
 
+def enqueue_stalled_imports(tenant: Tenant) -> None:
+    stalled_imports = TimeEntryImport.objects.filter(
+        tenant=tenant, status__in=UNFINISHED_STATUSES, created_at__lt=timezone.now() - STALLED_AFTER
+    )
+    for import_id in stalled_imports.values_list("id", flat=True):
+        run_import.delay(tenant.id, import_id)
+
+
 @shared_task
 def resume_stalled_imports() -> None:
-    stalled_imports = TimeEntryImport.objects.filter(
-        status__in=UNFINISHED_STATUSES, created_at__lt=timezone.now() - STALLED_AFTER
-    )
-    for tenant_id in Tenant.objects.values_list("id", flat=True):
-        with tenant_transaction(tenant_id):
-            tenant_imports = stalled_imports.filter(tenant_id=tenant_id)
-            import_ids = list(tenant_imports.values_list("id", flat=True))
-        for import_id in import_ids:
-            run_import.delay(tenant_id, import_id)
+    run_for_each_tenant(enqueue_stalled_imports)
 
 
 @shared_task
 def purge_expired_import_rows() -> None:
-    for tenant_id in Tenant.objects.values_list("id", flat=True):
-        with tenant_transaction(tenant_id):
-            purge_rejected_rows(tenant_id=tenant_id)
+    run_for_each_tenant(lambda tenant: purge_rejected_rows(tenant_id=tenant.id))
