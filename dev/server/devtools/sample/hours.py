@@ -5,6 +5,7 @@ from typing import Any
 from uuid import uuid4
 
 from devtools.sample.company import SampleCompany
+from prumo.imports.services import Upload, finish_import, queue_import
 from prumo.orders.models import ServiceOrder
 from prumo.timesheets.models import EntryKind, TimeEntry
 from prumo.timesheets.services.approvals import approve_time_entries, reject_time_entries
@@ -51,6 +52,22 @@ def log_day(company: SampleCompany, orders: list[ServiceOrder], day_offset: int)
     return entries
 
 
+def import_weekend_work(company: SampleCompany) -> None:
+    """Import two rows of a past Saturday, and two rows with errors."""
+    saturday = company.get_date(-company.today.weekday() - 2)
+    customer = company.sites[-1].contract.customer
+    lines = [
+        "E-mail;Data;Início;Fim;Intervalo;Tipo;Contrato",
+        f"ana@example.com;{saturday};08:00;12:00;;;{customer}",
+        f"rafael@example.com;{saturday};08:00;12:00;;;{customer}",
+        f"bruno@example.com;{saturday};08:00;12:00;;;{customer}",
+        f"diego@example.com;{saturday};8.30;12:00;;;{customer}",
+    ]
+    upload = Upload("plantao-de-sabado.csv", "\n".join(lines).encode())
+    with company.travel_to(-1, 10):
+        finish_import(import_id=queue_import(actor=company.admin, upload=upload).id)
+
+
 def add_hours(company: SampleCompany, orders: list[ServiceOrder]) -> None:
     day_offsets = [
         offset for offset in range(FIRST_DAY_OFFSET, 0) if company.get_date(offset).weekday() < 5
@@ -61,8 +78,9 @@ def add_hours(company: SampleCompany, orders: list[ServiceOrder]) -> None:
         versions = {entry.id: entry.version for entry in entries}
         with company.travel_to(day_offset + 1, 9):
             if day_offset == last_reviewed_offset:
-                rejected_versions = dict([versions.popitem()])
+                rejected_versions = {entries[0].id: versions.pop(entries[0].id)}
                 reason = "O horário não bate com a portaria."
                 reject_time_entries(actor=company.admin, versions=rejected_versions, reason=reason)
             if day_offset <= last_reviewed_offset:
                 approve_time_entries(actor=company.admin, versions=versions)
+    import_weekend_work(company)
