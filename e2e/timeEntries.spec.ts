@@ -37,7 +37,7 @@ test('08:00 to 12:30 with a 30-minute break is pending at 200.00', async ({ comp
   await chooseOption(page, '30 min');
   await pressButton(page, 'Salvar');
 
-  await expect(findButton(page, /08:00–12:30.*4h\s00 · R\$\s200,00.*Pendente/)).toBeVisible();
+  await expect(findButton(page, /08:00–12:30.*4h\s00.*R\$\s200,00.*Pendente/)).toBeVisible();
 });
 
 test('08:00 to 15:00 switches to the daily rate', async ({ company, openApp }) => {
@@ -47,7 +47,7 @@ test('08:00 to 15:00 switches to the daily rate', async ({ company, openApp }) =
   await expect(page.getByRole('radio', { name: 'Diária' })).toBeChecked();
   await expect(findText(page, 'R$ 300,00')).toBeVisible();
   await pressButton(page, 'Salvar');
-  await expect(findButton(page, /Diária · R\$\s300,00.*Pendente/)).toBeVisible();
+  await expect(findButton(page, /Diária.*R\$\s300,00.*Pendente/)).toBeVisible();
 });
 
 test('an overlapping entry is refused and not saved', async ({ company, openApp }) => {

@@ -5,10 +5,8 @@ import type { Schemas } from '../api/types';
 import type { TimeEntryPrefill } from '../navigation/types';
 import type { Coordinates } from '../services/location';
 import { formatDecimalInput } from './numbers';
-import { calculateWorkedMinutes, type EntryInterval } from './timeEntryValue';
+import { calculateWorkedMinutes, MAX_WORKED_MINUTES, type EntryInterval } from './timeEntryValue';
 import { optionalChoice, optionalText, positiveAmount } from './validation';
-
-const MAX_WORKED_MINUTES = 16 * 60;
 
 const fieldsSchema = z.object({
   member_id: optionalChoice,
@@ -24,6 +22,7 @@ const fieldsSchema = z.object({
   notes: optionalText,
 });
 
+export type EntryDraft = Schemas['TimeEntryCreateRequest'];
 export type TimeEntryFormValues = z.input<typeof fieldsSchema>;
 
 export function findIntervalError(

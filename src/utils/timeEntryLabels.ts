@@ -7,6 +7,7 @@ import { formatCurrency, formatDecimal, formatDuration } from './numbers';
 import { joinDetails } from './text';
 import type { EntryInterval } from './timeEntryValue';
 
+type FieldChange = Schemas['EntryFieldChange'];
 type EntryAmount = { kind: Schemas['EntryKind']; minutes: number; quantity?: string | null };
 
 /** `08:00–17:00`, or `22:00–06:00 (+1)` when it ends on the next day. */
@@ -35,8 +36,7 @@ export function formatDistance(meters: number): string {
   return meters < 1000 ? `${meters} m` : `${formatDecimal(Big(meters).div(1000).round(1))} km`;
 }
 
-/** One line of an entry's history, such as `Fim: 12:00 → 13:00`. */
-export function describeFieldChange(change: Schemas['EntryFieldChange']): string {
+function describeFieldChange(change: FieldChange): string {
   const formatters: Partial<Record<typeof change.field, (value: string) => string>> = {
     date: formatFullDate,
     start: (time) => time.slice(0, 5),
@@ -53,6 +53,15 @@ export function describeFieldChange(change: Schemas['EntryFieldChange']): string
     value === null ? '—' : formatValue(value),
   );
   return `${field}: ${before} → ${after}`;
+}
+
+/** The lines of one edit, such as `Fim: 12:00 → 13:00`. Only piecework shows its quantity. */
+export function describeFieldChanges(changes: FieldChange[]): string[] {
+  const kindChange = changes.find(({ field }) => field === 'kind');
+  const hidesQuantity = kindChange && ![kindChange.before, kindChange.after].includes('piecework');
+  return changes
+    .filter(({ field }) => field !== 'quantity' || !hidesQuantity)
+    .map(describeFieldChange);
 }
 
 /** For screen readers: `Terça, 12 jan · 8h 00 · Aprovado`. */

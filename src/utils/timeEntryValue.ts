@@ -26,6 +26,7 @@ export type PricingInput = {
 export type EntryPrice = { kind: EntryKind; rate: string; value: string };
 
 export const DAILY_MIN_MINUTES = 6 * 60;
+export const MAX_WORKED_MINUTES = 16 * 60;
 
 export function calculateWorkedMinutes(interval: EntryInterval): number {
   const end = convertTimeToMinutes(interval.end) + (interval.ends_next_day ? MINUTES_PER_DAY : 0);
@@ -45,6 +46,11 @@ function selectAutomaticKind({ minutes, dailyRate, hasOtherDaily }: PricingInput
   return minutes >= DAILY_MIN_MINUTES && Big(dailyRate).gt(0) && !hasOtherDaily
     ? 'daily'
     : 'hourly';
+}
+
+/** Rejected entries are not worked time. */
+export function sumWorkedMinutes({ approved, pending }: Schemas['EntrySummary']): number {
+  return approved.minutes + pending.minutes;
 }
 
 export function priceEntry(input: PricingInput): EntryPrice {

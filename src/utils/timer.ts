@@ -1,6 +1,7 @@
 /** The work timer's rules. Every instant is in milliseconds since the epoch. */
 import type { TimeEntryPrefill } from '../navigation/types';
 import { convertToZone } from './dates';
+import { MAX_WORKED_MINUTES } from './timeEntryValue';
 
 type TimerContext = {
   label: string;
@@ -20,7 +21,7 @@ export type Timer = TimerContext & {
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const MAX_WORKED_MS = 16 * HOUR_MS;
+const MAX_WORKED_MS = MAX_WORKED_MINUTES * MINUTE_MS;
 const MAX_SPAN_MS = 24 * HOUR_MS - MINUTE_MS;
 const REMINDER_AFTER_START_MS = 10 * HOUR_MS;
 const REMINDER_AFTER_SHIFT_MS = 30 * MINUTE_MS;

@@ -1,13 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Me, Schemas } from '../../src/api/types';
+import type { Schemas } from '../../src/api/types';
 import { PreviewList } from '../../src/components/imports/PreviewList';
-import { MeContext } from '../../src/hooks/session/useMe';
-import { RuntimeContext, type Runtime } from '../../src/runtime';
 import { setLanguage } from '../support/language';
+import { renderSignedIn } from '../support/renderSignedIn';
 
-const ADMIN = { role: 'admin', tenant: { time_zone: 'UTC' } } as Me;
-const RUNTIME = { services: { haptics: { play: jest.fn() } } } as unknown as Runtime;
 const ROW_COUNT = 2000;
 // The test setup measures the list as 900 points high and each row as 100.
 const VISIBLE_ROW_COUNT = 9;
@@ -24,31 +21,30 @@ function renderPreview() {
   );
   const counts = { valid_count: ROW_COUNT - 1, error_count: 1, duplicate_count: 0 };
   const preview = { ...counts, rows } as Schemas['ImportPreview'];
-  render(
-    <RuntimeContext value={RUNTIME}>
-      <MeContext value={ADMIN}>
-        <PreviewList preview={preview} fileCard={null} notes={null} />
-      </MeContext>
-    </RuntimeContext>,
+  return renderSignedIn(
+    () => <PreviewList preview={preview} fileCard={null} optionsCard={null} />,
+    { role: 'admin' },
   );
 }
 
 beforeAll(() => setLanguage('en'));
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
-test('a preview of 2,000 rows mounts only those near the viewport', () => {
-  renderPreview();
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+test('a preview of 2,000 rows mounts only those near the viewport', async () => {
+  await renderPreview();
 
   const mountedRowCount = screen.getAllByText(/@example.com/).length;
   expect(mountedRowCount).toBeGreaterThanOrEqual(VISIBLE_ROW_COUNT);
   expect(mountedRowCount).toBeLessThan(VISIBLE_ROW_COUNT * 3);
 });
 
-test('the error filter reaches a row that was not mounted', () => {
-  renderPreview();
+test('the error filter reaches a row that was not mounted', async () => {
+  await renderPreview();
 
   fireEvent.press(screen.getByRole('radio', { name: /error/i }));
 
-  expect(screen.getByText('row-2000@example.com')).toBeTruthy();
+  expect(screen.getByText('row-2000@example.com')).toBeOnTheScreen();
 });

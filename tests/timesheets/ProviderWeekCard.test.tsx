@@ -2,42 +2,49 @@ import { screen } from '@testing-library/react-native';
 
 import { ProviderWeekCard } from '../../src/components/timesheets/ProviderWeekCard';
 import { setLanguage } from '../support/language';
-import { renderSignedIn } from '../support/renderSignedIn';
+import { advanceTime, renderSignedIn } from '../support/renderSignedIn';
 
-const NO_TOTALS = { count: 0, minutes: 0, value: '0.00' };
+const RETRY_DURATION_MS = 10_000;
 
-function buildRoutes(rejectedDates: string[]) {
-  return {
+function renderCard(getSummary: () => object) {
+  const routes = {
     '/time-entries/week-sheet': () => ({ rows: [] }),
-    '/time-entries/summary': ({ date_from }: Record<string, unknown>) => ({
-      pending: NO_TOTALS,
-      approved: NO_TOTALS,
-      rejected: { count: rejectedDates.filter((date) => date >= String(date_from)).length },
-      paid_value: '0.00',
-    }),
+    '/time-entries/summary': getSummary,
+  };
+  return renderSignedIn(ProviderWeekCard, { routes });
+}
+
+function buildSummary(paidValue: string) {
+  return {
+    pending: { minutes: 0, value: '0.00' },
+    approved: { minutes: 600, value: '500.00' },
+    paid_value: paidValue,
   };
 }
 
 beforeAll(() => setLanguage('en'));
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2026-03-09T12:00Z') });
+  jest.useFakeTimers();
 });
 
-test("on Monday, the card shows the rejection of Friday's entry", async () => {
-  await renderSignedIn(ProviderWeekCard, { routes: buildRoutes(['2026-03-06']) });
+test('paid work is subtracted from the approved value', async () => {
+  await renderCard(() => buildSummary('200.00'));
 
-  expect(screen.getByText('1 entry rejected')).toBeOnTheScreen();
+  expect(screen.getByText(/300\.00 approved/)).toBeOnTheScreen();
 });
 
-test('the card counts the queued entries that the server refused', async () => {
-  await renderSignedIn(ProviderWeekCard, {
-    routes: buildRoutes([]),
-    queueItems: [
-      { kind: 'time_entry', state: 'failed' },
-      { kind: 'time_entry', state: 'queued' },
-    ],
+test('a paid value of 0 is omitted', async () => {
+  await renderCard(() => buildSummary('0.00'));
+
+  expect(screen.queryByText(/paid/)).toBeNull();
+});
+
+test('a failed summary request offers a retry', async () => {
+  await renderCard(() => {
+    throw new Error('GET /time-entries/summary returned 500');
   });
+  await advanceTime(RETRY_DURATION_MS);
 
-  expect(screen.getByText('1 entry not sent')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });

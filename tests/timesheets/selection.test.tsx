@@ -1,39 +1,29 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import type { Me } from '../../src/api/types';
 import { SelectableEntryRow } from '../../src/components/timesheets/SelectableEntryRow';
-import { MeContext } from '../../src/hooks/session/useMe';
-import { RuntimeContext, type Runtime } from '../../src/runtime';
 import { canReviewEntry, EntrySelection } from '../../src/utils/entrySelection';
 import { setLanguage } from '../support/language';
+import { renderSignedIn } from '../support/renderSignedIn';
 import { buildEntry } from './entries';
-
-jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}) }));
-
-const ADMIN = { role: 'admin', member_id: 'marina', tenant: { time_zone: 'UTC' } } as Me;
-const RUNTIME = { services: { haptics: { play: jest.fn() } } } as unknown as Runtime;
 
 beforeAll(() => setLanguage('en'));
 
-test('selecting a row re-renders no other row', () => {
+test('selecting a row re-renders no other row', async () => {
+  jest.useFakeTimers();
   const selection = new EntrySelection();
   const onRender = jest.fn();
-  render(
-    <RuntimeContext value={RUNTIME}>
-      <MeContext value={ADMIN}>
-        {['Ana', 'Diego', 'Rafael'].map((name) => (
-          <Profiler key={name} id={name} onRender={onRender}>
-            <SelectableEntryRow
-              entry={buildEntry({ id: name, member_name: name })}
-              selection={selection}
-              showsStatus={false}
-            />
-          </Profiler>
-        ))}
-      </MeContext>
-    </RuntimeContext>,
-  );
+  const rows = ['Ana', 'Diego', 'Rafael'].map((name) => (
+    <Profiler key={name} id={name} onRender={onRender}>
+      <SelectableEntryRow
+        entry={buildEntry({ id: name, member_name: name })}
+        selection={selection}
+        showsStatus={false}
+      />
+    </Profiler>
+  ));
+  await renderSignedIn(() => rows, { role: 'admin' });
   onRender.mockClear();
 
   fireEvent.press(screen.getByRole('checkbox', { name: /Diego/ }));
@@ -63,5 +53,7 @@ test.each([
   ['staff', false],
   ['provider', false],
 ] as const)('role %s can review its own entry: %s', (role, expected) => {
-  expect(canReviewEntry({ ...ADMIN, role }, buildEntry({ member_id: 'marina' }))).toBe(expected);
+  const me = { role, member_id: 'marina' } as Me;
+
+  expect(canReviewEntry(me, buildEntry({ member_id: 'marina' }))).toBe(expected);
 });

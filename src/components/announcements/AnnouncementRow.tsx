@@ -10,6 +10,7 @@ import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/Stack';
 import { StatusPill } from '../ui/StatusPill';
 
 type Props = { announcement: Schemas['Announcement'] };
@@ -23,16 +24,18 @@ export const AnnouncementRow = memo(function AnnouncementRow({ announcement }: P
       leading={<IconBadge icon={Megaphone} tone={read ? 'neutral' : 'brand'} />}
       title={title}
       subtitle={body.replace(/\s+/g, ' ')}
-      trailing={read ? undefined : <StatusPill label={t('announcements.new')} tone="brand" />}
       onPress={() => navigation.navigate('AnnouncementDetail', { id })}
     >
-      <AppText variant="chip" color="textSecondary" numberOfLines={2} style={styles.byline}>
-        {joinDetails(
-          author_name,
-          read_count !== null &&
-            t('announcements.readBy', { readCount: read_count, total: recipient_count }),
-        )}
-      </AppText>
+      <Row gap="sm" wrap style={styles.byline}>
+        {!read && <StatusPill label={t('announcements.new')} tone="brand" />}
+        <AppText variant="chip" color="textSecondary" numberOfLines={2}>
+          {joinDetails(
+            author_name,
+            read_count !== null &&
+              t('announcements.readBy', { readCount: read_count, total: recipient_count }),
+          )}
+        </AppText>
+      </Row>
     </ListRow>
   );
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useMe } from '../../hooks/session/useMe';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { SPACING } from '../../theme/tokens';
 import { convertToZone } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
@@ -12,8 +13,6 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { TenantLogo } from '../ui/TenantLogo';
-
-const LOGO_MIN_WINDOW_WIDTH = 360;
 
 function getPartOfDay(timeZone: string): 'morning' | 'afternoon' | 'evening' {
   const { time } = convertToZone(Date.now(), timeZone);
@@ -25,10 +24,10 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, tenant } = useMe();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" style={styles.header}>
-      {width / fontScale >= LOGO_MIN_WINDOW_WIDTH && <TenantLogo tenant={tenant} size={42} />}
+      {!isNarrow && <TenantLogo tenant={tenant} size={42} />}
       <Column gap="none" grow style={styles.text}>
         <AppText variant="secondary" numberOfLines={1}>
           {tenant.name}

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDecimal } from '../../utils/numbers';
 import { Row } from '../ui/Stack';
 import { StatTile } from '../ui/StatTile';
 
 type Props = { validLabel: string; validCount: number; errorCount: number; duplicateCount: number };
 
-const NARROW_WIDTH = 360;
-
 export function ImportCounts({ validLabel, validCount, errorCount, duplicateCount }: Props) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
-    <Row align="stretch" gap={width < NARROW_WIDTH ? 'xs' : 'sm'}>
+    <Row align="stretch" gap={isNarrow ? 'xs' : 'sm'}>
       <StatTile
         label={validLabel}
         value={formatDecimal(validCount)}

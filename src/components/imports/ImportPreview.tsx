@@ -1,34 +1,30 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileX from 'lucide-react-native/icons/file-x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportUpload } from '../../hooks/imports/useImportUpload';
+import type { FileSelection, ImportUpload } from '../../hooks/imports/useImportUpload';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { buildCountOptions, formatFileSize } from '../../utils/imports';
-import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import { Notice } from '../feedback/Notice';
-import { OfflineHint } from '../feedback/OfflineHint';
 import { SkeletonList } from '../feedback/SkeletonList';
 import { StateView } from '../feedback/StateView';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { LinkButton } from '../ui/LinkButton';
 import { ListRow } from '../ui/ListRow';
+import { ParseOptionsCard } from './ParseOptionsCard';
+import { PreviewFooter } from './PreviewFooter';
 import { PreviewList } from './PreviewList';
-import { ReadingNotes } from './ReadingNotes';
 import { TemplateRow } from './TemplateRow';
 
-type Props = { upload: ImportUpload; selection: NonNullable<ImportUpload['selection']> };
+type Props = { upload: ImportUpload; selection: FileSelection };
 
-/** Takes the place of the import history while a file is picked. Back returns to the history. */
+/** Replaces the import history while a file is picked. Back returns to the history. */
 export function ImportPreview({ upload, selection }: Props) {
   const { t } = useTranslation();
   const { data: preview, error } = upload.preview;
@@ -37,15 +33,15 @@ export function ImportPreview({ upload, selection }: Props) {
 
   const fileCard = <FileCard upload={upload} selection={selection} />;
   if (preview) {
-    const notes = (
-      <ReadingNotes preview={preview} onChange={(next) => upload.previewFile(file, next)} />
+    const optionsCard = (
+      <ParseOptionsCard preview={preview} onChange={(next) => upload.previewFile(file, next)} />
     );
     return (
       <Screen
         title={t('imports.title')}
-        footer={<ImportAction upload={upload} selection={selection} />}
+        footer={<PreviewFooter preview={preview} upload={upload} selection={selection} />}
       >
-        <PreviewList preview={preview} fileCard={fileCard} notes={notes} />
+        <PreviewList preview={preview} fileCard={fileCard} optionsCard={optionsCard} />
       </Screen>
     );
   }
@@ -108,55 +104,5 @@ function FileCard({ upload, selection: { file } }: Props) {
         }
       />
     </ListCard>
-  );
-}
-
-function ImportAction({ upload, selection }: Props) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { submission } = upload;
-  const preview = upload.preview.data;
-  if (!preview) return null;
-
-  function submitFile(): void {
-    submission.mutate(selection, {
-      onSuccess: ({ id }) => {
-        navigation.navigate('ImportDetail', { id });
-        upload.clearFile();
-      },
-    });
-  }
-
-  const hasValidRows = preview.valid_count > 0;
-  // With only errors, the import is still what produces the file of rejected rows.
-  const emptyLabel = t(`imports.preview.${preview.error_count > 0 ? 'saveErrors' : 'nothingNew'}`);
-  const hint = hasValidRows
-    ? t('imports.preview.outcome', {
-        duration: formatDuration(preview.valid_minutes),
-        value: formatCurrency(preview.valid_value),
-      })
-    : t('imports.preview.noOutcome');
-  return (
-    <>
-      {submission.error && <Notice tone="danger" message={submission.error.message} />}
-      <Button
-        label={
-          hasValidRows
-            ? t('imports.preview.submit', buildCountOptions(preview.valid_count))
-            : emptyLabel
-        }
-        variant={hasValidRows ? 'primary' : 'secondary'}
-        loading={submission.isPending}
-        disabled={!isOnline || (!hasValidRows && preview.error_count === 0)}
-        onPress={submitFile}
-      />
-      {isOnline && (
-        <AppText variant="secondary" align="center">
-          {hint}
-        </AppText>
-      )}
-      <OfflineHint />
-    </>
   );
 }

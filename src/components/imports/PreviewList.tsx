@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../hooks/session/useMe';
 import { describeImportEntry } from '../../utils/imports';
+import { formatCurrency } from '../../utils/numbers';
+import { joinDetails } from '../../utils/text';
 import { StateView } from '../feedback/StateView';
 import { GroupedList } from '../layout/GroupedList';
 import { Chip, ChipRow } from '../ui/Chip';
 import { ImportCounts } from './ImportCounts';
 import { SpreadsheetRow } from './SpreadsheetRow';
 
-type Props = { preview: Schemas['ImportPreview']; fileCard: ReactNode; notes: ReactNode };
+type Props = { preview: Schemas['ImportPreview']; fileCard: ReactNode; optionsCard: ReactNode };
 
 const FILTERS = ['all', 'error', 'valid', 'duplicate'] as const;
 
-export function PreviewList({ preview, fileCard, notes }: Props) {
+export function PreviewList({ preview, fileCard, optionsCard }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
@@ -33,7 +35,7 @@ export function PreviewList({ preview, fileCard, notes }: Props) {
         errorCount={preview.error_count}
         duplicateCount={preview.duplicate_count}
       />
-      {notes}
+      {optionsCard}
       <ChipRow>
         {FILTERS.map((value) => (
           <Chip
@@ -56,9 +58,12 @@ export function PreviewList({ preview, fileCard, notes }: Props) {
           rowNumber={row_number}
           status={status}
           title={entry.member_name ?? entry.email}
-          value={entry.value}
           details={describeImportEntry(entry, today)}
-          caption={status === 'duplicate' ? t('imports.preview.duplicate') : entry.contract_name}
+          caption={
+            status === 'duplicate'
+              ? t('imports.preview.duplicate')
+              : joinDetails(entry.value && formatCurrency(entry.value), entry.contract_name)
+          }
           errors={errors.map((error) => error.message)}
         />
       )}

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { SPACING } from '../../theme/tokens';
-import { formatCurrency } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
@@ -15,9 +14,8 @@ type Props = {
   rowNumber: number;
   status: Schemas['ImportRowStatus'];
   title: string;
-  value?: string | null;
   details?: string;
-  caption?: string | null;
+  caption?: string;
   errors: string[];
 };
 
@@ -28,15 +26,7 @@ const STATUS_ICONS = {
 } as const;
 
 /** One row of the file, numbered as in the spreadsheet. */
-export function SpreadsheetRow({
-  rowNumber,
-  status,
-  title,
-  value,
-  details,
-  caption,
-  errors,
-}: Props) {
+export function SpreadsheetRow({ rowNumber, status, title, details, caption, errors }: Props) {
   const { t } = useTranslation();
   return (
     <Row accessible align="flex-start" gap="sm" style={styles.row}>
@@ -44,16 +34,9 @@ export function SpreadsheetRow({
         {rowNumber}
       </AppText>
       <Column gap="none" grow>
-        <Row align="flex-start" gap="sm">
-          <AppText variant="strong" numberOfLines={2} style={styles.title}>
-            {title || t('imports.noEmail')}
-          </AppText>
-          {value ? (
-            <AppText variant="strong" tabular>
-              {formatCurrency(value)}
-            </AppText>
-          ) : null}
-        </Row>
+        <AppText variant="strong" numberOfLines={2}>
+          {title || t('imports.noEmail')}
+        </AppText>
         {details ? <AppText variant="secondary">{details}</AppText> : null}
         {caption ? (
           <AppText variant="secondary" numberOfLines={2}>
@@ -75,7 +58,6 @@ export function SpreadsheetRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  title: { flex: 1 },
   error: { paddingTop: SPACING.xs },
   number: { minWidth: 22, paddingTop: 2 },
 });

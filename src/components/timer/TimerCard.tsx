@@ -1,41 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Coffee from 'lucide-react-native/icons/coffee';
-import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
-import Square from 'lucide-react-native/icons/square';
 import TimerIcon from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTimeZone, useToday } from '../../hooks/session/useMe';
-import { useChangeTimer, useTimer } from '../../hooks/timer/useTimer';
+import { useTimer } from '../../hooks/timer/useTimer';
 import { useNow } from '../../hooks/useNow';
 import { formatInstant } from '../../utils/dateFormats';
 import { convertToZone } from '../../utils/dates';
-import {
-  buildTimerPrefill,
-  exceedsEntryLimit,
-  formatElapsed,
-  getTimerStatus,
-  getWorkedMs,
-  pauseTimer,
-  resumeTimer,
-  stopTimer,
-  type Timer,
-} from '../../utils/timer';
-import { useFeedback } from '../feedback/FeedbackContext';
-import { MenuButton } from '../layout/MenuButton';
+import { formatElapsed, getTimerStatus, getWorkedMs, type Timer } from '../../utils/timer';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';
 import { StatusPill } from '../ui/StatusPill';
-import { RealEndForm } from './RealEndForm';
+import { TimerControls } from './TimerControls';
+import { TimerMenu } from './TimerMenu';
 
 const TICK_MS = 1_000;
-const STATUS_LOOKS = {
+const STATUS_STYLES = {
   running: { tone: 'success', icon: TimerIcon },
   paused: { tone: 'warning', icon: Coffee },
   stopped: { tone: 'warning', icon: CircleAlert },
@@ -58,7 +41,7 @@ function ActiveTimerCard({ timer }: { timer: Timer }) {
     <HeroCard>
       <Column gap="xs">
         <Row gap="sm" style={styles.header}>
-          <StatusPill label={t(`timer.status.${status}`)} {...STATUS_LOOKS[status]} />
+          <StatusPill label={t(`timer.status.${status}`)} {...STATUS_STYLES[status]} />
           <AppText variant="secondary" align="right" style={styles.since}>
             {t('timer.since', { time: since })}
           </AppText>
@@ -78,86 +61,6 @@ function ElapsedTime({ timer }: { timer: Timer }) {
     <AppText variant="headline" role="timer" tabular style={styles.digits}>
       {formatElapsed(getWorkedMs(timer, useNow(TICK_MS)))}
     </AppText>
-  );
-}
-
-function TimerMenu() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirm } = useFeedback();
-  const changeTimer = useChangeTimer();
-
-  async function discardTimer(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('timer.discard.title'),
-      message: t('timer.discard.message'),
-      confirmLabel: t('common.discard'),
-      destructive: true,
-    });
-    if (isConfirmed) await changeTimer(() => null);
-  }
-
-  return (
-    <MenuButton
-      title={t('timer.title')}
-      actions={[
-        {
-          label: t('timer.logOtherActivity'),
-          icon: Plus,
-          worksOffline: true,
-          onPress: () => navigation.navigate('TimeEntryEditor'),
-        },
-        {
-          label: t('timer.discard.action'),
-          icon: Trash,
-          destructive: true,
-          worksOffline: true,
-          onPress: discardTimer,
-        },
-      ]}
-    />
-  );
-}
-
-function TimerControls({ timer }: { timer: Timer }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const timeZone = useTimeZone();
-  const changeTimer = useChangeTimer();
-  const now = useNow();
-  const status = getTimerStatus(timer);
-  const isRunning = status === 'running';
-
-  function toggleBreak(): void {
-    const toggle = isRunning ? pauseTimer : resumeTimer;
-    void changeTimer((current) => current && toggle(current, Date.now()));
-  }
-
-  async function stopAndOpenEntry(endAt: number): Promise<void> {
-    const stoppedTimer = stopTimer(timer, endAt);
-    await changeTimer(() => stoppedTimer);
-    const prefill = buildTimerPrefill(stoppedTimer, endAt, timeZone);
-    navigation.navigate('TimeEntryEditor', { prefill });
-  }
-
-  if (exceedsEntryLimit(timer, now))
-    return <RealEndForm timer={timer} onConfirm={stopAndOpenEntry} />;
-  return (
-    <Row>
-      <Button
-        label={isRunning ? t('timer.pause') : t('timer.resume')}
-        icon={isRunning ? Coffee : Play}
-        variant="secondary"
-        grow
-        onPress={toggleBreak}
-      />
-      <Button
-        label={status === 'stopped' ? t('timer.log') : t('timer.stop')}
-        icon={status === 'stopped' ? Plus : Square}
-        grow
-        onPress={() => stopAndOpenEntry(Date.now())}
-      />
-    </Row>
   );
 }
 

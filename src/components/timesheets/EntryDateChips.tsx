@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useToday } from '../../hooks/session/useMe';
 import type { FieldBinding } from '../../hooks/useForm';
@@ -21,6 +22,12 @@ export const EntryDateChips = memo(function EntryDateChips({
   const yesterday = addDays(today, -1);
   const [isOpen, setIsOpen] = useState(false);
   const isOtherDate = value !== today && value !== yesterday;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <ChipRow>
@@ -38,7 +45,7 @@ export const EntryDateChips = memo(function EntryDateChips({
           icon={Calendar}
           label={isOtherDate ? formatDayHeading(value, today) : t('timesheets.form.otherDate')}
           selected={isOtherDate}
-          onPress={() => setIsOpen(true)}
+          onPress={openPicker}
         />
       </ChipRow>
       <FieldError error={error} />

@@ -4,14 +4,13 @@ import type { Schemas } from '../../api/types';
 import { useRole } from '../../hooks/session/useMe';
 import { useTimeEntrySummary } from '../../hooks/timesheets/useTimeEntries';
 import type { TimeEntryFilters } from '../../navigation/types';
+import { appendCount } from '../../utils/appendCount';
 import { ContractPicker } from '../pickers/ContractPicker';
 import { MemberPicker } from '../pickers/MemberPicker';
 import { OrderPicker } from '../pickers/OrderPicker';
 import { PeriodPicker } from '../pickers/PeriodPicker';
 import { Picker } from '../pickers/Picker';
 import { ChipRow } from '../ui/Chip';
-import { IconBadge } from '../ui/IconBadge';
-import { STATUS_STYLES } from './EntryStatus';
 
 type Props = { filters: TimeEntryFilters; onChange: (changes: TimeEntryFilters) => void };
 
@@ -23,14 +22,10 @@ export function EntryFilterChips({ filters, onChange }: Props) {
   const pendingCount = useTimeEntrySummary({ ...filters, status: 'pending' }).data?.pending.count;
   const { date_from, date_to } = filters;
 
-  const statusOptions = STATUSES.map((status) => {
-    const label = t(`timesheets.filters.${status}`);
-    return {
-      id: status,
-      title: status === 'pending' && pendingCount ? `${label} ${pendingCount}` : label,
-      leading: <IconBadge {...STATUS_STYLES[status]} />,
-    };
-  });
+  const statusOptions = STATUSES.map((status) => ({
+    id: status,
+    title: appendCount(t(`timesheets.filters.${status}`), status === 'pending' ? pendingCount : 0),
+  }));
   return (
     <ChipRow>
       <Picker

@@ -9,8 +9,8 @@ import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { formatInstant } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
-import { describeFieldChange } from '../../utils/timeEntryLabels';
-import { QueryView } from '../feedback/QueryView';
+import { describeFieldChanges } from '../../utils/timeEntryLabels';
+import { CardFallback } from '../feedback/CardFallback';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
@@ -29,23 +29,21 @@ const ACTION_COLORS: Record<Item['action'], ColorName> = {
 
 export function EntryHistory({ entryId }: { entryId: string }) {
   const { t } = useTranslation();
+  const query = useTimeEntryHistory(entryId);
+  const items = query.data;
+  if (!items) return <CardFallback title={t('timesheets.history.title')} query={query} />;
+  if (items.length === 0) return null;
   return (
-    <QueryView query={useTimeEntryHistory(entryId)}>
-      {(items) =>
-        items.length > 0 && (
-          <Card>
-            <AppText variant="heading" role="heading">
-              {t('timesheets.history.title')}
-            </AppText>
-            <View>
-              {items.map((item, index) => (
-                <HistoryRow key={item.id} item={item} isLast={index === items.length - 1} />
-              ))}
-            </View>
-          </Card>
-        )
-      }
-    </QueryView>
+    <Card>
+      <AppText variant="heading" role="heading">
+        {t('timesheets.history.title')}
+      </AppText>
+      <View>
+        {items.map((item, index) => (
+          <HistoryRow key={item.id} item={item} isLast={index === items.length - 1} />
+        ))}
+      </View>
+    </Card>
   );
 }
 
@@ -65,13 +63,11 @@ function HistoryRow({ item, isLast }: { item: Item; isLast: boolean }) {
         <AppText variant="secondary">
           {joinDetails(item.member_name, formatInstant(item.created_at, timeZone))}
         </AppText>
-        {[item.reject_reason, ...item.changes.map(describeFieldChange)]
-          .filter(Boolean)
-          .map((line) => (
-            <AppText key={line} variant="secondary" color="textPrimary">
-              {line}
-            </AppText>
-          ))}
+        {[item.reject_reason, ...describeFieldChanges(item.changes)].filter(Boolean).map((line) => (
+          <AppText key={line} variant="secondary" color="textPrimary">
+            {line}
+          </AppText>
+        ))}
       </Column>
     </Row>
   );

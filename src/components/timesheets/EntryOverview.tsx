@@ -6,8 +6,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useRole, useToday } from '../../hooks/session/useMe';
+import { useMe, useRole, useToday } from '../../hooks/session/useMe';
 import { formatDayHeading } from '../../utils/dateFormats';
+import { canReviewEntry } from '../../utils/entrySelection';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { getCheckInCoordinates } from '../../utils/timeEntryForm';
@@ -29,6 +30,9 @@ type Props = { entry: Schemas['TimeEntry'] };
 
 export function EntryOverview({ entry }: Props) {
   const { t } = useTranslation();
+  const me = useMe();
+  const isOwnReviewBlocked =
+    me.role === 'staff' && entry.status === 'pending' && !canReviewEntry(me, entry);
   return (
     <>
       <EntryHero entry={entry} />
@@ -44,6 +48,7 @@ export function EntryOverview({ entry }: Props) {
           message={t(entry.is_settled ? 'timesheets.detail.settled' : 'timesheets.detail.locked')}
         />
       )}
+      {isOwnReviewBlocked && <Notice message={t('timesheets.detail.ownReview')} />}
       <ReviewFlagsCard flags={entry.flags} />
       <EntryLinks entry={entry} />
       {entry.notes ? (
@@ -68,7 +73,7 @@ function EntryHero({ entry }: Props) {
       label: t('timesheets.fields.break_min'),
       value: entry.break_min
         ? t('timesheets.minutes', { minutes: entry.break_min })
-        : t('timesheets.form.breaks.none'),
+        : t('common.none'),
     },
     { label: t('timesheets.detail.worked'), value: formatDuration(entry.minutes) },
   ];

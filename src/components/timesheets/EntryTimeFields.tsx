@@ -1,6 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useToday } from '../../hooks/session/useMe';
 import type { FieldBinding } from '../../hooks/useForm';
@@ -93,11 +94,17 @@ function TimeTile({ label, value, error, onChange }: FieldBinding<string> & { la
   const styles = useStyles();
   const { DateTimePicker } = useRuntime().services;
   const [isOpen, setIsOpen] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <Touchable
         aria-label={`${label}: ${value}`}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         style={[styles.tile, Boolean(error) && styles.invalidTile]}
       >
         <AppText variant="secondary">{label}</AppText>

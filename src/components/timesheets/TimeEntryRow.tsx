@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
-import { useRole, useToday } from '../../hooks/session/useMe';
+import { useToday } from '../../hooks/session/useMe';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { SPACING } from '../../theme/tokens';
 import { formatDay } from '../../utils/dateFormats';
 import { formatCurrency } from '../../utils/numbers';
@@ -11,11 +12,9 @@ import { joinDetails } from '../../utils/text';
 import { formatEntryAmount, formatEntryTimeRange } from '../../utils/timeEntryLabels';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
-import { IconBadge } from '../ui/IconBadge';
-import { ListRow } from '../ui/ListRow';
 import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
-import { EntryStatusPill, STATUS_STYLES } from './EntryStatus';
+import { EntryStatusPill } from './EntryStatus';
 import { ReviewFlagPill } from './ReviewFlags';
 
 type Props = {
@@ -27,63 +26,28 @@ type Props = {
   /** False in a list of one contract's entries. */
   showsContract?: boolean;
 };
-type ContentProps = Props & {
-  dateLabel: string | undefined;
-  contractName: string | null;
-  onPress: () => void;
-};
 
-const AVATAR_MIN_WINDOW_WIDTH = 360;
-
-/** Leads with the person for approvers, and with the status for a provider's own entries. */
-export const TimeEntryRow = memo(function TimeEntryRow(props: Props) {
+/** An entry as admins and staff see it: led by the person, with its review flags. */
+export const TimeEntryRow = memo(function TimeEntryRow({
+  entry,
+  showsDate = false,
+  showsStatus = true,
+  showsContract = true,
+}: Props) {
   const navigation = useNavigation();
   const today = useToday();
-  const Content = useRole().isManager ? TeamEntryContent : OwnEntryContent;
-  return (
-    <Content
-      {...props}
-      dateLabel={props.showsDate ? formatDay(props.entry.date, today) : undefined}
-      contractName={props.showsContract === false ? null : props.entry.contract_name}
-      onPress={() => navigation.navigate('TimeEntryDetail', { id: props.entry.id })}
-    />
+  const isNarrow = useIsNarrow();
+  const details = joinDetails(
+    showsDate && formatDay(entry.date, today),
+    formatEntryTimeRange(entry),
+    showsContract && entry.contract_name,
   );
-});
-
-function OwnEntryContent({ entry, dateLabel, contractName, onPress }: ContentProps) {
   return (
-    <ListRow
-      leading={<IconBadge {...STATUS_STYLES[entry.status]} />}
-      title={joinDetails(dateLabel, formatEntryTimeRange(entry))}
-      subtitle={joinDetails(formatEntryAmount(entry), formatCurrency(entry.value))}
-      trailing={<EntryStatusPill status={entry.status} />}
-      onPress={onPress}
+    <Touchable
+      onPress={() => navigation.navigate('TimeEntryDetail', { id: entry.id })}
+      style={styles.row}
     >
-      {contractName ? (
-        <AppText variant="secondary" numberOfLines={1}>
-          {contractName}
-        </AppText>
-      ) : null}
-      {entry.reject_reason ? (
-        <AppText variant="secondary" color="danger" numberOfLines={2}>
-          {entry.reject_reason}
-        </AppText>
-      ) : null}
-    </ListRow>
-  );
-}
-
-function TeamEntryContent({
-  entry,
-  dateLabel,
-  contractName,
-  showsStatus = true,
-  onPress,
-}: ContentProps) {
-  const { width, fontScale } = useWindowDimensions();
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      {width / fontScale >= AVATAR_MIN_WINDOW_WIDTH && <Avatar name={entry.member_name} />}
+      {!isNarrow && <Avatar name={entry.member_name} />}
       <Column gap="none" grow>
         <Row gap="sm" align="flex-start">
           <AppText variant="strong" numberOfLines={1} style={styles.text}>
@@ -95,7 +59,7 @@ function TeamEntryContent({
         </Row>
         <Row gap="sm" align="flex-start">
           <AppText variant="secondary" numberOfLines={1} style={styles.text}>
-            {joinDetails(dateLabel, formatEntryTimeRange(entry), contractName)}
+            {details}
           </AppText>
           <AppText variant="secondary">{formatEntryAmount(entry)}</AppText>
         </Row>
@@ -110,7 +74,7 @@ function TeamEntryContent({
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingVertical: SPACING.md },

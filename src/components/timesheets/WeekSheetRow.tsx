@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { useToday } from '../../hooks/session/useMe';
@@ -68,28 +67,6 @@ function DayCell({ row, cell }: Props & { cell: Cell }) {
       )}
       {cell.is_missing && <Icon icon={CircleAlert} size={14} />}
     </Touchable>
-  );
-}
-
-export function WeekSheetLegend() {
-  const { t } = useTranslation();
-  const items = [
-    ...(['approved', 'pending', 'rejected'] as const).map((status) => ({
-      label: t(`timesheets.status.${status}`),
-      icon: STATUS_STYLES[status].icon,
-      color: STATUS_STYLES[status].tone,
-    })),
-    { label: t('timesheets.weekSheet.missing'), icon: CircleAlert, color: undefined },
-  ];
-  return (
-    <Row justify="center" wrap>
-      {items.map(({ label, icon, color }) => (
-        <Row key={label} gap="xs">
-          <Icon icon={icon} size={13} color={color} />
-          <AppText variant="caption">{label}</AppText>
-        </Row>
-      ))}
-    </Row>
   );
 }
 

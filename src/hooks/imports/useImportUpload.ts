@@ -10,8 +10,8 @@ import type { PickedFile } from '../../services/files';
 import { IMPORT_FILE_MAX_BYTES } from '../../utils/imports';
 import { useApiMutation } from '../api/useApiMutation';
 
-export type ReadingOptions = { sheet?: string; date_order?: Schemas['DateOrder'] };
-type Selection = { file: PickedFile; options: ReadingOptions; clientId: string };
+export type ParseOptions = { sheet?: string; date_order?: Schemas['DateOrder'] };
+export type FileSelection = { file: PickedFile; options: ParseOptions; clientId: string };
 
 function uploadFile<Body>(
   api: ApiClient,
@@ -29,13 +29,13 @@ export function useImportUpload() {
   const { t } = useTranslation();
   const { services } = useRuntime();
   const { showToast } = useFeedback();
-  const [selection, setSelection] = useState<Selection | null>(null);
-  const preview = useApiMutation([], (api, { file, options }: Selection) =>
+  const [selection, setSelection] = useState<FileSelection | null>(null);
+  const preview = useApiMutation([], (api, { file, options }: FileSelection) =>
     uploadFile<Schemas['ImportPreview']>(api, file, { ...options, dry_run: 'true' }),
   );
   const submission = useApiMutation(
     ['time_entry_import'],
-    (api, { file, options, clientId }: Selection) =>
+    (api, { file, options, clientId }: FileSelection) =>
       uploadFile<Schemas['TimeEntryImport']>(api, file, {
         ...options,
         sheet: preview.data?.sheet,
@@ -43,7 +43,7 @@ export function useImportUpload() {
       }),
   );
 
-  function previewFile(file: PickedFile, options: ReadingOptions): void {
+  function previewFile(file: PickedFile, options: ParseOptions): void {
     const nextSelection = { file, options, clientId: randomUUID() };
     setSelection(nextSelection);
     submission.reset();

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import type { Page, Schemas } from '../../api/types';
 import { useQueueItems } from '../../offline/useQueue';
 import { useRuntime } from '../../runtime';
+import type { EntryDraft } from '../../utils/timeEntryForm';
 import {
   calculateWorkedMinutes,
   DAILY_MIN_MINUTES,
@@ -17,7 +18,6 @@ import { useMe } from '../session/useMe';
 import { useTimeEntries } from './useTimeEntries';
 
 type Entry = Schemas['TimeEntry'];
-export type EntryDraft = Schemas['TimeEntryCreateRequest'];
 
 /** Undefined while they load, and for staff who log for someone else. */
 function useVisibleRates(memberId: string): Schemas['MemberRate'][] | undefined {

@@ -4,10 +4,10 @@ import type { Schemas } from '../../api/types';
 import { useQueueActions } from '../../offline/useQueue';
 import { formatFullDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
+import type { EntryDraft } from '../../utils/timeEntryForm';
 import { formatEntryTimeRange } from '../../utils/timeEntryLabels';
 import { useApiMutation } from '../api/useApiMutation';
 import { useClearTimer } from '../timer/useTimer';
-import type { EntryDraft } from './useEntryPrice';
 
 type Entry = Schemas['TimeEntry'];
 

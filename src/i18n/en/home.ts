@@ -8,14 +8,14 @@ export const home = {
     MoreTab: 'More',
   },
   greeting: {
-    morning: 'Good morning, {{name}}',
-    afternoon: 'Good afternoon, {{name}}',
-    evening: 'Good evening, {{name}}',
+    morning: 'Morning, {{name}}',
+    afternoon: 'Afternoon, {{name}}',
+    evening: 'Evening, {{name}}',
   },
   assistant: 'Assistant',
   groups: {
     work: 'Daily work',
-    records: 'Registers',
+    records: 'Records',
     company: 'Management',
   },
   tiles: {
@@ -33,15 +33,15 @@ export const home = {
     },
     WeekSheet: {
       title: 'Week sheet',
-      description: 'Hours by person and day',
+      description: 'Team hours by day',
     },
     Payouts: {
       title: 'My payouts',
       description: 'Payments and statements',
     },
     Announcements: {
-      title: 'News',
-      description: 'Company announcements',
+      title: 'Announcements',
+      description: 'Company notices',
     },
     People: {
       title: 'People',
@@ -69,7 +69,7 @@ export const home = {
     },
     CompanySettings: {
       title: 'Company',
-      description: 'Brand, domain, time zone',
+      description: 'Brand and domain',
     },
     DeletionRequests: {
       title: 'Data deletion',

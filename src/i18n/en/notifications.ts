@@ -22,7 +22,7 @@ export const notifications = {
   permission: {
     undetermined: {
       title: 'Get alerts on this phone',
-      message: 'See what is new at once, on any screen of Prumo.',
+      message: 'See what’s new right away, anywhere in Prumo.',
       action: 'Turn on alerts',
     },
     blocked: {
@@ -37,7 +37,7 @@ export const notifications = {
     mutedHint: 'What you turn off stays in the list, with no alert and no count on the bell.',
     device: 'On this phone',
     timer: 'Timer reminder',
-    timerHint: 'Warns when it runs for too long',
+    timerHint: 'Warns when it runs too long',
   },
   kinds: {
     approval_pending: {
@@ -54,7 +54,7 @@ export const notifications = {
     },
     event: {
       label: 'Other events',
-      hint: 'Reviewed hours, shifts, payouts and stock',
+      hint: 'Hours, shifts, payouts and stock',
     },
   },
 };

@@ -54,7 +54,7 @@ export const notifications = {
     },
     event: {
       label: 'Outras novidades',
-      hint: 'Horas avaliadas, turnos, repasses e estoque',
+      hint: 'Horas, turnos, repasses e estoque',
     },
   },
 };

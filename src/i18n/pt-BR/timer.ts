@@ -17,7 +17,7 @@ export const timer = {
     title: 'Descartar o cronômetro?',
     message: 'O tempo marcado será perdido.',
   },
-  realEnd: {
+  endForm: {
     question: 'O cronômetro passou de 16 horas. Quando você terminou?',
     date: 'Dia',
     time: 'Hora',

@@ -52,7 +52,7 @@ export const timesheets = {
     },
     upToDate: {
       title: 'Aprovações em dia',
-      message: 'Novos apontamentos da equipe aparecem aqui.',
+      message: 'Novos apontamentos da equipe aparecem aqui para você revisar.',
     },
   },
   totals: {
@@ -127,7 +127,7 @@ export const timesheets = {
     },
     over_budget: {
       label: 'Acima do orçamento',
-      detail: 'Com ele, o contrato passa do orçamento.',
+      detail: 'Se for aprovado, o contrato passa do orçamento.',
     },
     long_day: {
       label: 'Mais de 10 h no dia',
@@ -155,7 +155,7 @@ export const timesheets = {
     breakMinutes: 'Minutos de intervalo',
     automatic: 'Automático',
     automaticDaily: 'A partir de 6 h vale a diária. Você pode trocar.',
-    kindOnSave: 'Sem escolha, o tipo é definido ao salvar.',
+    kindOnSave: 'Se você não escolher, o tipo é definido ao salvar.',
     chosenKind: 'O valor é calculado ao salvar.',
     missingRate: {
       hourly: 'Ainda não há valor por hora cadastrado.',
@@ -167,7 +167,7 @@ export const timesheets = {
     checkTimes: 'Confira os horários',
     workedTime: 'Tempo trabalhado',
     sent: 'Apontamento salvo',
-    queued: 'Salvo na fila de envio',
+    queued: 'Salvo no celular. Será enviado quando houver sinal.',
   },
   validation: {
     endBeforeStart: 'O fim precisa ser depois do início, ou no dia seguinte.',
@@ -197,8 +197,9 @@ export const timesheets = {
     imported: 'importado de planilha',
     flags: 'Vale conferir',
     rejectedBecause: 'Motivo da rejeição: {{reason}}',
+    ownReview: 'Suas próprias horas são aprovadas por outra pessoa.',
     locked: 'Só pode ser alterado se um administrador reabrir.',
-    settled: 'Já entrou em um pagamento ou cobrança e não pode ser reaberto.',
+    settled: 'Já entrou em um repasse ou fatura e não pode ser reaberto.',
     repeat: 'Repetir hoje',
     resubmit: 'Reenviar',
     resubmitted: 'Apontamento reenviado',
@@ -256,6 +257,6 @@ export const timesheets = {
     rejected_other: '{{count}} apontamentos rejeitados',
     failed_one: '{{count}} apontamento não enviado',
     failed_other: '{{count}} apontamentos não enviados',
-    fixHint: 'Corrija e reenvie para receber',
+    fixHint: 'Corrija para receber',
   },
 };

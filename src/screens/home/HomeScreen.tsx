@@ -16,6 +16,7 @@ import { TodayShiftsCard } from '../../components/scheduling/TodayShiftsCard';
 import { UnloggedShiftsCard } from '../../components/scheduling/UnloggedShiftsCard';
 import { WorkCard } from '../../components/scheduling/WorkCard';
 import { TimerCard } from '../../components/timer/TimerCard';
+import { EntriesToFixCard } from '../../components/timesheets/EntriesToFixCard';
 import { PendingApprovalsCard } from '../../components/timesheets/PendingApprovalsCard';
 import { ProviderWeekCard } from '../../components/timesheets/ProviderWeekCard';
 import { PendingStockRequestsCard } from '../../components/warehouse/PendingStockRequestsCard';
@@ -36,16 +37,17 @@ const CARDS_BY_ROLE: Record<Role, ComponentType[]> = {
   staff: [
     TimerCard,
     NewRequestsCard,
-    UnreadAnnouncementsCard,
     UnassignedOrdersCard,
     PendingApprovalsCard,
+    UnreadAnnouncementsCard,
     PendingStockRequestsCard,
   ],
   provider: [
     WorkCard,
-    UnreadAnnouncementsCard,
     TodayShiftsCard,
+    EntriesToFixCard,
     UnloggedShiftsCard,
+    UnreadAnnouncementsCard,
     ProviderWeekCard,
     ProviderOrdersCard,
   ],

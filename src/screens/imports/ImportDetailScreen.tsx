@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ImportedEntryActions, RejectedRowsAction } from '../../components/imports/ImportActions';
+import { ImportFooter } from '../../components/imports/ImportFooter';
 import { ImportSummary } from '../../components/imports/ImportSummary';
+import { RejectedRowsButton } from '../../components/imports/RejectedRowsButton';
 import { SpreadsheetRow } from '../../components/imports/SpreadsheetRow';
 import { GroupedList } from '../../components/layout/GroupedList';
 import { RecordLoader } from '../../components/layout/RecordLoader';
@@ -20,15 +21,14 @@ export function ImportDetailScreen({ route }: Props) {
         <Screen
           title={t('imports.detail.title')}
           footer={
-            record.imported_count > 0 &&
-            !record.undone_at && <ImportedEntryActions record={record} />
+            record.imported_count > 0 && !record.undone_at && <ImportFooter record={record} />
           }
         >
           <GroupedList
             header={
               <>
                 <ImportSummary record={record} />
-                {record.error_count > 0 && <RejectedRowsAction record={record} />}
+                {record.error_count > 0 && <RejectedRowsButton record={record} />}
               </>
             }
             items={record.rejected_rows}

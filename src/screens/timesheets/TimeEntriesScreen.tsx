@@ -4,31 +4,28 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../api/types';
 import type { StateViewProps } from '../../components/feedback/StateView';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { useIsTabScreen } from '../../components/layout/ScreenHeader';
 import { EntryFilterChips } from '../../components/timesheets/EntryFilterChips';
 import { EntryListActions } from '../../components/timesheets/EntryListActions';
-import { EntryTotalsCard } from '../../components/timesheets/EntryTotals';
+import { EntryTotalsCard } from '../../components/timesheets/EntryTotalsCard';
+import { OwnEntryRow } from '../../components/timesheets/OwnEntryRow';
 import { QueuedEntries } from '../../components/timesheets/QueuedEntries';
 import { SelectableEntryRow } from '../../components/timesheets/SelectableEntryRow';
 import { SelectionBar } from '../../components/timesheets/SelectionBar';
 import { Fab } from '../../components/ui/Fab';
 import { useRole, useToday } from '../../hooks/session/useMe';
-import type { EntryDraft } from '../../hooks/timesheets/useEntryPrice';
+import { useEntryGrouping } from '../../hooks/timesheets/useEntryGrouping';
 import { useEntrySelection } from '../../hooks/timesheets/useEntrySelection';
 import { useTimeEntries } from '../../hooks/timesheets/useTimeEntries';
 import type { ScreenProps, TimeEntryFilters } from '../../navigation/types';
 import { useQueueItems } from '../../offline/useQueue';
-import { formatDayHeading } from '../../utils/dateFormats';
 import { getMonthPeriod } from '../../utils/dates';
-import { formatDuration } from '../../utils/numbers';
+import type { EntryDraft } from '../../utils/timeEntryForm';
 
 type Props = ScreenProps<'TimeEntries'>;
-
-const getEntryDate = (entry: Schemas['TimeEntryListItem']) => entry.date;
 
 /** The Hours tab, and the same list on the stack. Its filters are the route's params. */
 export function TimeEntriesScreen() {
@@ -41,14 +38,15 @@ export function TimeEntriesScreen() {
 
   const filters: TimeEntryFilters = params ?? (isManager && isTab ? { status: 'pending' } : {});
   const query = useTimeEntries(filters);
+  const grouping = useEntryGrouping(query);
   const selectionState = useEntrySelection(query);
   const { selection, hasSelection } = selectionState;
   const queueItems = useQueueItems<EntryDraft>('time_entry');
 
   const { status, date_from: dateFrom, date_to: dateTo, ...references } = filters;
-  const isNarrowed = [dateFrom, dateTo, ...Object.values(references)].some(Boolean);
+  const hasScopeFilter = [dateFrom, dateTo, ...Object.values(references)].some(Boolean);
   const isReviewList = isManager && status === 'pending';
-  const isFiltered = isNarrowed || (status !== undefined && !isReviewList);
+  const isFiltered = hasScopeFilter || (status !== undefined && !isReviewList);
   const clearFilters = () => navigation.replaceParams({});
   const createAction = {
     label: t('timesheets.logActivity'),
@@ -58,6 +56,7 @@ export function TimeEntriesScreen() {
       }),
   };
 
+  const emptyName = queueItems.length > 0 ? 'onlyQueued' : 'empty';
   const emptyState: StateViewProps = isReviewList
     ? {
         icon: CheckCheck,
@@ -68,13 +67,13 @@ export function TimeEntriesScreen() {
       }
     : {
         icon: Clock,
-        title: t(`timesheets.list.${queueItems.length > 0 ? 'onlyQueued' : 'empty'}.title`),
-        message: t(`timesheets.list.${queueItems.length > 0 ? 'onlyQueued' : 'empty'}.message`),
+        title: t(`timesheets.list.${emptyName}.title`),
+        message: t(`timesheets.list.${emptyName}.message`),
         action: { ...createAction, icon: Plus },
       };
   const isCreateActionShown = query.data?.length === 0 && !isFiltered && !isReviewList;
 
-  const totalsCard = isNarrowed ? (
+  const totalsCard = hasScopeFilter ? (
     <EntryTotalsCard title={t('timesheets.totals.filtered')} filters={filters} />
   ) : (
     !isManager &&
@@ -105,16 +104,14 @@ export function TimeEntriesScreen() {
             </>
           ) : null
         }
-        grouping={{
-          getKey: getEntryDate,
-          describe: (date, [entry]) => ({
-            title: formatDayHeading(date, today),
-            detail: entry?.day_minutes ? formatDuration(entry.day_minutes) : undefined,
-          }),
-        }}
-        renderRow={(entry) => (
-          <SelectableEntryRow entry={entry} selection={selection} showsStatus={!status} />
-        )}
+        grouping={grouping}
+        renderRow={(entry) =>
+          isManager ? (
+            <SelectableEntryRow entry={entry} selection={selection} showsStatus={!status} />
+          ) : (
+            <OwnEntryRow entry={entry} />
+          )
+        }
         empty={emptyState}
         onClearFilters={isFiltered ? clearFilters : undefined}
       />

@@ -9,7 +9,8 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { StateView } from '../../components/feedback/StateView';
 import { GroupedList } from '../../components/layout/GroupedList';
 import { Screen } from '../../components/layout/Screen';
-import { WeekSheetLegend, WeekSheetRow } from '../../components/timesheets/WeekSheetRow';
+import { WeekSheetLegend } from '../../components/timesheets/WeekSheetLegend';
+import { WeekSheetRow } from '../../components/timesheets/WeekSheetRow';
 import { AppText } from '../../components/ui/AppText';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { PeriodStepper } from '../../components/ui/PeriodStepper';
@@ -17,6 +18,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { useToday } from '../../hooks/session/useMe';
 import { useWeekSheet } from '../../hooks/timesheets/useTimeEntries';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { appendCount } from '../../utils/appendCount';
 import { formatPeriod } from '../../utils/dateFormats';
 import { addDays, getWeekPeriod, listDates } from '../../utils/dates';
 import { formatDuration } from '../../utils/numbers';
@@ -56,7 +58,10 @@ export function WeekSheetScreen() {
         {FILTER_NAMES.map((name) => (
           <Chip
             key={name}
-            label={`${t(`timesheets.weekSheet.filters.${name}`)} ${rows.filter(ROW_FILTERS[name]).length}`}
+            label={appendCount(
+              t(`timesheets.weekSheet.filters.${name}`),
+              rows.filter(ROW_FILTERS[name]).length,
+            )}
             selected={name === filterName}
             onPress={() => setFilterName(name)}
           />
@@ -75,6 +80,7 @@ export function WeekSheetScreen() {
     </>
   );
   const emptyName = rows.length > 0 ? 'noMatch' : 'empty';
+  const clearAction = { label: t('common.clearFilters'), onPress: () => setFilterName('all') };
   return (
     <Screen title={t('timesheets.weekSheet.title')} toolbar={toolbar}>
       <GroupedList
@@ -88,6 +94,7 @@ export function WeekSheetScreen() {
                 icon={Users}
                 title={t(`timesheets.weekSheet.${emptyName}.title`)}
                 message={t(`timesheets.weekSheet.${emptyName}.message`)}
+                action={rows.length > 0 ? clearAction : undefined}
               />
             )}
           </QueryView>

@@ -9,12 +9,12 @@ BODY = {"title": "Treinamento de NR-10", "body": "Sexta-feira, às 8h."}
 
 
 @pytest.fixture
-def path(admin, staff, provider):
+def detail_path(admin, staff, provider):
     """The path of an announcement that `admin` published to `staff` and `provider`."""
     return f"/announcements/{create_client(admin).post('/announcements', BODY).json()['id']}"
 
 
-def test_create_notifies_everyone_but_the_author(path, staff, provider):
+def test_create_notifies_everyone_but_the_author(detail_path, staff, provider):
     assert {row.member for row in Notification.objects.all()} == {staff, provider}
 
 
@@ -24,8 +24,8 @@ def test_create_rejects_a_blank_title(admin):
     assert list(response.json()["fields"]) == ["title"]
 
 
-def test_read_removes_it_from_the_unread_list_of_the_reader_only(path, staff, provider):
-    create_client(provider).post(f"{path}/read")
+def test_read_removes_it_from_the_unread_list_of_the_reader_only(detail_path, staff, provider):
+    create_client(provider).post(f"{detail_path}/read")
 
     unread_counts = [
         len(create_client(member).get("/announcements?read=false").json()["results"])
@@ -34,54 +34,54 @@ def test_read_removes_it_from_the_unread_list_of_the_reader_only(path, staff, pr
     assert unread_counts == [0, 1]
 
 
-def test_read_marks_the_notification_of_the_reader(path, provider):
-    create_client(provider).post(f"{path}/read")
+def test_read_marks_the_notification_of_the_reader(detail_path, provider):
+    create_client(provider).post(f"{detail_path}/read")
 
     assert Notification.objects.get(read=True).member == provider
 
 
-def test_repeated_read_counts_once(path, admin, provider):
+def test_repeated_read_counts_once(detail_path, admin, provider):
     for _ in range(2):
-        create_client(provider).post(f"{path}/read")
+        create_client(provider).post(f"{detail_path}/read")
 
-    body = create_client(admin).get(path).json()
+    body = create_client(admin).get(detail_path).json()
     assert (body["read_count"], body["recipient_count"]) == (2, 3)
 
 
-def test_counts_leave_out_deactivated_and_invited_members(path, admin, provider):
-    create_client(provider).post(f"{path}/read")
+def test_counts_leave_out_deactivated_and_invited_members(detail_path, admin, provider):
+    create_client(provider).post(f"{detail_path}/read")
     provider.active = False
     provider.save()
     MemberFactory(tenant=admin.tenant, user=None)
 
-    body = create_client(admin).get(path).json()
+    body = create_client(admin).get(detail_path).json()
 
     assert (body["read_count"], body["recipient_count"]) == (1, 2)
 
 
-def test_counts_are_hidden_from_staff(path, staff):
-    body = create_client(staff).get(path).json()
+def test_counts_are_hidden_from_staff(detail_path, staff):
+    body = create_client(staff).get(detail_path).json()
 
     assert (body["read_count"], body["recipient_count"]) == (None, None)
 
 
-def test_receipts_show_who_has_not_read(path, admin, staff, provider):
-    create_client(provider).post(f"{path}/read")
+def test_receipts_show_who_has_not_read(detail_path, admin, staff, provider):
+    create_client(provider).post(f"{detail_path}/read")
 
-    receipts = create_client(admin).get(f"{path}/receipts").json()["results"]
+    receipts = create_client(admin).get(f"{detail_path}/receipts").json()["results"]
 
     assert [receipt["name"] for receipt in receipts if receipt["read_at"] is None] == [staff.name]
 
 
-def test_update_rewords_the_existing_notification(path, admin, provider):
-    create_client(admin).patch(path, {"title": "Treinamento adiado"})
+def test_update_rewords_the_existing_notification(detail_path, admin, provider):
+    create_client(admin).patch(detail_path, {"title": "Treinamento adiado"})
 
     notifications = create_client(provider).get("/notifications").json()["results"]
     assert [notification["body"] for notification in notifications] == ["Treinamento adiado"]
 
 
-def test_delete_removes_its_notifications(path, admin):
-    create_client(admin).delete(path)
+def test_delete_removes_its_notifications(detail_path, admin):
+    create_client(admin).delete(detail_path)
 
     assert not Notification.objects.exists()
 

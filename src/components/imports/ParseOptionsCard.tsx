@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import type { ReadingOptions } from '../../hooks/imports/useImportUpload';
+import type { ParseOptions } from '../../hooks/imports/useImportUpload';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { describeSkippedRows } from '../../utils/imports';
 import { Notice } from '../feedback/Notice';
@@ -14,10 +14,10 @@ import { IconBadge } from '../ui/IconBadge';
 import { LinkButton } from '../ui/LinkButton';
 import { ListRow } from '../ui/ListRow';
 
-type Props = { preview: Schemas['ImportPreview']; onChange: (options: ReadingOptions) => void };
+type Props = { preview: Schemas['ImportPreview']; onChange: (options: ParseOptions) => void };
 
-/** States each choice that the server made in reading the file, and lets the admin change it. */
-export function ReadingNotes({ preview, onChange }: Props) {
+/** States each choice that the server made in parsing the file, and lets the admin change it. */
+export function ParseOptionsCard({ preview, onChange }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isChoosingSheet, setIsChoosingSheet] = useState(false);

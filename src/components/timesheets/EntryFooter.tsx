@@ -1,78 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { useMe, useRole } from '../../hooks/session/useMe';
-import { useChangeEntryStatus, useDeleteTimeEntry } from '../../hooks/timesheets/useTimeEntries';
+import { useEntryEditorActions } from '../../hooks/timesheets/useEntryEditorActions';
+import { useChangeEntryStatus } from '../../hooks/timesheets/useTimeEntries';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { canReviewEntry } from '../../utils/entrySelection';
-import { buildRepeatPrefill } from '../../utils/timeEntryForm';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { OfflineHint } from '../feedback/OfflineHint';
-import { MenuButton } from '../layout/MenuButton';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 import { ReviewButtons } from './ReviewButtons';
 
 type Props = { entry: Schemas['TimeEntry'] };
-
-function useEditorActions({ entry }: Props) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return {
-    editAction: {
-      label: t('common.edit'),
-      icon: Pencil,
-      onPress: () => navigation.navigate('TimeEntryEditor', { id: entry.id }),
-    },
-    repeatAction: {
-      label: t('timesheets.detail.repeat'),
-      icon: Repeat,
-      worksOffline: true,
-      onPress: () => navigation.navigate('TimeEntryEditor', { prefill: buildRepeatPrefill(entry) }),
-    },
-  };
-}
-
-export function EntryMenu({ entry }: Props) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirm, runAction } = useFeedback();
-  const { editAction, repeatAction } = useEditorActions({ entry });
-  const deleteMutation = useDeleteTimeEntry(entry.id);
-  const isEditable = entry.status !== 'approved';
-
-  async function deleteEntry(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('timesheets.delete.title'),
-      message: t('timesheets.delete.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (isConfirmed && (await runAction(deleteMutation.mutateAsync, t('timesheets.delete.done'))))
-      navigation.goBack();
-  }
-
-  return (
-    <MenuButton
-      title={t('timesheets.entry')}
-      actions={[
-        isEditable && editAction,
-        repeatAction,
-        isEditable && {
-          label: t('common.delete'),
-          icon: Trash,
-          destructive: true,
-          onPress: deleteEntry,
-        },
-      ]}
-    />
-  );
-}
 
 /** The main action for the entry's status and the member's role. */
 export function EntryFooter({ entry }: Props) {
@@ -81,7 +22,7 @@ export function EntryFooter({ entry }: Props) {
   const { isAdmin } = useRole();
   const isOnline = useIsOnline();
   const { confirm, runAction } = useFeedback();
-  const { editAction, repeatAction } = useEditorActions({ entry });
+  const { editAction, repeatAction } = useEntryEditorActions(entry);
   const changeStatus = useChangeEntryStatus(entry.id);
   const statusButtonProps = { loading: changeStatus.isPending, disabled: !isOnline, grow: true };
 

@@ -15,7 +15,7 @@ type Props = { timer: Timer; onConfirm: (endAt: number) => void };
 const SUGGESTED_DURATION_MS = 8 * 60 * 60_000;
 
 /** Asks when the work ended, for a timer that ran longer than an entry can. */
-export function RealEndForm({ timer, onConfirm }: Props) {
+export function TimerEndForm({ timer, onConfirm }: Props) {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
   const [end, setEnd] = useState(() =>
@@ -25,26 +25,26 @@ export function RealEndForm({ timer, onConfirm }: Props) {
   const error = findEndError(timer, endAt);
   return (
     <>
-      <Notice tone="warning" message={t('timer.realEnd.question')} />
+      <Notice tone="warning" message={t('timer.endForm.question')} />
       <Row align="flex-start">
         <DateTimeField
           mode="date"
-          label={t('timer.realEnd.date')}
+          label={t('timer.endForm.date')}
           grow
           value={end.date}
           onChange={(date: string) => setEnd({ ...end, date })}
         />
         <DateTimeField
           mode="time"
-          label={t('timer.realEnd.time')}
+          label={t('timer.endForm.time')}
           grow
           value={end.time}
           onChange={(time: string) => setEnd({ ...end, time })}
         />
       </Row>
-      <FieldError error={error && t(`timer.realEnd.${error}`)} />
+      <FieldError error={error && t(`timer.endForm.${error}`)} />
       <Button
-        label={t('timer.realEnd.confirm')}
+        label={t('timer.endForm.confirm')}
         disabled={error !== undefined}
         onPress={() => onConfirm(endAt)}
       />

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useShareDownload } from '../../hooks/api/useShareDownload';
 import { useUndoImport } from '../../hooks/imports/useImports';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { buildCountOptions } from '../../utils/imports';
@@ -17,7 +15,7 @@ import { Row } from '../ui/Stack';
 type Props = { record: Schemas['TimeEntryImportDetail'] };
 
 /** The actions on the entries that an import created and that still exist. */
-export function ImportedEntryActions({ record }: Props) {
+export function ImportFooter({ record }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -59,24 +57,5 @@ export function ImportedEntryActions({ record }: Props) {
       </Row>
       <OfflineHint />
     </>
-  );
-}
-
-export function RejectedRowsAction({ record }: Props) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const download = useShareDownload('/time-entries/imports/{id}/rejected-rows');
-  if (record.rejected_rows.length === 0) return <Notice message={t('imports.rejected.purged')} />;
-  return (
-    <Button
-      label={t('imports.rejected.share')}
-      variant="secondary"
-      icon={Share}
-      loading={download.isPending}
-      disabled={!isOnline}
-      onPress={() =>
-        download.mutate({ id: record.id, fileName: `${t('imports.rejected.fileName')}.csv` })
-      }
-    />
   );
 }
