@@ -26,25 +26,22 @@ export class ApiError extends Error {
   }
 }
 
+/** An error that the app words itself, because the API sent no error body. */
+export function createLocalError(code: string, message: string, status = 0): ApiError {
+  return new ApiError(status, { code, message, fields: {} });
+}
+
 export function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (!isAxiosError<ErrorBody | undefined>(error)) {
-    return new ApiError(0, {
-      code: 'unexpected',
-      message: t('common.errors.unexpected'),
-      fields: {},
-    });
-  }
+  if (!isAxiosError<ErrorBody | undefined>(error))
+    return createLocalError('unexpected', t('common.errors.unexpected'));
+
   const { response } = error;
   if (response?.data?.code) return new ApiError(response.status, response.data);
-  if (response?.status === 413) {
-    return new ApiError(413, {
-      code: 'payload_too_large',
-      message: t('common.errors.tooLarge'),
-      fields: {},
-    });
-  }
+  if (response?.status === 413)
+    return createLocalError('payload_too_large', t('common.errors.tooLarge'), 413);
+
   // Any other answer without the API's error body comes from a proxy or a captive portal.
   const code = error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
-  return new ApiError(0, { code, message: t(`common.errors.${code}`), fields: {} });
+  return createLocalError(code, t(`common.errors.${code}`));
 }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '../api/errors';
+import { ApiError, createLocalError } from '../api/errors';
 import { useMe } from '../hooks/session/useMe';
 import { useRuntime } from '../runtime';
 import { ItemLockedError } from './OfflineQueue';
@@ -52,14 +52,8 @@ export function useQueueActions(): QueueActions {
 
   function translateError(error: unknown): never {
     if (!(error instanceof ItemLockedError)) throw error;
-    throw new ApiError(0, {
-      code: `item_${error.reason}`,
-      message:
-        error.reason === 'sending'
-          ? t('common.errors.itemInFlight')
-          : t('common.errors.itemConfirmed'),
-      fields: {},
-    });
+    const messageKey = error.reason === 'sending' ? 'itemInFlight' : 'itemConfirmed';
+    throw createLocalError(`item_${error.reason}`, t(`common.errors.${messageKey}`));
   }
 
   return {

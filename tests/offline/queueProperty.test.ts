@@ -18,20 +18,23 @@ type Step =
 /** The last version that its author saved of each item that was not discarded, by client id. */
 type Model = Map<string, { memberId: string; notes: string }>;
 
-function weighStep(weight: number, arbitrary: fc.Arbitrary<Step>) {
+function createWeightedStep(weight: number, arbitrary: fc.Arbitrary<Step>) {
   return { weight, arbitrary };
 }
 
 const stepArbitrary = fc.oneof(
-  weighStep(5, fc.constant({ type: 'create' })),
-  weighStep(2, fc.constantFrom({ type: 'restart' }, { type: 'sign_out' })),
-  weighStep(3, fc.record({ type: fc.constantFrom('edit', 'discard'), index: fc.nat(5) })),
-  weighStep(
+  createWeightedStep(5, fc.constant({ type: 'create' })),
+  createWeightedStep(2, fc.constantFrom({ type: 'restart' }, { type: 'sign_out' })),
+  createWeightedStep(3, fc.record({ type: fc.constantFrom('edit', 'discard'), index: fc.nat(5) })),
+  createWeightedStep(
     3,
     fc.record({ type: fc.constant('sign_in'), memberId: fc.constantFrom(...MEMBER_IDS) }),
   ),
-  weighStep(2, fc.record({ type: fc.constant('set_online'), isOnline: fc.boolean() })),
-  weighStep(7, fc.record({ type: fc.constant('answer'), outcome: fc.constantFrom(...OUTCOMES) })),
+  createWeightedStep(2, fc.record({ type: fc.constant('set_online'), isOnline: fc.boolean() })),
+  createWeightedStep(
+    7,
+    fc.record({ type: fc.constant('answer'), outcome: fc.constantFrom(...OUTCOMES) }),
+  ),
 );
 
 async function changeItem(app: QueueHarness, model: Model, step: Step, notes: string) {

@@ -9,14 +9,17 @@ type Routes = { First: undefined; Second: undefined };
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** Renders `content` as the first screen of a stack. */
-export function renderStack(content: ReactNode): { pushScreen: () => void } {
+/** Renders a stack of two screens, with the first one open. */
+export function renderStack(
+  firstScreen: ReactNode,
+  secondScreen: ReactNode = null,
+): { pushScreen: () => void } {
   const navigationRef = createNavigationContainerRef<Routes>();
   renderKit(
     <NavigationContainer ref={navigationRef}>
       <Stack.Navigator>
-        <Stack.Screen name="First">{() => content}</Stack.Screen>
-        <Stack.Screen name="Second">{() => null}</Stack.Screen>
+        <Stack.Screen name="First">{() => firstScreen}</Stack.Screen>
+        <Stack.Screen name="Second">{() => secondScreen}</Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>,
   );

@@ -20,9 +20,9 @@ export function StateView({ icon: Glyph, title, message, tone = 'brand', action 
   const { background, foreground } = useTheme().tones[tone];
   return (
     <View style={styles.state}>
-      <View aria-hidden style={styles.emblem}>
-        <View style={[styles.halo, { backgroundColor: background }]} />
-        <View style={[styles.disc, { backgroundColor: background }]}>
+      <View aria-hidden style={styles.iconFrame}>
+        <View style={[styles.outerCircle, { backgroundColor: background }]} />
+        <View style={[styles.innerCircle, { backgroundColor: background }]}>
           <Glyph size={28} color={foreground} />
         </View>
       </View>
@@ -44,9 +44,9 @@ const styles = StyleSheet.create({
     paddingVertical: 40,
     paddingHorizontal: SPACING.lg,
   },
-  emblem: { padding: SPACING.sm, marginBottom: SPACING.xs },
-  halo: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, opacity: 0.45 },
-  disc: {
+  iconFrame: { padding: SPACING.sm, marginBottom: SPACING.xs },
+  outerCircle: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, opacity: 0.45 },
+  innerCircle: {
     width: 68,
     height: 68,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FormState } from '../../hooks/useForm';
@@ -23,6 +23,8 @@ type Props = {
   worksOffline?: boolean;
   children: ReactNode;
 };
+
+const ignoreBack = () => {};
 
 /** An editor: fields that scroll, the submit button at the bottom, and a question before leaving. */
 export function FormScreen({
@@ -49,6 +51,13 @@ export function FormScreen({
     if (shouldDiscard) navigation.dispatch(data.action);
   });
 
+  // Leaving during a save would lose the form if it fails, and close a second screen if it succeeds.
+  const handleBack = form.isSubmitting ? ignoreBack : undefined;
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !form.isSubmitting }),
+    [navigation, form.isSubmitting],
+  );
+
   const footer = (
     <>
       {form.error && <Notice tone="danger" message={form.error} />}
@@ -71,7 +80,7 @@ export function FormScreen({
     </>
   );
   return (
-    <Screen title={title} isEditor actions={actions} footer={footer}>
+    <Screen title={title} isEditor actions={actions} footer={footer} onBack={handleBack}>
       <ScrollBody refreshable={false} submitCount={form.submitCount}>
         {children}
       </ScrollBody>

@@ -11,7 +11,7 @@ import { useScrollTarget } from './FieldScrollContext';
 
 export type InputBoxProps = Omit<
   TextInputProps,
-  'onChange' | 'onChangeText' | 'value' | 'style'
+  'onChange' | 'onChangeText' | 'onFocus' | 'onBlur' | 'value' | 'style'
 > & {
   label: string;
   value: string;

@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/session/useMe';
 import { formatPeriod } from '../../utils/dateFormats';
 import { addDays, addMonths, getMonthPeriod, getWeekPeriod, type Period } from '../../utils/dates';
-import { DateTimeField } from '../form/DateTimeField';
-import { FieldError } from '../form/Field';
 import { Sheet } from '../layout/Sheet';
-import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { SectionHeading } from '../ui/SectionHeading';
 import { Row } from '../ui/Stack';
+import { CustomPeriodForm } from './CustomPeriodForm';
 
 type Props = {
   value: Period | null;
@@ -73,46 +70,6 @@ export function PeriodPicker({ value, onChange, onClear }: Props) {
         </Row>
         <CustomPeriodForm initialPeriod={value ?? getMonthPeriod(today)} onApply={handleSelect} />
       </Sheet>
-    </>
-  );
-}
-
-function CustomPeriodForm({
-  initialPeriod,
-  onApply,
-}: {
-  initialPeriod: Period;
-  onApply: (period: Period) => void;
-}) {
-  const { t } = useTranslation();
-  const [dateFrom, setDateFrom] = useState(initialPeriod.date_from);
-  const [dateTo, setDateTo] = useState(initialPeriod.date_to);
-  const isReversed = dateTo < dateFrom;
-  return (
-    <>
-      <SectionHeading title={t('common.period.custom')} />
-      <Row align="flex-start">
-        <DateTimeField
-          mode="date"
-          label={t('common.period.from')}
-          grow
-          value={dateFrom}
-          onChange={setDateFrom}
-        />
-        <DateTimeField
-          mode="date"
-          label={t('common.period.to')}
-          grow
-          value={dateTo}
-          onChange={setDateTo}
-        />
-      </Row>
-      <FieldError error={isReversed ? t('common.period.reversed') : undefined} />
-      <Button
-        label={t('common.period.apply')}
-        disabled={isReversed}
-        onPress={() => onApply({ date_from: dateFrom, date_to: dateTo })}
-      />
     </>
   );
 }

@@ -14,7 +14,7 @@ export function HeroCard({ children }: Props) {
   const gradientId = useId();
   return (
     <Card style={styles.card}>
-      <View style={styles.wash} aria-hidden>
+      <View style={styles.gradient} aria-hidden>
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0.7" y2="1">
@@ -36,5 +36,5 @@ export function HeroCard({ children }: Props) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderColor: colors.brandBorder, overflow: 'hidden' },
-  wash: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  gradient: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 }));
