@@ -95,7 +95,7 @@ export type RootStackParamList = {
   TimeEntryEditor: { id?: string; prefill?: TimeEntryPrefill } | undefined;
   WeekSheet: undefined;
 
-  Orders: { filter?: OrderFilter; member_id?: string } | undefined;
+  Orders: { filter: OrderFilter } | undefined;
   OrderDetail: { id: string };
   /** Edits the order `id`, or converts the customer request `request_id`. */
   OrderEditor: { id?: string; request_id?: string } | undefined;

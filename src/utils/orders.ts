@@ -14,6 +14,7 @@ export type CommentBody = StatusBody & { text: string };
 const STATUS_BY_VERB = { start: 'in_progress', complete: 'done' } as const;
 
 export const ORDER_FILTERS = {
+  all: {},
   open: { open: true },
   unassigned: { unassigned: true },
   new: { status: 'new' },
@@ -21,7 +22,6 @@ export const ORDER_FILTERS = {
   in_progress: { status: 'in_progress' },
   done: { status: 'done' },
   cancelled: { status: 'cancelled' },
-  all: {},
 } as const satisfies Record<string, QueryParams<'get', '/service-orders'>>;
 
 export function isOpenStatus(status: OrderStatus): boolean {

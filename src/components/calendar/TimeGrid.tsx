@@ -1,4 +1,5 @@
 import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -74,6 +75,7 @@ const ColumnHeader = memo(function ColumnHeader({
 /** Renders only the columns near the viewport, and the one that holds the drag's gesture. */
 function MeasuredGrid({ width, height, ...props }: Props & { width: number; height: number }) {
   const { columns, grouping, initialColumnIndex = 0, onStripHover } = props;
+  const { t } = useTranslation();
   const columnsWidth = width - GUTTER_WIDTH;
   const columnWidth = calculateColumnWidth(columnsWidth, props.minColumnWidth, columns.length);
   const { verticalRef, horizontalRef, scrollX, scroller, ...scroll } = useGridScroll(columnWidth);
@@ -103,7 +105,7 @@ function MeasuredGrid({ width, height, ...props }: Props & { width: number; heig
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.corner}>{props.isLoading && <ActivityIndicator />}</View>
+        <View style={styles.corner}>{props.isLoading && <ActivityIndicator aria-label={t('common.loading')} />}</View>
         <View style={styles.headerWindow}>
           <Animated.View style={[styles.fill, headerStyle]}>
             {renderedColumns.map(([index, column]) => (

@@ -50,6 +50,7 @@ export function OrderMaterialsCard({ order, materials = [] }: Props) {
         <ListRow
           key={material.item_id}
           title={material.name}
+          subtitle={t('orders.materials.withdrawn')}
           trailing={<AppText tabular>{formatQuantity(material.qty, material.unit)}</AppText>}
           onPress={() => navigation.navigate('StockItemDetail', { id: material.item_id })}
         />

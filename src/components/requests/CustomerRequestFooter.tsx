@@ -18,6 +18,8 @@ import { Row } from '../ui/Stack';
 
 type Props = { request: Schemas['CustomerRequest'] };
 
+const COMMON_REASONS = ['solved', 'withdrawn', 'duplicate', 'outOfArea'] as const;
+
 export function CustomerRequestFooter({ request }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -84,6 +86,7 @@ function TriageButtons({ request }: Props) {
       <TextSheet
         title={t('requests.close.title')}
         label={t('requests.close.reason')}
+        suggestions={COMMON_REASONS.map((name) => t(`requests.close.reasons.${name}`))}
         submitLabel={t('requests.close.confirm')}
         isVisible={isClosing}
         onSubmit={submitReason}

@@ -100,6 +100,7 @@ function DecisionButtons({ request }: Props) {
         label={t('warehouse.requests.decline.reason')}
         submitLabel={t('warehouse.requests.decline.confirm')}
         optional
+        destructive
         isVisible={isDeclining}
         onSubmit={submitReason}
         onClose={() => setIsDeclining(false)}

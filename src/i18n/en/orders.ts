@@ -64,6 +64,7 @@ export const orders = {
     empty: 'No material withdrawn so far.',
     return: 'Return leftovers',
     withdraw: 'Withdraw material',
+    withdrawn: 'Taken from stock',
   },
   shifts: {
     empty: 'No shift is booked for this order.',

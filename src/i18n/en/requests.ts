@@ -15,6 +15,7 @@ export const requests = {
     closed: 'Closed',
   },
   filters: {
+    all: 'All',
     new: 'New',
     converted: 'Converted',
     closed: 'Closed',
@@ -27,6 +28,12 @@ export const requests = {
     action: 'Close',
     title: 'Close without an order',
     reason: 'Reason',
+    reasons: {
+      solved: 'Solved by phone',
+      withdrawn: 'No longer needed',
+      duplicate: 'Duplicate',
+      outOfArea: 'Outside our area',
+    },
     confirm: 'Close request',
     summary: 'Reason: {{reason}}',
     done: 'Request closed',

@@ -64,6 +64,7 @@ export const orders = {
     empty: 'Nenhum material retirado até agora.',
     return: 'Devolver sobra',
     withdraw: 'Retirar material',
+    withdrawn: 'Retirado do estoque',
   },
   shifts: {
     title: 'Turnos',

@@ -15,6 +15,7 @@ export const requests = {
     closed: 'Encerrado',
   },
   filters: {
+    all: 'Todos',
     new: 'Novos',
     converted: 'Convertidos',
     closed: 'Encerrados',
@@ -27,6 +28,12 @@ export const requests = {
     action: 'Encerrar',
     title: 'Encerrar sem criar ordem',
     reason: 'Motivo',
+    reasons: {
+      solved: 'Resolvido por telefone',
+      withdrawn: 'Cliente desistiu',
+      duplicate: 'Duplicado',
+      outOfArea: 'Fora da área',
+    },
     confirm: 'Encerrar chamado',
     summary: 'Motivo: {{reason}}',
     done: 'Chamado encerrado',

@@ -1,57 +1,46 @@
 import Headset from 'lucide-react-native/icons/headset';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '../../api/types';
-import { SearchField } from '../../components/form/SearchField';
+import { ListToolbar } from '../../components/layout/ListToolbar';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { CustomerRequestRow } from '../../components/requests/CustomerRequestRow';
-import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Fab } from '../../components/ui/Fab';
 import {
   useCustomerRequests,
   useCustomerRequestSummary,
 } from '../../hooks/requests/useCustomerRequests';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useListFilters } from '../../hooks/useListFilters';
 import type { ScreenProps } from '../../navigation/types';
-import { appendCount } from '../../utils/appendCount';
 
 type Props = ScreenProps<'CustomerRequests'>;
 
-const STATUSES = ['new', 'converted', 'closed'] as const;
+const FILTERS = ['all', 'new', 'converted', 'closed'] as const;
 
 export function CustomerRequestsScreen({ navigation }: Props) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<Schemas['RequestStatus']>('new');
-  const query = useCustomerRequests({ status, search: useDebouncedValue(search) });
+  const filters = useListFilters<(typeof FILTERS)[number]>({
+    defaultFilter: 'new',
+    searchFilter: 'all',
+  });
+  const { filter, search } = filters;
+  const query = useCustomerRequests({ status: filter === 'all' ? undefined : filter, search });
   const newCount = useCustomerRequestSummary().data?.new_count;
   const createAction = {
     label: t('requests.create'),
     onPress: () => navigation.navigate('CustomerRequestEditor'),
   };
-
-  function clearFilters(): void {
-    setSearch('');
-    setStatus('new');
-  }
-
   const toolbar = (
-    <>
-      <SearchField label={t('requests.searchLabel')} value={search} onChange={setSearch} />
-      <ChipRow>
-        {STATUSES.map((value) => (
-          <Chip
-            key={value}
-            label={appendCount(t(`requests.filters.${value}`), value === 'new' ? newCount : 0)}
-            selected={value === status}
-            onPress={() => setStatus(value)}
-          />
-        ))}
-      </ChipRow>
-    </>
+    <ListToolbar
+      searchLabel={t('requests.searchLabel')}
+      options={FILTERS.map((value) => ({
+        value,
+        label: t(`requests.filters.${value}`),
+        count: value === 'new' ? newCount : undefined,
+      }))}
+      filters={filters}
+    />
   );
   return (
     <Screen title={t('requests.title')} toolbar={toolbar}>
@@ -64,7 +53,7 @@ export function CustomerRequestsScreen({ navigation }: Props) {
           message: t('requests.empty.message'),
           action: { ...createAction, icon: Plus },
         }}
-        onClearFilters={search || status !== 'new' ? clearFilters : undefined}
+        onClearFilters={filters.onClearFilters}
       />
       {Boolean(query.data?.length) && <Fab {...createAction} />}
     </Screen>
