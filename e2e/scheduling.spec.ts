@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { HOUR_HEIGHT } from '../src/utils/calendarLayout';
 import {
+  chooseOption,
   fillField,
   findButton,
   findText,
@@ -113,6 +114,22 @@ test('tapping a free slot books a shift at a new location', async ({ company, op
   await pressButton(page, 'Salvar');
 
   await expect(findButton(page, 'Ana Lima · Clínica Vida · 10:00–12:00')).toBeVisible();
+});
+
+test("a provider's month view lists and counts their shifts offline", async ({
+  company,
+  openApp,
+}) => {
+  await bookShift(company, { name: 'Torre Sul', start: '13:00', end: '17:00' });
+  const page = await openApp(company.provider);
+  await findText(page, 'Torre Sul').waitFor();
+  await page.context().setOffline(true);
+
+  await openTab(page, 'Agenda');
+  await chooseOption(page, 'Mês');
+
+  await expect(findButton(page, /^Hoje.* 1 turno$/)).toBeVisible();
+  await expect(findButton(page, /^13:00 17:00 Torre Sul/)).toBeVisible();
 });
 
 test('a past shift is logged in two taps', async ({ company, openApp }) => {

@@ -14,10 +14,12 @@ import { Chip, ChipRow } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Stack';
 
-export function CalendarToolbar({ calendar }: { calendar: Calendar }) {
+type Props = { calendar: Calendar };
+
+export function CalendarToolbar({ calendar }: Props) {
   const { t } = useTranslation();
   const { isManager } = useRole();
-  const { view, date, grouping, update } = calendar;
+  const { view, date, update } = calendar;
 
   function stepPeriod(direction: -1 | 1): void {
     update({ date: view === 'month' ? addMonths(date, direction) : addDays(date, 7 * direction) });
@@ -40,28 +42,42 @@ export function CalendarToolbar({ calendar }: { calendar: Calendar }) {
           onPress={() => stepPeriod(1)}
         />
       </Row>
-      {isManager && (
-        <>
-          <Chip
-            label={t(`calendar.groupings.${grouping}`)}
-            icon={ArrowLeftRight}
-            onPress={() => update({ grouping: grouping === 'member' ? 'location' : 'member' })}
-          />
-          <MemberPicker
-            variant="chip"
-            label={t('calendar.technician')}
-            value={calendar.member_id}
-            onChange={(member_id) => update({ member_id })}
-          />
-          <LocationPicker
-            variant="chip"
-            value={calendar.location_id}
-            onChange={(location_id) => update({ location_id })}
-          />
-        </>
-      )}
+      {isManager && <DispatchChips calendar={calendar} />}
     </ChipRow>
   );
+}
+
+/** A filter in use comes first, since the end of the row is off screen on a phone. */
+function DispatchChips({ calendar: { grouping, member_id, location_id, update } }: Props) {
+  const { t } = useTranslation();
+  const groupingChip = (
+    <Chip
+      key="grouping"
+      label={t(`calendar.groupings.${grouping}`)}
+      icon={ArrowLeftRight}
+      onPress={() => update({ grouping: grouping === 'member' ? 'location' : 'member' })}
+    />
+  );
+  const memberChip = (
+    <MemberPicker
+      key="member"
+      variant="chip"
+      label={t('calendar.technician')}
+      value={member_id}
+      onChange={(id) => update({ member_id: id })}
+    />
+  );
+  const locationChip = (
+    <LocationPicker
+      key="location"
+      variant="chip"
+      value={location_id}
+      onChange={(id) => update({ location_id: id })}
+    />
+  );
+  if (member_id) return [memberChip, locationChip, groupingChip];
+  if (location_id) return [locationChip, memberChip, groupingChip];
+  return [groupingChip, memberChip, locationChip];
 }
 
 const styles = StyleSheet.create({

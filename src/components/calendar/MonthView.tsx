@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarGrouping } from '../../hooks/calendar/useCalendarResources';
 import { useShiftGrouping } from '../../hooks/scheduling/useShiftGrouping';
 import { useShiftPages } from '../../hooks/scheduling/useShifts';
-import { useRole, useToday } from '../../hooks/session/useMe';
+import { useToday } from '../../hooks/session/useMe';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { formatOrderNumber } from '../../utils/orders';
 import type { Shift } from '../../utils/shifts';
@@ -21,11 +21,9 @@ type Props = ComponentProps<typeof MonthGrid> & { grouping: CalendarGrouping };
 export function MonthView({ grouping, ...gridProps }: Props) {
   const { date, filters } = gridProps;
   const { t } = useTranslation();
-  const { isManager } = useRole();
   const today = useToday();
 
   function renderShift(shift: Shift) {
-    if (!isManager) return <ShiftRow shift={shift} />;
     const { member_name, location, order } = shift;
     const [title, detail] =
       grouping === 'member' ? [member_name, location.name] : [location.name, member_name];
@@ -46,7 +44,7 @@ export function MonthView({ grouping, ...gridProps }: Props) {
           message: formatDayHeading(date, today),
         }}
       />
-      {isManager && <CreateShiftButton date={date} {...filters} />}
+      <CreateShiftButton date={date} {...filters} />
     </>
   );
 }

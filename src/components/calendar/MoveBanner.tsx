@@ -17,7 +17,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { LinkButton } from '../ui/LinkButton';
-import { Column } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 
 type Props = {
   drag: ShiftDrag | null;
@@ -54,21 +54,28 @@ export function MoveBanner({ drag, failure, conflict, onDismiss }: Props) {
   if (!failure) return null;
   return (
     <View style={[styles.banner, styles.bottom]}>
-      <ErrorBanner title={t('calendar.drag.failed')} message={failure.message}>
-        <Column gap="none" align="flex-end" style={styles.actions}>
-          <IconButton
-            icon={X}
-            color="textSecondary"
-            label={t('common.close')}
-            onPress={onDismiss}
-          />
-          {conflict && (
+      <ErrorBanner
+        title={t('calendar.drag.failed')}
+        message={failure.message}
+        trailing={
+          <View style={styles.dismiss}>
+            <IconButton
+              icon={X}
+              color="textSecondary"
+              label={t('common.close')}
+              onPress={onDismiss}
+            />
+          </View>
+        }
+      >
+        {conflict && (
+          <Row style={styles.link}>
             <LinkButton
               label={t('calendar.conflict.open')}
               onPress={() => navigation.navigate('ShiftDetail', { id: conflict.id })}
             />
-          )}
-        </Column>
+          </Row>
+        )}
       </ErrorBanner>
     </View>
   );
@@ -80,5 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bottom: { bottom: SPACING.md },
   passive: { pointerEvents: 'none' },
   target: { gap: 0, borderColor: colors.brandBorder, backgroundColor: colors.surfaceRaised },
-  actions: { marginVertical: -SPACING.sm },
+  dismiss: { alignSelf: 'flex-start', margin: -SPACING.md },
+  link: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 }));

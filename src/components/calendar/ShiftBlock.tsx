@@ -26,6 +26,7 @@ type Props = {
 
 const LONG_PRESS_MS = 300;
 const COMPACT_WIDTH = 92;
+const NAME_PARTICLE_PATTERN = /^(d[aeo]s?|e)$/;
 export const BLOCK_GAP = 3;
 
 // A press that has an `onLongPress` handler does not also fire `onPress` when the drag ends.
@@ -83,7 +84,10 @@ export function BlockText({ shift, grouping, width, height }: TextProps) {
   const title = grouping === 'member' ? shift.location.name : shift.member_name;
   if (width < COMPACT_WIDTH) {
     // One word a line, since wrapping would break words in so narrow a block.
-    const words = title.split(' ').slice(0, isTall ? 2 : 1);
+    const words = title
+      .split(' ')
+      .filter((word) => !NAME_PARTICLE_PATTERN.test(word))
+      .slice(0, isTall ? 2 : 1);
     return (
       <View style={styles.compactText}>
         {words.map((word, index) => (

@@ -4,11 +4,9 @@ import { Pressable, View } from 'react-native';
 
 import type { CalendarGrouping } from '../../hooks/calendar/useCalendarResources';
 import type { DragHandlers } from '../../hooks/calendar/useShiftDrag';
-import { useTimeZone } from '../../hooks/session/useMe';
-import { useNow } from '../../hooks/useNow';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { convertMinutesToOffset, getSlotTime, type GridColumn } from '../../utils/calendarLayout';
-import { convertTimeToMinutes, convertToZone } from '../../utils/dates';
+import { getSlotTime, type GridColumn } from '../../utils/calendarLayout';
+import { NowMarker } from './NowMarker';
 import { ShiftBlock } from './ShiftBlock';
 
 type Props = {
@@ -45,7 +43,7 @@ export const TimeColumn = memo(function TimeColumn(props: Props) {
         style={styles.slots}
       />
       {/* Under the blocks, where it would strike through their text. */}
-      <NowLine date={column.date} />
+      <NowMarker dates={[column.date]} shape="line" />
       {column.blocks.map((block) => (
         <ShiftBlock
           key={block.shift.id}
@@ -61,23 +59,7 @@ export const TimeColumn = memo(function TimeColumn(props: Props) {
   );
 });
 
-function NowLine({ date }: { date: string }) {
-  const styles = useStyles();
-  const now = convertToZone(useNow(), useTimeZone());
-  if (now.date !== date) return null;
-  const top = convertMinutesToOffset(convertTimeToMinutes(now.time));
-  return <View style={[styles.nowLine, { top }]} />;
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   column: { position: 'absolute', top: 0, bottom: 0 },
   slots: { flex: 1, marginRight: 1, borderRightWidth: 1, borderColor: colors.border, opacity: 0.6 },
-  nowLine: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 2,
-    backgroundColor: colors.danger,
-    pointerEvents: 'none',
-  },
 }));

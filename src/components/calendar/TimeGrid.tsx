@@ -18,6 +18,7 @@ import { DropPreview } from './DropPreview';
 import { EmptyGridHint } from './EmptyGridHint';
 import { HourLines } from './HourLines';
 import { MoveBanner } from './MoveBanner';
+import { NowMarker } from './NowMarker';
 import { TimeColumn } from './TimeColumn';
 
 type Props = {
@@ -105,7 +106,9 @@ function MeasuredGrid({ width, height, ...props }: Props & { width: number; heig
   return (
     <>
       <View style={styles.header}>
-        <View style={styles.corner}>{props.isLoading && <ActivityIndicator aria-label={t('common.loading')} />}</View>
+        <View style={styles.corner}>
+          {props.isLoading && <ActivityIndicator aria-label={t('common.loading')} />}
+        </View>
         <View style={styles.headerWindow}>
           <Animated.View style={[styles.fill, headerStyle]}>
             {renderedColumns.map(([index, column]) => (
@@ -129,6 +132,7 @@ function MeasuredGrid({ width, height, ...props }: Props & { width: number; heig
         onContentSizeChange={() => scroller.getOffset().y === 0 && scroller.scrollTo(initialOffset)}
       >
         <HourLines />
+        <NowMarker dates={columns.map(({ date }) => date)} shape="dot" />
         <Animated.ScrollView
           ref={horizontalRef}
           horizontal

@@ -11,9 +11,9 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 
-type BannerProps = { title: string; message: string; children?: ReactNode };
+type BannerProps = { title: string; message: string; trailing?: ReactNode; children?: ReactNode };
 
-export function ErrorBanner({ title, message, children }: BannerProps) {
+export function ErrorBanner({ title, message, trailing, children }: BannerProps) {
   const styles = useStyles();
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
@@ -21,8 +21,9 @@ export function ErrorBanner({ title, message, children }: BannerProps) {
       <Column gap="none" grow>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="secondary">{message}</AppText>
+        {children}
       </Column>
-      {children}
+      {trailing}
     </View>
   );
 }

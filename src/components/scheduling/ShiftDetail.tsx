@@ -121,6 +121,7 @@ function ShiftSummary({ shift, isLogged }: Props & { isLogged: boolean | undefin
           {joinDetails(formatDayHeading(shift.date, today), duration)}
         </AppText>
         <AppText variant="headline">{formatTimeRange(shift)}</AppText>
+        <AppText variant="heading">{shift.location.name}</AppText>
       </Column>
       <Row gap="sm" wrap>
         <StatusPill

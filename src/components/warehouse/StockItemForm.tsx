@@ -14,7 +14,7 @@ import { Chip, ChipRow } from '../ui/Chip';
 
 type Props = { item?: StockItem };
 
-const COMMON_UNITS = ['un', 'm', 'kg', 'L', 'cx'];
+const COMMON_UNITS = ['un', 'm', 'kg', 'L'];
 
 const schema = z.object({
   name: requiredName,
@@ -54,7 +54,7 @@ export function StockItemForm({ item }: Props) {
       />
       <TextField label={t('warehouse.fields.unit')} autoCapitalize="none" {...form.bind('unit')} />
       <ChipRow>
-        {COMMON_UNITS.map((unit) => (
+        {[...COMMON_UNITS, t('warehouse.boxUnit')].map((unit) => (
           <Chip
             key={unit}
             label={unit}

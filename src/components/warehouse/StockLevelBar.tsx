@@ -9,7 +9,7 @@ export function StockLevelBar({ item }: { item: StockItem }) {
     <ProgressBar
       label={t('warehouse.onHand')}
       percent={calculateLevelPercent(item)}
-      color={item.is_low ? 'warning' : 'brand'}
+      color={item.is_low ? 'warning' : 'success'}
     />
   );
 }

@@ -26,14 +26,20 @@ export function StockOutcomeCard({ item, type, quantityText }: Props) {
       <Row aria-live="polite">
         <Column gap="none" grow>
           <AppText variant="secondary">{t('warehouse.onHand')}</AppText>
-          <AppText variant="figure" color="textSecondary">
+          <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit color="textSecondary">
             {formatQuantity(item.on_hand, item.unit)}
           </AppText>
         </Column>
         <Icon icon={ArrowRight} size={20} />
         <Column gap="none" grow align="flex-end">
           <AppText variant="secondary">{t('warehouse.movement.result')}</AppText>
-          <AppText variant="figure" align="right" color={isOverdrawn ? 'danger' : 'textPrimary'}>
+          <AppText
+            variant="figure"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            align="right"
+            color={isOverdrawn ? 'danger' : 'textPrimary'}
+          >
             {formatQuantity(onHand, item.unit)}
           </AppText>
         </Column>

@@ -26,6 +26,10 @@ import { Column, Row } from '../ui/Stack';
 
 type Props = { request: Schemas['StockRequest'] };
 
+function describeRequest({ item_name, qty, unit }: Props['request']): string {
+  return joinDetails(item_name, formatQuantity(qty, unit));
+}
+
 /** Admins and staff decide a pending request; its author cancels it. */
 export function StockRequestActions({ request }: Props) {
   const { isManager } = useRole();
@@ -96,7 +100,8 @@ function DecisionButtons({ request }: Props) {
         )}
       </Row>
       <TextSheet
-        title={t('warehouse.requests.decline.title', { item: request.item_name })}
+        title={t('warehouse.requests.decline.title')}
+        hint={describeRequest(request)}
         label={t('warehouse.requests.decline.reason')}
         submitLabel={t('warehouse.requests.decline.confirm')}
         optional
@@ -118,7 +123,7 @@ function CancelButton({ request }: Props) {
   async function confirmCancel(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('warehouse.requests.cancel.title'),
-      message: joinDetails(request.item_name, formatQuantity(request.qty, request.unit)),
+      message: describeRequest(request),
       confirmLabel: t('warehouse.requests.cancel.action'),
       destructive: true,
     });

@@ -6,6 +6,7 @@ export const warehouse = {
   saved: 'Item saved',
   searchLabel: 'Search by name or code',
   onHand: 'In stock',
+  boxUnit: 'box',
   minimum: 'minimum {{quantity}}',
   filters: {
     active: 'All',
@@ -102,7 +103,7 @@ export const warehouse = {
     },
     decline: {
       action: 'Decline',
-      title: 'Decline the request for {{item}}?',
+      title: 'Decline this request?',
       reason: 'Reason',
       confirm: 'Decline request',
       done: 'Request declined',

@@ -6,6 +6,7 @@ export const warehouse = {
   saved: 'Item salvo',
   searchLabel: 'Buscar por nome ou código',
   onHand: 'Em estoque',
+  boxUnit: 'cx',
   minimum: 'mínimo {{quantity}}',
   filters: {
     active: 'Todos',
@@ -102,7 +103,7 @@ export const warehouse = {
     },
     decline: {
       action: 'Recusar',
-      title: 'Recusar o pedido de {{item}}?',
+      title: 'Recusar este pedido?',
       reason: 'Motivo',
       confirm: 'Recusar pedido',
       done: 'Pedido recusado',

@@ -31,8 +31,11 @@ export function CalendarScreen() {
   function renderView() {
     const viewProps = { date, grouping, filters };
     const filterKey = `${grouping}_id` as const;
+    if (!isManager)
+      return (
+        <AgendaView date={date} view={view} onSelectDate={view === 'week' ? openDay : selectDate} />
+      );
     if (view === 'month') return <MonthView {...viewProps} onSelectDate={selectDate} />;
-    if (!isManager) return <AgendaView date={date} span={view} onOpenDay={openDay} />;
     if (view === 'day')
       return <DayView {...viewProps} focusedId={focusedId} onSelectDate={selectDate} />;
     if (filters[filterKey]) return <WeekGridView {...viewProps} onOpenDay={openDay} />;
