@@ -1,5 +1,6 @@
 import { findText, openScreen, pressButton } from '../../../e2e/support/actions';
 import { callApi, getDate } from '../../../e2e/support/api';
+import { createTimer } from '../../../src/utils/timer';
 import { listRecordRoutes, listRoutes, type RoleScreens, type Scene } from './specs';
 
 const SPREADSHEET = [
@@ -62,20 +63,24 @@ async function queueOverlappingEntry({ page, member, texts }: Scene): Promise<vo
   await findText(page, texts.timesheets.form.queued).waitFor({ state: 'hidden' });
 }
 
-async function startTimer({ page, texts }: Scene): Promise<void> {
-  await page.clock.install();
-  await pressButton(page, texts.timer.start);
+/** Stores a timer that started `elapsedMinutes` ago, and restarts the app, which opens on Home. */
+async function restoreTimer({ page, member }: Scene, elapsedMinutes: number): Promise<void> {
+  const { member_id: memberId } = await callApi(member, 'GET', '/me');
+  const context = {
+    label: 'Condomínio Aurora · OS 1',
+    orderId: null,
+    contractId: null,
+    plannedEndAt: null,
+  };
+  const timer = createTimer('sample-timer', context, Date.now() - elapsedMinutes * 60_000);
+  const item = { key: `@prumo/timer:v1:${memberId}`, value: JSON.stringify(timer) };
+  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), item);
+  await page.reload();
   await page.getByRole('timer').waitFor();
-  await page.clock.fastForward('02:41:18');
 }
 
 async function pauseTimer({ page, texts }: Scene): Promise<void> {
   await pressButton(page, texts.timer.pause);
-}
-
-async function exceedEntryLimit({ page, texts }: Scene): Promise<void> {
-  await pressButton(page, texts.timer.resume);
-  await page.clock.fastForward('15:00:00');
 }
 
 export const hours: RoleScreens = {
@@ -107,10 +112,13 @@ export const hours: RoleScreens = {
     ...listRoutes('Notifications', 'Announcements'),
     { route: 'HoursTab', step: { name: 'filled-form', run: openFilledForm } },
     { route: 'HoursTab', step: { name: 'form-errors', run: submitInvalidForm } },
-    // The remaining steps keep their state on the device, so each builds on the one before.
-    { route: 'HomeTab', step: { name: 'timer-running', run: startTimer } },
+    // The remaining steps leave state on the device, so they come last.
+    { route: 'HomeTab', step: { name: 'timer-running', run: (scene) => restoreTimer(scene, 161) } },
     { route: 'HomeTab', step: { name: 'timer-paused', run: pauseTimer } },
-    { route: 'HomeTab', step: { name: 'timer-over-limit', run: exceedEntryLimit } },
+    {
+      route: 'HomeTab',
+      step: { name: 'timer-over-limit', run: (scene) => restoreTimer(scene, 17 * 60) },
+    },
     { route: 'HoursTab', step: { name: 'refused-entry', run: queueOverlappingEntry } },
   ],
 };
