@@ -37,7 +37,7 @@ export const home = {
     },
     Payouts: {
       title: 'My payouts',
-      description: 'Payments and statements',
+      description: 'Payment statements',
     },
     Announcements: {
       title: 'Announcements',
