@@ -90,3 +90,23 @@ test('an unpaid expense reaches the balance when it is marked as paid', async ({
 
   await expect(findChart(page).last()).toHaveAccessibleName(/Saldo em [^:]+: −\sR\$\s684,90/);
 });
+
+test("the ledger opens the month's later transactions from one row", async ({
+  company,
+  openApp,
+}) => {
+  test.skip(getDate(1).endsWith('-01'), 'The last day of a month has no later days.');
+  await callApi(company.admin, 'POST', '/transactions', {
+    type: 'out',
+    category: 'Seguro',
+    amount: '1150.00',
+    date: getDate(1),
+    paid: false,
+  });
+  const page = await openApp(company.admin);
+  await openTab(page, 'Financeiro');
+
+  await pressButton(page, /^Até o fim do mês.*1\.150,00 a pagar/);
+
+  await expect(findButton(page, /^Seguro.*A pagar/)).toBeVisible();
+});

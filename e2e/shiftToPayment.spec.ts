@@ -81,7 +81,7 @@ test('a shift becomes a paid payout and a paid invoice, right to the cent', asyn
     await fillField(page, 'Descrição', 'Combustível');
     await fillField(page, 'Valor', '32,45');
     await pressButton(page, 'Adicionar');
-    await pressButton(page, 'Gerar repasse');
+    await pressButton(page, 'Gerar');
     await pressButton(page, 'Marcar como pago');
     await pressButton(page, 'Confirmar pagamento');
     await expect(findButton(page, 'Marcar como pago')).toBeHidden();

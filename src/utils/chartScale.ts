@@ -48,3 +48,7 @@ export function pickLabelIndexes(count: number, maxCount: number): number[] {
 export function buildLinePath(points: ChartPoint[]): string {
   return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x} ${y}`).join(' ');
 }
+
+export function sumValues(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

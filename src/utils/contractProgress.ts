@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { t } from 'i18next';
 
 import type { Schemas } from '../api/types';
@@ -5,28 +6,29 @@ import { formatCurrency, formatDecimal, formatDuration } from './numbers';
 
 type Contract = Schemas['Contract'];
 
-function describeProgress(consumed: string, budget: string | null): string {
-  return budget
-    ? t('contracts.progress', { consumed, budget })
-    : t('contracts.noBudget', { consumed });
-}
-
 export function describeValueProgress({ consumed_value, budget_amount }: Contract): string {
-  return describeProgress(
-    formatCurrency(consumed_value ?? 0),
-    budget_amount && formatCurrency(budget_amount),
-  );
+  return t('contracts.progress', {
+    consumed: formatCurrency(consumed_value ?? 0),
+    budget: formatCurrency(budget_amount ?? 0),
+  });
 }
 
 export function describeHoursProgress({ consumed_minutes, budget_hours }: Contract): string {
-  return describeProgress(
-    formatDuration(consumed_minutes ?? 0),
-    budget_hours && `${formatDecimal(budget_hours)}h`,
-  );
+  return t('contracts.progress', {
+    consumed: formatDuration(consumed_minutes ?? 0),
+    budget: `${formatDecimal(budget_hours ?? 0)}h`,
+  });
 }
 
-/** Describes the budget that is closest to running out. */
+/** Describes the budget that is closest to running out, or the consumed value without a budget. */
 export function describeContractProgress(contract: Contract): string {
-  const isLimitedByHours = contract.progress_percent !== contract.value_percent;
+  const { progress_percent, value_percent } = contract;
+  if (progress_percent === null) {
+    const value = Big(contract.consumed_value ?? 0);
+    return value.eq(0)
+      ? t('contracts.noBudget')
+      : t('contracts.consumedWithoutBudget', { value: formatCurrency(value) });
+  }
+  const isLimitedByHours = progress_percent !== value_percent;
   return isLimitedByHours ? describeHoursProgress(contract) : describeValueProgress(contract);
 }

@@ -2,18 +2,9 @@ import dayjs from 'dayjs';
 import { t } from 'i18next';
 
 import type { Schemas } from '../api/types';
-import type { Tone } from '../theme/theme';
 import { formatDay } from './dateFormats';
 
 type Invoice = Schemas['Invoice'];
-
-export const INVOICE_TONES: Record<Invoice['status'], Tone> = {
-  draft: 'neutral',
-  issued: 'brand',
-  overdue: 'danger',
-  paid: 'success',
-  cancelled: 'neutral',
-};
 
 export function isAwaitingPayment({ status }: Invoice): boolean {
   return status === 'issued' || status === 'overdue';

@@ -12,7 +12,7 @@ type OwedWork = Schemas['OwedWork'];
 
 export const ADJUSTMENT_MAX_COUNT = 20;
 
-export function signAmount(amount: string, direction: AdjustmentDirection): string {
+export function applyDirection(amount: string, direction: AdjustmentDirection): string {
   return (direction === 'deduction' ? Big(amount).neg() : Big(amount)).toFixed(2);
 }
 
@@ -43,7 +43,7 @@ export function filterPayableWork(owedWork: OwedWork[]): OwedWork[] {
 
 export function describeWork(work: { entry_count: number; minutes: number }): string {
   return joinDetails(
-    t('payouts.entryCount', { count: work.entry_count }),
+    t('finance.entryCount', { count: work.entry_count }),
     formatDuration(work.minutes),
   );
 }

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { describeHoursProgress, describeValueProgress } from '../../utils/contractProgress';
 import { formatFullDate } from '../../utils/dateFormats';
-import { formatCurrency } from '../../utils/numbers';
+import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import { AmountHeadline } from '../ui/AmountHeadline';
+import { SummaryCard } from '../finance/SummaryCard';
 import { AppText } from '../ui/AppText';
-import { Divider } from '../ui/Card';
-import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';
 import { StatusPill } from '../ui/StatusPill';
 import { BudgetProgress } from './BudgetProgress';
@@ -35,23 +33,37 @@ export function ContractOverview({ contract }: Props) {
         </AppText>
         <AppText color="textSecondary">{joinDetails(contract.code, term)}</AppText>
       </Column>
-      <HeroCard>
-        <Column gap="none">
-          <AppText variant="secondary">{t('contracts.consumed')}</AppText>
-          <AmountHeadline text={formatCurrency(contract.consumed_value ?? 0)} />
-        </Column>
+      <ConsumptionCard contract={contract} />
+    </>
+  );
+}
+
+function ConsumptionCard({ contract }: Props) {
+  const { t } = useTranslation();
+  const { consumed_value, consumed_minutes, value_percent, hours_percent } = contract;
+  if (consumed_value === null || consumed_minutes === null) return null;
+  const detail = joinDetails(
+    hours_percent === null && t('contracts.worked', { hours: formatDuration(consumed_minutes) }),
+    contract.progress_percent === null && t('contracts.noBudget'),
+  );
+  return (
+    <SummaryCard
+      headline={{ label: t('contracts.consumed'), value: formatCurrency(consumed_value), detail }}
+    >
+      {value_percent !== null && (
         <BudgetProgress
           title={t('contracts.value')}
-          percent={contract.value_percent}
+          percent={value_percent}
           caption={describeValueProgress(contract)}
         />
-        <Divider />
+      )}
+      {hours_percent !== null && (
         <BudgetProgress
           title={t('contracts.hours')}
-          percent={contract.hours_percent}
+          percent={hours_percent}
           caption={describeHoursProgress(contract)}
         />
-      </HeroCard>
-    </>
+      )}
+    </SummaryCard>
   );
 }

@@ -16,6 +16,7 @@ import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
+import { CashFlowFigures } from './CashFlowFigures';
 import { FinanceSettingsButton } from './FinanceSettingsButton';
 
 type Props = { history: Schemas['BalanceHistory'] };
@@ -50,6 +51,7 @@ export function BalanceCard({ history }: Props) {
         onSelect={setTouchedIndex}
         {...splitChartValues(points)}
       />
+      <CashFlowFigures totals={history.totals} />
     </Card>
   );
 }

@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBalanceHistory } from '../../hooks/finance/useLedger';
+import { useToday } from '../../hooks/session/useMe';
 import type { TransactionFilters } from '../../navigation/types';
 import type { Period } from '../../utils/dates';
-import { hasFilters } from '../../utils/transactions';
+import { buildLedgerQuery, hasFilters } from '../../utils/transactions';
 import { CardFallback } from '../feedback/CardFallback';
 import { BalanceCard } from './BalanceCard';
 import { TransactionFilterChips } from './TransactionFilterChips';
 import { TransactionList } from './TransactionList';
+import { TransactionTotalsCard } from './TransactionTotalsCard';
+import { UpcomingTransactionsCard } from './UpcomingTransactionsCard';
 
 type Props = { period: Period };
 
@@ -16,10 +19,13 @@ export function LedgerSection({ period }: Props) {
   const { t } = useTranslation();
   const [filters, setFilters] = useState<TransactionFilters>({});
   const balanceQuery = useBalanceHistory(period);
+  const today = useToday();
+  const isFiltered = hasFilters(filters);
+  const { filters: listFilters, upcomingPeriod } = buildLedgerQuery(filters, period, today);
   return (
     <TransactionList
-      filters={{ ...filters, ...period }}
-      onClearFilters={hasFilters(filters) ? () => setFilters({}) : undefined}
+      filters={listFilters}
+      onClearFilters={isFiltered ? () => setFilters({}) : undefined}
       header={
         <>
           {balanceQuery.data ? (
@@ -28,6 +34,8 @@ export function LedgerSection({ period }: Props) {
             <CardFallback title={t('finance.balance.title')} query={balanceQuery} />
           )}
           <TransactionFilterChips filters={filters} onChange={setFilters} />
+          {isFiltered && <TransactionTotalsCard filters={listFilters} />}
+          {upcomingPeriod && <UpcomingTransactionsCard period={upcomingPeriod} />}
         </>
       }
     />

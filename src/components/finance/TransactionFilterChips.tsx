@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCategoryNames } from '../../hooks/finance/useLedger';
 import type { TransactionFilters } from '../../navigation/types';
+import { TRANSACTION_TYPES } from '../../utils/transactions';
 import { ContractPicker } from '../pickers/ContractPicker';
 import { Picker } from '../pickers/Picker';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -14,16 +15,14 @@ type Props = {
   children?: ReactNode;
 };
 
-const TYPES = ['in', 'out'] as const;
-
 export function TransactionFilterChips({ filters, onChange, children }: Props) {
   const { t } = useTranslation();
   const categoryNames = useCategoryNames(filters.type);
-  const filtersByPayment = filters.paid !== undefined;
+  const isFilteredByPayment = filters.paid !== undefined;
   return (
     <ChipRow>
       {children}
-      {TYPES.map((type) => (
+      {TRANSACTION_TYPES.map((type) => (
         <Chip
           key={type}
           label={t(`finance.totals.paid.${type}`)}
@@ -33,8 +32,8 @@ export function TransactionFilterChips({ filters, onChange, children }: Props) {
       ))}
       <Chip
         label={filters.paid ? t('finance.filters.paid') : t('finance.filters.unpaid')}
-        selected={filtersByPayment}
-        onPress={() => onChange({ ...filters, paid: filtersByPayment ? undefined : false })}
+        selected={isFilteredByPayment}
+        onPress={() => onChange({ ...filters, paid: isFilteredByPayment ? undefined : false })}
       />
       <Picker
         variant="chip"

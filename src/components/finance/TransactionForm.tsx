@@ -7,6 +7,7 @@ import { useSaveTransaction } from '../../hooks/finance/useLedger';
 import { useToday } from '../../hooks/session/useMe';
 import { useForm } from '../../hooks/useForm';
 import { formatDecimalInput } from '../../utils/numbers';
+import { TRANSACTION_TYPES } from '../../utils/transactions';
 import { optionalChoice, optionalText, positiveAmount, requiredName } from '../../utils/validation';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { DateTimeField } from '../form/DateTimeField';
@@ -20,10 +21,8 @@ import { CategoryField } from './CategoryField';
 
 type Props = { transaction?: Schemas['Transaction'] };
 
-const TYPES = ['out', 'in'] as const;
-
 const schema = z.object({
-  type: z.enum(TYPES),
+  type: z.enum(TRANSACTION_TYPES),
   amount: positiveAmount,
   category: requiredName,
   description: optionalText,
@@ -61,7 +60,7 @@ export function TransactionForm({ transaction }: Props) {
     <FormScreen title={transaction ? t('finance.edit') : t('finance.create')} form={form}>
       <SegmentedControl
         label={t('finance.fields.type')}
-        options={TYPES.map((value) => ({ value, label: t(`finance.types.${value}`) }))}
+        options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`finance.types.${value}`) }))}
         {...form.bind('type')}
       />
       <CurrencyField label={t('finance.fields.amount')} {...form.bind('amount')} />

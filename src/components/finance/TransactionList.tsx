@@ -5,32 +5,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useTransactions, useTransactionTotals } from '../../hooks/finance/useLedger';
+import { useTransactions } from '../../hooks/finance/useLedger';
 import { useToday } from '../../hooks/session/useMe';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TransactionFilters } from '../../navigation/types';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { OfflineHint } from '../feedback/OfflineHint';
 import { PagedList } from '../layout/PagedList';
-import { Card } from '../ui/Card';
 import { Fab } from '../ui/Fab';
-import { CashFlowFigures } from './CashFlowFigures';
 import { TransactionRow } from './TransactionRow';
 
-type Props = { filters: TransactionFilters; header?: ReactNode; onClearFilters?: () => void };
+type Props = { filters: TransactionFilters; header: ReactNode; onClearFilters?: () => void };
 
 function getDate(transaction: Schemas['Transaction']): string {
   return transaction.date;
 }
 
-/** The transactions that match `filters`, by day, under their totals. */
+/** The transactions that match `filters`, by day. */
 export function TransactionList({ filters, header, onClearFilters }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const isOnline = useIsOnline();
   const query = useTransactions(filters);
-  const totals = useTransactionTotals(filters).data;
   const hasRows = Boolean(query.data?.length);
   const createAction = {
     label: t('finance.create'),
@@ -43,11 +40,6 @@ export function TransactionList({ filters, header, onClearFilters }: Props) {
         header={
           <>
             {header}
-            {hasRows && totals && (
-              <Card>
-                <CashFlowFigures totals={totals} showsUnpaid />
-              </Card>
-            )}
             {hasRows && <OfflineHint />}
           </>
         }
@@ -58,7 +50,7 @@ export function TransactionList({ filters, header, onClearFilters }: Props) {
         renderRow={(transaction) => <TransactionRow transaction={transaction} />}
         empty={{
           icon: Wallet,
-          title: t('finance.empty.title'),
+          title: t(filters.date_to === today ? 'finance.empty.untilToday' : 'finance.empty.title'),
           message: t('finance.empty.message'),
           action: { ...createAction, icon: Plus },
         }}

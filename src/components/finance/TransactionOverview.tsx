@@ -42,7 +42,9 @@ export function TransactionOverview({ transaction }: Props) {
       </HeroCard>
       <ListCard>
         <DetailRow
-          label={transaction.paid ? t('finance.fields.date') : t('finance.fields.dueDate')}
+          label={
+            transaction.paid || payout_id ? t('finance.fields.date') : t('finance.fields.dueDate')
+          }
           value={formatFullDate(transaction.date)}
         />
         <DetailRow

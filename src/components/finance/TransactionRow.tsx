@@ -9,10 +9,9 @@ import {
   describeTransaction,
   formatSignedAmount,
 } from '../../utils/transactions';
-import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/IconBadge';
-import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
+import { AmountRow } from './AmountRow';
 
 type Props = { transaction: Schemas['Transaction'] };
 
@@ -21,7 +20,7 @@ export function TransactionRow({ transaction }: Props) {
   const today = useToday();
   const isIncome = transaction.type === 'in';
   return (
-    <ListRow
+    <AmountRow
       {...describeTransaction(transaction)}
       leading={
         <IconBadge
@@ -29,14 +28,9 @@ export function TransactionRow({ transaction }: Props) {
           tone={isIncome ? 'success' : 'danger'}
         />
       }
-      trailing={
-        <>
-          <AppText variant="strong" color={isIncome ? 'success' : 'textPrimary'}>
-            {formatSignedAmount(transaction)}
-          </AppText>
-          {!transaction.paid && <StatusPill {...describePaymentStatus(transaction, today)} />}
-        </>
-      }
+      amount={formatSignedAmount(transaction)}
+      amountColor={isIncome ? 'success' : 'textPrimary'}
+      status={!transaction.paid && <StatusPill {...describePaymentStatus(transaction, today)} />}
       onPress={() => navigation.navigate('TransactionDetail', { id: transaction.id })}
     />
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { useBillableWork } from '../../hooks/finance/useInvoices';
+import type { useBillableWork } from '../../hooks/invoices/useInvoices';
 import type { Period } from '../../utils/dates';
-import { formatCurrency, formatDecimal, formatDuration } from '../../utils/numbers';
-import { joinDetails } from '../../utils/text';
+import { formatCurrency, formatDecimal } from '../../utils/numbers';
+import { describeWork } from '../../utils/payouts';
 import { Notice } from '../feedback/Notice';
 import { QueryFallback } from '../feedback/QueryView';
 import { PeriodPicker } from '../pickers/PeriodPicker';
@@ -27,12 +27,7 @@ export function BillableWorkCard({ period, work, query, onChangePeriod }: Props)
       </Row>
       <Column gap="none">
         <AppText variant="figure">{formatCurrency(work.value)}</AppText>
-        <AppText variant="secondary">
-          {joinDetails(
-            t('invoices.work.entryCount', { count: work.entry_count }),
-            formatDuration(work.minutes),
-          )}
-        </AppText>
+        <AppText variant="secondary">{describeWork(work)}</AppText>
         {work.markup_percent && (
           <AppText variant="secondary">
             {t('invoices.work.withMarkup', { percent: formatDecimal(work.markup_percent) })}{' '}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { useShareDownload } from '../../hooks/api/useShareDownload';
-import { useChangeInvoiceStatus } from '../../hooks/finance/useInvoices';
+import { useChangeInvoiceStatus } from '../../hooks/invoices/useInvoices';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isAwaitingPayment } from '../../utils/invoices';
 import { useFeedback } from '../feedback/FeedbackContext';
@@ -44,7 +44,7 @@ export function InvoiceActions({ invoice }: Props) {
             grow={!isOpen}
             variant="secondary"
             label={isOpen ? t('invoices.pdf') : t('invoices.sharePdf')}
-            icon={Share2}
+            icon={Share}
             loading={sharePdf.isPending}
             disabled={!isOnline}
             onPress={() => sharePdf.mutate({ id, fileName: t('invoices.fileName', { number }) })}

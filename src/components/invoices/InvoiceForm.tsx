@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useInvoiceForm, type InvoiceSource } from '../../hooks/finance/useInvoiceForm';
+import { useInvoiceForm, type InvoiceSource } from '../../hooks/invoices/useInvoiceForm';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { DateTimeField } from '../form/DateTimeField';
 import { FormScreen } from '../form/FormScreen';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useInvoices } from '../../hooks/finance/useInvoices';
+import { useInvoices } from '../../hooks/invoices/useInvoices';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { OfflineHint } from '../feedback/OfflineHint';
 import { PagedList } from '../layout/PagedList';

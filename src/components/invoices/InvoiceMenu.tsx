@@ -5,7 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
-import { useChangeInvoiceStatus } from '../../hooks/finance/useInvoices';
+import { useChangeInvoiceStatus } from '../../hooks/invoices/useInvoices';
 import { isAwaitingPayment } from '../../utils/invoices';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { MenuButton } from '../layout/MenuButton';
@@ -19,18 +19,15 @@ export function InvoiceMenu({ invoice }: Props) {
   const changeStatus = useChangeInvoiceStatus(invoice.id);
   const isDraft = invoice.status === 'draft';
 
-  function buildConfirmedAction(name: 'cancel' | 'undoPayment', action: () => Promise<unknown>) {
-    const label = t(`invoices.${name}.action`);
-    async function onPress(): Promise<void> {
-      const isConfirmed = await confirm({
-        title: t(`invoices.${name}.title`),
-        message: t(`invoices.${name}.message`),
-        confirmLabel: label,
-        destructive: true,
-      });
-      if (isConfirmed) await runAction(action, t(`invoices.${name}.done`));
-    }
-    return { label, destructive: true, onPress };
+  async function confirmRevert(verb: 'undo-payment' | 'cancel'): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t(`invoices.revert.${verb}.title`),
+      message: t(`invoices.revert.${verb}.message`),
+      confirmLabel: t(`invoices.revert.${verb}.action`),
+      destructive: true,
+    });
+    if (isConfirmed)
+      await runAction(() => changeStatus.mutateAsync(verb), t(`invoices.revert.${verb}.done`));
   }
 
   return (
@@ -43,12 +40,15 @@ export function InvoiceMenu({ invoice }: Props) {
           onPress: () => navigation.navigate('InvoiceEditor', { id: invoice.id }),
         },
         (isDraft || isAwaitingPayment(invoice)) && {
+          label: t('invoices.revert.cancel.action'),
           icon: Ban,
-          ...buildConfirmedAction('cancel', () => changeStatus.mutateAsync('cancel')),
+          destructive: true,
+          onPress: () => confirmRevert('cancel'),
         },
         invoice.status === 'paid' && {
+          label: t('invoices.revert.undo-payment.action'),
           icon: Undo2,
-          ...buildConfirmedAction('undoPayment', () => changeStatus.mutateAsync('undo-payment')),
+          onPress: () => confirmRevert('undo-payment'),
         },
       ]}
     />

@@ -12,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Card, ListCard } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { HeroCard } from '../ui/HeroCard';
+import { ListRow } from '../ui/ListRow';
 import { Column, Row } from '../ui/Stack';
 import { InvoiceStatusPill } from './InvoiceStatusPill';
 
@@ -41,11 +42,6 @@ export function InvoiceOverview({ invoice }: Props) {
       </HeroCard>
       <ListCard>
         <DetailRow
-          label={t('common.contract')}
-          value={invoice.customer}
-          onPress={() => navigation.navigate('ContractDetail', { id: invoice.contract_id })}
-        />
-        <DetailRow
           label={t('invoices.fields.issuedOn')}
           value={formatFullDate(invoice.issued_on)}
         />
@@ -56,7 +52,7 @@ export function InvoiceOverview({ invoice }: Props) {
         {workPeriod && (
           <DetailRow
             label={t('invoices.work.title')}
-            value={t('invoices.work.entryCount', { count: invoice.entry_count })}
+            value={t('finance.entryCount', { count: invoice.entry_count })}
           />
         )}
         {amount_received && (
@@ -72,6 +68,10 @@ export function InvoiceOverview({ invoice }: Props) {
             value={formatCurrency(Big(amount).minus(amount_received))}
           />
         )}
+        <ListRow
+          title={t('invoices.openContract')}
+          onPress={() => navigation.navigate('ContractDetail', { id: invoice.contract_id })}
+        />
       </ListCard>
       {invoice.description !== '' && (
         <Card>

@@ -4,21 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Schemas } from '../../api/types';
-import { usePayInvoice } from '../../hooks/finance/useInvoices';
+import { usePayInvoice } from '../../hooks/invoices/useInvoices';
 import { useToday } from '../../hooks/session/useMe';
 import { useForm } from '../../hooks/useForm';
 import { formatCurrency, formatDecimalInput, parseDecimalInput } from '../../utils/numbers';
-import { joinDetails } from '../../utils/text';
 import { positiveAmount } from '../../utils/validation';
 import { useFeedback } from '../feedback/FeedbackContext';
 import { Notice } from '../feedback/Notice';
+import { SummaryCard } from '../finance/SummaryCard';
 import { DateTimeField } from '../form/DateTimeField';
 import { FormScreen } from '../form/FormScreen';
 import { CurrencyField } from '../form/TextField';
-import { AmountHeadline } from '../ui/AmountHeadline';
-import { AppText } from '../ui/AppText';
-import { HeroCard } from '../ui/HeroCard';
-import { Column } from '../ui/Stack';
 
 type Props = { invoice: Schemas['Invoice'] };
 
@@ -48,14 +44,13 @@ export function InvoicePaymentForm({ invoice }: Props) {
       submitLabel={t('invoices.payment.confirm')}
       form={form}
     >
-      <HeroCard>
-        <Column gap="none">
-          <AppText variant="secondary">
-            {joinDetails(t('invoices.name', { number: invoice.number }), invoice.customer)}
-          </AppText>
-          <AmountHeadline text={formatCurrency(invoice.amount)} />
-        </Column>
-      </HeroCard>
+      <SummaryCard
+        headline={{
+          label: t('invoices.name', { number: invoice.number }),
+          value: formatCurrency(invoice.amount),
+          detail: invoice.customer,
+        }}
+      />
       <DateTimeField mode="date" label={t('invoices.payment.date')} {...form.bind('paid_on')} />
       <CurrencyField
         label={t('invoices.payment.amount')}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 
-import { useInvoicePix } from '../../hooks/finance/useInvoices';
-import { PixCode } from '../payouts/PixCode';
+import { useInvoicePix } from '../../hooks/invoices/useInvoices';
+import { PixCode } from '../finance/PixCode';
 import { AppText } from '../ui/AppText';
 import { Card, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';

@@ -5,8 +5,7 @@ import { useToday } from '../../hooks/session/useMe';
 import { describeInvoiceTiming } from '../../utils/invoices';
 import { formatCurrency } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
+import { AmountRow } from '../finance/AmountRow';
 import { InvoiceStatusPill } from './InvoiceStatusPill';
 
 type Props = { invoice: Schemas['Invoice'] };
@@ -15,15 +14,11 @@ export function InvoiceRow({ invoice }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   return (
-    <ListRow
+    <AmountRow
       title={invoice.customer}
       subtitle={joinDetails(invoice.number, describeInvoiceTiming(invoice, today))}
-      trailing={
-        <>
-          <AppText variant="strong">{formatCurrency(invoice.amount)}</AppText>
-          <InvoiceStatusPill status={invoice.status} />
-        </>
-      }
+      amount={formatCurrency(invoice.amount)}
+      status={<InvoiceStatusPill status={invoice.status} />}
       onPress={() => navigation.navigate('InvoiceDetail', { id: invoice.id })}
     />
   );

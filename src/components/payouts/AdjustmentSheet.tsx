@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useForm } from '../../hooks/useForm';
-import { signAmount, type Adjustment } from '../../utils/payouts';
+import { applyDirection, type Adjustment } from '../../utils/payouts';
 import { positiveAmount, requiredName } from '../../utils/validation';
 import { CurrencyField, TextField } from '../form/TextField';
 import { Sheet } from '../layout/Sheet';
@@ -26,7 +26,7 @@ export function AdjustmentSheet({ onAdd, onClose }: Props) {
     schema,
     initialValues: { direction: 'deduction', description: '', amount: '' },
     onSubmit: async ({ direction, description, amount }) => {
-      onAdd({ description, amount: signAmount(amount, direction) });
+      onAdd({ description, amount: applyDirection(amount, direction) });
       onClose();
     },
   });

@@ -43,7 +43,7 @@ export function BatchPayoutForm({ owedWork }: Props) {
     <FormScreen
       title={t('payouts.batch.title')}
       form={form}
-      submitLabel={t('payouts.batch.submit')}
+      submitLabel={t('payouts.submit')}
       summary={periodQuery.data && <PayoutTotal amount={periodQuery.data.amount} />}
     >
       <PayoutPeriodFields form={form} pendingCount={countPendingEntries(periodWork)} />

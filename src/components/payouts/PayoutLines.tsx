@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { formatCurrency } from '../../utils/numbers';
 import { ADJUSTMENT_MAX_COUNT, describeWork, type Adjustment } from '../../utils/payouts';
-import { AppText } from '../ui/AppText';
+import { AmountRow } from '../finance/AmountRow';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { ListRow } from '../ui/ListRow';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 type Props = {
@@ -28,10 +27,10 @@ export function PayoutLines({ work, adjustments, onChange }: Props) {
   return (
     <>
       <ListCard>
-        <ListRow
+        <AmountRow
           title={t('payouts.approvedWork')}
           subtitle={describeWork(work)}
-          trailing={<AppText variant="strong">{formatCurrency(work.amount)}</AppText>}
+          amount={formatCurrency(work.amount)}
         />
         {adjustments.map((adjustment, index) => (
           <AdjustmentRow
@@ -67,25 +66,23 @@ type AdjustmentRowProps = { adjustment: Adjustment; onRemove?: () => void };
 
 function AdjustmentRow({ adjustment: { description, amount }, onRemove }: AdjustmentRowProps) {
   const { t } = useTranslation();
-  const color = Big(amount).lt(0) ? 'danger' : 'success';
   return (
-    <ListRow
-      title={description}
-      trailing={
-        <Row gap="none">
-          <AppText variant="strong" color={color}>
-            {formatCurrency(amount)}
-          </AppText>
-          {onRemove && (
-            <IconButton
-              icon={X}
-              color="textSecondary"
-              label={t('payouts.adjustments.remove', { description })}
-              onPress={onRemove}
-            />
-          )}
-        </Row>
-      }
-    />
+    <Row gap="none">
+      <Column grow>
+        <AmountRow
+          title={description}
+          amount={formatCurrency(amount)}
+          amountColor={Big(amount).lt(0) ? 'danger' : 'success'}
+        />
+      </Column>
+      {onRemove && (
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          label={t('payouts.adjustments.remove', { description })}
+          onPress={onRemove}
+        />
+      )}
+    </Row>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useOwedWork, usePayouts } from '../../hooks/payouts/usePayouts';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { appendCount } from '../../utils/appendCount';
 import { filterPayableWork } from '../../utils/payouts';
 import { OfflineHint } from '../feedback/OfflineHint';
 import { PagedList } from '../layout/PagedList';
@@ -53,7 +54,7 @@ export function PayoutsSection() {
         {FILTERS.map((value) => (
           <Chip
             key={value}
-            label={t(`payouts.filters.${value}`) + (counts[value] ? ` ${counts[value]}` : '')}
+            label={appendCount(t(`payouts.filters.${value}`), counts[value])}
             selected={value === filter}
             onPress={() => setChosenFilter(value)}
           />

@@ -9,11 +9,11 @@ import { formatInstant } from '../../utils/dateFormats';
 import { formatPixKey } from '../../utils/pixKeys';
 import { Notice } from '../feedback/Notice';
 import { QueryFallback, QueryView } from '../feedback/QueryView';
+import { PixCode } from '../finance/PixCode';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { Column, Row } from '../ui/Stack';
-import { PixCode } from './PixCode';
 
 type Props = { payout: Schemas['Payout'] };
 

@@ -6,8 +6,8 @@ import { useToday } from '../../hooks/session/useMe';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
+import { AmountRow } from '../finance/AmountRow';
 import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
 
 type Props = { entry: Schemas['StatementEntry'] };
 
@@ -15,18 +15,16 @@ export function StatementEntryRow({ entry }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ListRow
+    <AmountRow
       title={formatDayHeading(entry.date, useToday())}
       subtitle={joinDetails(`${entry.start}–${entry.end}`, entry.contract_name)}
-      trailing={
-        <>
-          <AppText variant="strong">{formatCurrency(entry.value)}</AppText>
-          <AppText variant="secondary">
-            {entry.kind === 'hourly'
-              ? formatDuration(entry.minutes)
-              : t(`payouts.kinds.${entry.kind}`)}
-          </AppText>
-        </>
+      amount={formatCurrency(entry.value)}
+      status={
+        <AppText variant="secondary">
+          {entry.kind === 'hourly'
+            ? formatDuration(entry.minutes)
+            : t(`payouts.kinds.${entry.kind}`)}
+        </AppText>
       }
       onPress={() => navigation.navigate('TimeEntryDetail', { id: entry.id })}
     />

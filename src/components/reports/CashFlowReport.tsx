@@ -8,10 +8,11 @@ import { useToday } from '../../hooks/session/useMe';
 import type { Period } from '../../utils/dates';
 import { formatCurrency } from '../../utils/numbers';
 import { createBucketFormatter } from '../../utils/reports';
-import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
-import { ColumnChart } from './ColumnChart';
-import { ReportHeadline } from './ReportHeadline';
+import { describeUnpaidAmount } from '../../utils/transactions';
+import { ColumnChart } from '../charts/ColumnChart';
+import { AmountRow } from '../finance/AmountRow';
+import { SummaryCard } from '../finance/SummaryCard';
+import { StatusPill } from '../ui/StatusPill';
 import { ReportList } from './ReportList';
 
 type Props = { period: Period };
@@ -30,7 +31,7 @@ export function CashFlowReport({ period }: Props) {
         getItemKey: (row) => `${row.type}:${row.category}`,
         grouping: {
           getKey: (row) => row.type,
-          describe: (type) => ({ title: t(`reports.cash.${type === 'in' ? 'in' : 'out'}`) }),
+          describe: (type) => ({ title: t(`finance.totals.paid.${type === 'in' ? 'in' : 'out'}`) }),
         },
         renderRow: (row) => <CategoryRow row={row} period={period} />,
       })}
@@ -41,15 +42,23 @@ export function CashFlowReport({ period }: Props) {
 function CashHeadline({ report: { totals, opening_balance, closing_balance } }: ReportProps) {
   const { t } = useTranslation();
   return (
-    <ReportHeadline
+    <SummaryCard
       headline={{
         label: t('reports.cash.headline'),
         value: formatCurrency(totals.paid_net),
         color: Big(totals.paid_net).lt(0) ? 'danger' : undefined,
       }}
       figures={[
-        { label: t('reports.cash.in'), value: formatCurrency(totals.paid_in), color: 'success' },
-        { label: t('reports.cash.out'), value: formatCurrency(totals.paid_out), color: 'danger' },
+        {
+          label: t('finance.totals.paid.in'),
+          value: formatCurrency(totals.paid_in),
+          color: 'success',
+        },
+        {
+          label: t('finance.totals.paid.out'),
+          value: formatCurrency(totals.paid_out),
+          color: 'danger',
+        },
         { label: t('reports.cash.opening'), value: formatCurrency(opening_balance) },
         { label: t('reports.cash.closing'), value: formatCurrency(closing_balance) },
       ]}
@@ -65,8 +74,8 @@ function CashChart({ report: { series } }: ReportProps) {
       title={t('reports.charts.cash')}
       sideBySide
       series={[
-        { label: t('reports.cash.in'), color: 'success' },
-        { label: t('reports.cash.out'), color: 'danger' },
+        { label: t('finance.totals.paid.in'), color: 'success' },
+        { label: t('finance.totals.paid.out'), color: 'danger' },
       ]}
       columns={series.map((bucket) => ({
         label: formatBucket(bucket).short,
@@ -80,22 +89,14 @@ function CategoryRow({ row, period }: Props & { row: Schemas['CategoryCash'] }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { type, category } = row;
+  const unpaidText = describeUnpaidAmount(type, row.unpaid_amount);
   return (
-    <ListRow
+    <AmountRow
       title={category}
       subtitle={t('reports.cash.count', { count: row.transaction_count })}
-      trailing={
-        <AppText variant="strong" tabular>
-          {formatCurrency(row.paid_amount)}
-        </AppText>
-      }
+      amount={formatCurrency(row.paid_amount)}
+      status={unpaidText && <StatusPill tone="warning" label={unpaidText} />}
       onPress={() => navigation.navigate('Transactions', { ...period, type, category })}
-    >
-      {Big(row.unpaid_amount).gt(0) && (
-        <AppText variant="secondary" color="warning">
-          {t(`reports.cash.unpaid.${type}`, { amount: formatCurrency(row.unpaid_amount) })}
-        </AppText>
-      )}
-    </ListRow>
+    />
   );
 }

@@ -7,13 +7,13 @@ import { useContractProgressReport } from '../../hooks/reports/useReports';
 import { SPACING } from '../../theme/tokens';
 import { describeContractProgress } from '../../utils/contractProgress';
 import type { Period } from '../../utils/dates';
-import { hasWork, listActiveFirst, rankByHours } from '../../utils/reports';
+import { hasWork, listActiveFirst } from '../../utils/reports';
 import { BudgetProgress } from '../contracts/BudgetProgress';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { ReportList } from './ReportList';
-import { WorkChart, WorkHeadline, WorkLines } from './WorkFigures';
+import { WorkRanking, WorkHeadline, WorkLines } from './WorkFigures';
 
 type Props = { period: Period };
 
@@ -26,9 +26,9 @@ export function ContractProgressReport({ period }: Props) {
       describe={({ rows, totals }) => ({
         headline: <WorkHeadline work={totals} label={t('reports.contracts.headline')} />,
         chart: (
-          <WorkChart
+          <WorkRanking
             title={t('reports.charts.contracts')}
-            columns={rankByHours(rows).map((row) => ({ ...row, label: row.contract.customer }))}
+            rows={rows.map((row) => ({ ...row, label: row.contract.customer }))}
           />
         ),
         items: listActiveFirst(rows),
@@ -50,10 +50,10 @@ function ContractWorkRow({ contract, work, period }: Props & Schemas['ContractWo
       <BudgetProgress
         title={contract.customer}
         percent={contract.progress_percent}
-        caption={t('reports.contracts.toDate', { progress: describeContractProgress(contract) })}
+        caption={describeContractProgress(contract)}
       />
       <Column gap="none">
-        <AppText variant="label">
+        <AppText variant={hasWork(work) ? 'label' : 'secondary'}>
           {t(`reports.contracts.${hasWork(work) ? 'inPeriod' : 'noWork'}`)}
         </AppText>
         <WorkLines work={work} />

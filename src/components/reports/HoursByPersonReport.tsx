@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useHoursByPersonReport } from '../../hooks/reports/useReports';
 import type { Period } from '../../utils/dates';
-import { rankByHours } from '../../utils/reports';
-import { getFirstName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { ReportList } from './ReportList';
-import { WorkChart, WorkHeadline, WorkLines } from './WorkFigures';
+import { WorkRanking, WorkHeadline, WorkLines } from './WorkFigures';
 
 type Props = { period: Period };
 
@@ -23,9 +21,9 @@ export function HoursByPersonReport({ period }: Props) {
       describe={({ rows, totals }) => ({
         headline: <WorkHeadline work={totals} />,
         chart: (
-          <WorkChart
-            title={t(rows.length > 1 ? 'reports.charts.people' : 'reports.charts.hours')}
-            columns={rankByHours(rows).map((row) => ({ ...row, label: getFirstName(row.name) }))}
+          <WorkRanking
+            title={t('reports.charts.people')}
+            rows={rows.map((row) => ({ ...row, label: row.name }))}
           />
         ),
         items: rows,

@@ -19,7 +19,7 @@ type Props<Report, Row> = {
   describe: (report: Report) => Content<Row>;
 };
 
-/** A report's headline and chart over its virtualised rows, with every state. */
+/** A report's headline and chart over its virtualized rows, with every state. */
 export function ReportList<Report, Row>({ query, describe }: Props<Report, Row>) {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh();

@@ -9,10 +9,10 @@ import type { Period } from '../../utils/dates';
 import { formatDecimal } from '../../utils/numbers';
 import { createBucketFormatter } from '../../utils/reports';
 import { joinDetails } from '../../utils/text';
+import { ColumnChart } from '../charts/ColumnChart';
+import { SummaryCard } from '../finance/SummaryCard';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
-import { ColumnChart } from './ColumnChart';
-import { ReportHeadline } from './ReportHeadline';
 import { ReportList } from './ReportList';
 
 type Props = { period: Period };
@@ -40,7 +40,7 @@ export function StockMovementsReport({ period }: Props) {
 function StockHeadline({ report: { rows, totals } }: ReportProps) {
   const { t } = useTranslation();
   return (
-    <ReportHeadline
+    <SummaryCard
       headline={{
         label: t('reports.stock.headline'),
         value: formatDecimal(totals.in_count + totals.out_count + totals.adjust_count),

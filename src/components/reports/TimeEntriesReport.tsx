@@ -27,7 +27,7 @@ export function TimeEntriesReport({ period }: Props) {
           chart: (
             <WorkChart
               title={t('reports.charts.hours')}
-              columns={series.map((bucket) => ({ ...bucket, label: formatBucket(bucket).short }))}
+              rows={series.map((bucket) => ({ ...bucket, label: formatBucket(bucket).short }))}
             />
           ),
           items: series.filter((bucket) => hasWork(bucket.work)).reverse(),

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api/types';
 import { formatCurrency, formatDuration } from '../../utils/numbers';
-import { getChartHours } from '../../utils/reports';
+import { getChartHours, rankByHours } from '../../utils/reports';
 import { joinDetails } from '../../utils/text';
+import type { Series } from '../charts/ChartCard';
+import { ColumnChart } from '../charts/ColumnChart';
+import { RankingChart } from '../charts/RankingChart';
+import { SummaryCard } from '../finance/SummaryCard';
 import { AppText } from '../ui/AppText';
-import { ColumnChart } from './ColumnChart';
-import { ReportHeadline } from './ReportHeadline';
 
 type Work = Schemas['WorkTotals'];
-type ChartProps = { title: string; columns: { label: string; work: Work }[] };
+type ChartProps = { title: string; rows: { label: string; work: Work }[] };
 
 function describeWork(minutes: number, value: string): string {
   return joinDetails(formatDuration(minutes), formatCurrency(value));
@@ -18,7 +20,7 @@ function describeWork(minutes: number, value: string): string {
 export function WorkHeadline({ work, label }: { work: Work; label?: string }) {
   const { t } = useTranslation();
   return (
-    <ReportHeadline
+    <SummaryCard
       headline={{
         label: label ?? t('reports.work.approvedHours'),
         value: formatDuration(work.approved_minutes),
@@ -35,19 +37,28 @@ export function WorkHeadline({ work, label }: { work: Work; label?: string }) {
   );
 }
 
-export function WorkChart({ title, columns }: ChartProps) {
+function useWorkSeries(): Series[] {
   const { t } = useTranslation();
-  if (columns.length === 0) return null;
-  return (
-    <ColumnChart
-      title={title}
-      series={[
-        { label: t('reports.work.approvedHours'), color: 'brandText' },
-        { label: t('reports.work.pendingHours'), color: 'brandText', isFaded: true },
-      ]}
-      columns={columns.map(({ label, work }) => ({ label, values: getChartHours(work) }))}
-    />
-  );
+  return [
+    { label: t('reports.work.approvedHours'), color: 'brandText' },
+    { label: t('reports.work.pendingHours'), color: 'brandText', isFaded: true },
+  ];
+}
+
+export function WorkChart({ title, rows }: ChartProps) {
+  const columns = rows.map(({ label, work }) => ({ label, values: getChartHours(work) }));
+  return <ColumnChart title={title} series={useWorkSeries()} columns={columns} />;
+}
+
+/** The rows with the most hours. A single row has nothing to be compared with. */
+export function WorkRanking({ title, rows }: ChartProps) {
+  const series = useWorkSeries();
+  const bars = rankByHours(rows).map(({ label, work }) => ({
+    label,
+    values: getChartHours(work),
+    total: formatDuration(work.approved_minutes + work.pending_minutes),
+  }));
+  return bars.length > 1 && <RankingChart title={title} series={series} bars={bars} />;
 }
 
 /** A row's approved and pending work, each on its own line. */

@@ -14,11 +14,13 @@ export const contracts = {
   },
   empty: {
     title: 'No open contracts',
-    message: 'Add your contracts and follow how much of each budget is used.',
+    message: 'Add your contracts and track how much of each budget is used.',
   },
   progress: '{{consumed}} of {{budget}}',
-  noBudget: '{{consumed}} · no budget',
-  consumed: 'Consumed (approved)',
+  noBudget: 'No budget',
+  consumedWithoutBudget: '{{value}} used · No budget',
+  worked: '{{hours}} of work',
+  consumed: 'Used in approved work',
   value: 'Value',
   hours: 'Hours',
   since: 'Since {{date}}',
@@ -41,7 +43,7 @@ export const contracts = {
   },
   pending: {
     title: '{{value}} awaiting approval',
-    detail: '{{hours}} not yet counted as consumed',
+    detail: '{{hours}} not counted yet',
   },
   history: {
     title: 'Time entries',
@@ -50,9 +52,9 @@ export const contracts = {
   },
   repricing: {
     title: 'Change the piece rate?',
-    message_one: '{{count}} pending entry will be re-priced. Approved ones do not change.',
-    message_other: '{{count}} pending entries will be re-priced. Approved ones do not change.',
-    action: 'Save and re-price',
+    message_one: '{{count}} pending entry will be repriced. Approved ones do not change.',
+    message_other: '{{count}} pending entries will be repriced. Approved ones do not change.',
+    action: 'Save and reprice',
   },
   close: {
     action: 'Close contract',

@@ -12,7 +12,10 @@ export const finance = {
   saved: 'Transaction saved',
   payout: 'Payout',
   payoutTo: 'Payout · {{name}}',
-  labor: 'Labour',
+  upcoming: 'Later this month',
+  entryCount_zero: 'No entries',
+  entryCount_one: '{{count}} entry',
+  entryCount_other: '{{count}} entries',
   types: {
     in: 'Money in',
     out: 'Money out',
@@ -26,7 +29,7 @@ export const finance = {
       in: 'To receive',
       out: 'To pay',
     },
-    late: 'Late',
+    late: 'Overdue',
   },
   filters: {
     paid: 'Paid',
@@ -56,8 +59,9 @@ export const finance = {
   },
   empty: {
     title: 'No transactions in this period',
+    untilToday: 'No transactions up to today',
     message:
-      'Record what comes in and goes out. Paid invoices and payouts appear here by themselves.',
+      'Record what comes in and goes out. Paid invoices and payouts appear here automatically.',
   },
   fields: {
     type: 'Type',
@@ -68,7 +72,7 @@ export const finance = {
     dueDate: 'Due date',
     paidHint: 'Counts in the balance on the date above.',
     unpaidHint: 'Counts only in the forecast for now.',
-    contractHint: 'Counts in the contract’s margin, which already includes logged labour.',
+    contractHint: 'Counts in the contract’s margin, which already includes logged labor.',
   },
   categories: {
     services: 'Services',
@@ -92,12 +96,19 @@ export const finance = {
   },
   delete: {
     title: 'Delete this transaction?',
-    message: 'It leaves the balance, the forecast and the reports.',
+    message: 'It is removed from the balance, the forecast and the reports.',
     done: 'Transaction deleted',
   },
   linked: {
     invoice: 'Created by an invoice. To correct it, undo the payment there.',
     payout: 'Created by a payout. Open the payout to pay or correct it.',
+  },
+  pix: {
+    title: 'Pay with Pix',
+    copy: 'Copy Pix code',
+    copied: 'Pix code copied',
+    qrCode: 'QR code',
+    scanHint: 'Scan it with your bank’s app and check the recipient’s name.',
   },
   settings: {
     title: 'Finance settings',
@@ -113,10 +124,13 @@ export const finance = {
   },
   contract: {
     invoiced: 'Invoiced',
-    received: 'Received',
+    received: '{{amount}} received',
+    labor: 'Labor',
     otherIncome: 'Other income',
     otherCosts: 'Other costs',
+    empty: 'The margin appears with the first invoice or cost.',
     margin: 'Margin',
+    transactions: 'Contract transactions',
     unbilled: 'Approved work to bill',
     bill: 'Bill work',
   },

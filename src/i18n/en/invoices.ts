@@ -8,6 +8,7 @@ export const invoices = {
   edit: 'Edit invoice',
   saveDraft: 'Save draft',
   saved: 'Draft saved',
+  openContract: 'View contract',
   pdf: 'PDF',
   sharePdf: 'Share PDF',
   status: {
@@ -15,7 +16,7 @@ export const invoices = {
     issued: 'Issued',
     overdue: 'Overdue',
     paid: 'Paid',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   filters: {
     all: 'All',
@@ -23,10 +24,11 @@ export const invoices = {
     issued: 'Issued',
     overdue: 'Overdue',
     paid: 'Paid',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   totals: {
-    receivable: 'Receivable ({{total}})',
+    receivable: 'Receivable',
+    notDue: 'Not yet due ({{total}})',
     overdue: 'Overdue ({{total}})',
   },
   timing: {
@@ -54,8 +56,6 @@ export const invoices = {
   work: {
     title: 'Work',
     period: 'Period',
-    entryCount_one: '{{count}} entry',
-    entryCount_other: '{{count}} entries',
     withMarkup: 'With a {{percent}}% markup:',
     pending_one: '{{count}} entry in the period awaits approval and is left out.',
     pending_other: '{{count}} entries in the period await approval and are left out.',
@@ -82,16 +82,19 @@ export const invoices = {
     withheld: 'Withheld',
     withheldNotice: 'The invoice is settled, with {{amount}} withheld.',
   },
-  undoPayment: {
-    action: 'Undo payment',
-    title: 'Undo the payment?',
-    message: 'The transaction leaves the ledger and the invoice is open again.',
-    done: 'Payment undone',
-  },
-  cancel: {
-    action: 'Cancel invoice',
-    title: 'Cancel this invoice?',
-    message: 'This cannot be undone. Any work in it can be billed again.',
-    done: 'Invoice cancelled',
+  revert: {
+    'undo-payment': {
+      action: 'Undo payment',
+      title: 'Undo the payment?',
+      message: 'The transaction leaves the ledger and the invoice is open again.',
+      done: 'Payment undone',
+    },
+    cancel: {
+      action: 'Cancel invoice',
+      title: 'Cancel this invoice?',
+      message:
+        'This cannot be undone. Any work in it can be billed again, unless settled before Prumo.',
+      done: 'Invoice canceled',
+    },
   },
 };

@@ -10,12 +10,12 @@ export const reports = {
   types: {
     'hours-by-person': {
       title: 'Hours by person',
-      description: 'Hours and value for each person',
+      description: 'Total hours and value',
       fileName: 'hours-by-person',
     },
     'time-entries': {
-      title: 'Detailed time entries',
-      description: 'Day by day, one per row in the CSV',
+      title: 'Time entries',
+      description: 'Each day’s work',
       fileName: 'time-entries',
     },
     'contract-progress': {
@@ -45,28 +45,21 @@ export const reports = {
     approvedHours: 'Approved hours',
     pendingHours: 'Pending hours',
     approvedValue: 'Approved value',
-    pending: 'Pending, not in the total',
+    pending: 'Awaiting approval',
     approvedLine: 'Approved: {{work}}',
     pendingLine: 'Pending: {{work}}',
   },
   contracts: {
     headline: 'Approved hours on contracts',
-    toDate: 'To date: {{progress}}',
     inPeriod: 'In the period',
     noWork: 'No entries in the period',
   },
   cash: {
-    headline: 'Result of what was paid',
-    in: 'Money in',
-    out: 'Money out',
+    headline: 'Net cash flow',
     opening: 'Opening balance',
     closing: 'Closing balance',
     count_one: '1 transaction',
     count_other: '{{count}} transactions',
-    unpaid: {
-      in: 'Another {{amount}} to receive',
-      out: 'Another {{amount}} to pay',
-    },
   },
   stock: {
     headline: 'Movements',

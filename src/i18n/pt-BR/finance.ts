@@ -12,7 +12,10 @@ export const finance = {
   saved: 'Lançamento salvo',
   payout: 'Repasse',
   payoutTo: 'Repasse · {{name}}',
-  labor: 'Mão de obra',
+  upcoming: 'Até o fim do mês',
+  entryCount_zero: 'Nenhum apontamento',
+  entryCount_one: '{{count}} apontamento',
+  entryCount_other: '{{count}} apontamentos',
   types: {
     in: 'Entrada',
     out: 'Saída',
@@ -56,6 +59,7 @@ export const finance = {
   },
   empty: {
     title: 'Nenhum lançamento neste período',
+    untilToday: 'Nenhum lançamento até hoje',
     message: 'Registre o que entra e o que sai. Faturas pagas e repasses aparecem aqui sozinhos.',
   },
   fields: {
@@ -98,6 +102,13 @@ export const finance = {
     invoice: 'Criado por uma fatura. Para corrigir, desfaça o recebimento nela.',
     payout: 'Criado por um repasse. Abra o repasse para pagar ou corrigir.',
   },
+  pix: {
+    title: 'Pagar com Pix',
+    copy: 'Pix copia e cola',
+    copied: 'Código Pix copiado',
+    qrCode: 'QR code',
+    scanHint: 'Leia com o app do banco e confira o nome de quem recebe.',
+  },
   settings: {
     title: 'Ajustes do financeiro',
     cash: 'Caixa',
@@ -112,10 +123,13 @@ export const finance = {
   },
   contract: {
     invoiced: 'Faturado',
-    received: 'Recebido',
+    received: '{{amount}} recebidos',
+    labor: 'Mão de obra',
     otherIncome: 'Outras receitas',
     otherCosts: 'Outros custos',
+    empty: 'A margem aparece com a primeira fatura ou o primeiro custo.',
     margin: 'Margem',
+    transactions: 'Lançamentos do contrato',
     unbilled: 'Trabalho aprovado a faturar',
     bill: 'Faturar',
   },

@@ -8,6 +8,7 @@ export const invoices = {
   edit: 'Editar fatura',
   saveDraft: 'Salvar rascunho',
   saved: 'Rascunho salvo',
+  openContract: 'Ver contrato',
   pdf: 'PDF',
   sharePdf: 'Compartilhar PDF',
   status: {
@@ -26,7 +27,8 @@ export const invoices = {
     cancelled: 'Canceladas',
   },
   totals: {
-    receivable: 'A receber ({{total}})',
+    receivable: 'A receber',
+    notDue: 'A vencer ({{total}})',
     overdue: 'Vencidas ({{total}})',
   },
   timing: {
@@ -54,8 +56,6 @@ export const invoices = {
   work: {
     title: 'Trabalho',
     period: 'Período',
-    entryCount_one: '{{count}} apontamento',
-    entryCount_other: '{{count}} apontamentos',
     withMarkup: 'Com acréscimo de {{percent}}%:',
     pending_one: '{{count}} apontamento do período aguarda aprovação e fica de fora.',
     pending_other: '{{count}} apontamentos do período aguardam aprovação e ficam de fora.',
@@ -82,16 +82,19 @@ export const invoices = {
     withheld: 'Retido',
     withheldNotice: 'A fatura fica quitada, com {{amount}} de retenção.',
   },
-  undoPayment: {
-    action: 'Desfazer recebimento',
-    title: 'Desfazer o recebimento?',
-    message: 'A entrada sai do extrato e a fatura volta a ficar em aberto.',
-    done: 'Recebimento desfeito',
-  },
-  cancel: {
-    action: 'Cancelar fatura',
-    title: 'Cancelar esta fatura?',
-    message: 'Não dá para desfazer. O trabalho incluído nela poderá ser faturado de novo.',
-    done: 'Fatura cancelada',
+  revert: {
+    'undo-payment': {
+      action: 'Desfazer recebimento',
+      title: 'Desfazer o recebimento?',
+      message: 'A entrada sai do extrato e a fatura volta a ficar em aberto.',
+      done: 'Recebimento desfeito',
+    },
+    cancel: {
+      action: 'Cancelar fatura',
+      title: 'Cancelar esta fatura?',
+      message:
+        'Não dá para desfazer. O trabalho dela pode ser faturado de novo, menos o de acertos anteriores.',
+      done: 'Fatura cancelada',
+    },
   },
 };

@@ -10,12 +10,12 @@ export const reports = {
   types: {
     'hours-by-person': {
       title: 'Horas por pessoa',
-      description: 'Horas e valores de cada um',
+      description: 'Total de horas e valores',
       fileName: 'horas-por-pessoa',
     },
     'time-entries': {
       title: 'Apontamentos',
-      description: 'Dia a dia, um por linha no CSV',
+      description: 'O trabalho de cada dia',
       fileName: 'apontamentos',
     },
     'contract-progress': {
@@ -45,28 +45,21 @@ export const reports = {
     approvedHours: 'Horas aprovadas',
     pendingHours: 'Horas pendentes',
     approvedValue: 'Valor aprovado',
-    pending: 'Pendente, fora do total',
+    pending: 'Aguardando aprovação',
     approvedLine: 'Aprovado: {{work}}',
     pendingLine: 'Pendente: {{work}}',
   },
   contracts: {
     headline: 'Horas aprovadas em contratos',
-    toDate: 'Até hoje: {{progress}}',
     inPeriod: 'No período',
     noWork: 'Sem apontamentos no período',
   },
   cash: {
-    headline: 'Resultado do que foi pago',
-    in: 'Entradas',
-    out: 'Saídas',
+    headline: 'Resultado do período',
     opening: 'Saldo inicial',
     closing: 'Saldo final',
     count_one: '1 lançamento',
     count_other: '{{count}} lançamentos',
-    unpaid: {
-      in: 'Mais {{amount}} a receber',
-      out: 'Mais {{amount}} a pagar',
-    },
   },
   stock: {
     headline: 'Movimentações',

@@ -1,11 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
+import { ContractFinanceCard } from '../../components/contracts/ContractFinanceCard';
 import { ContractMenu } from '../../components/contracts/ContractMenu';
 import { ContractOverview } from '../../components/contracts/ContractOverview';
 import { ContractPendingCard } from '../../components/contracts/ContractPendingCard';
 import { ContractTerms } from '../../components/contracts/ContractTerms';
-import { ContractFinanceCard } from '../../components/finance/ContractFinanceCard';
 import { PagedList } from '../../components/layout/PagedList';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { Screen } from '../../components/layout/Screen';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TransactionFilterChips } from '../../components/finance/TransactionFilterChips';
 import { TransactionList } from '../../components/finance/TransactionList';
+import { TransactionTotalsCard } from '../../components/finance/TransactionTotalsCard';
 import { Screen } from '../../components/layout/Screen';
 import { PeriodPicker } from '../../components/pickers/PeriodPicker';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,6 +27,7 @@ export function TransactionsScreen({ route, navigation }: Props) {
     <Screen title={t('finance.transactions')} toolbar={toolbar}>
       <TransactionList
         filters={filters}
+        header={<TransactionTotalsCard filters={filters} />}
         onClearFilters={hasFilters(filters) ? () => navigation.replaceParams({}) : undefined}
       />
     </Screen>

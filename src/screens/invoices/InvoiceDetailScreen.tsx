@@ -7,7 +7,7 @@ import { InvoicePixCard } from '../../components/invoices/InvoicePixCard';
 import { RecordLoader } from '../../components/layout/RecordLoader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { useInvoice } from '../../hooks/finance/useInvoices';
+import { useInvoice } from '../../hooks/invoices/useInvoices';
 import type { ScreenProps } from '../../navigation/types';
 import { isAwaitingPayment } from '../../utils/invoices';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InvoiceForm } from '../../components/invoices/InvoiceForm';
 import { RecordLoader } from '../../components/layout/RecordLoader';
-import { useInvoice } from '../../hooks/finance/useInvoices';
+import { useInvoice } from '../../hooks/invoices/useInvoices';
 import type { ScreenProps } from '../../navigation/types';
 
 type Props = ScreenProps<'InvoiceEditor'>;

@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../../theme/theme';
-import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/tokens';
 import { formatAxisValue } from '../../utils/axisLabels';
-import { buildValueScale, pickLabelIndexes, type ValueScale } from '../../utils/chartScale';
+import {
+  buildValueScale,
+  pickLabelIndexes,
+  sumValues,
+  type ValueScale,
+} from '../../utils/chartScale';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Stack';
+import { ChartCard, SeriesMark, type Series } from './ChartCard';
 
 type Props = {
   title: string;
-  series: { label: string; color: ColorName; isFaded?: boolean }[];
+  series: Series[];
   /** Each column has one value per series. */
   columns: { label: string; values: number[] }[];
   /** Draws a column's values beside each other, for values that do not add up. */
@@ -30,17 +34,13 @@ export function ColumnChart(props: Props) {
   const { title, series, columns, sideBySide } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const heights = columns.map(({ values }) =>
-    sideBySide ? Math.max(...values) : values.reduce((total, value) => total + value, 0),
+    sideBySide ? Math.max(...values) : sumValues(values),
   );
   const scale = buildValueScale([0, ...heights]);
   const peakLabel = columns[heights.indexOf(Math.max(...heights))]?.label;
   return (
-    <Card>
-      <AppText variant="heading" role="heading">
-        {title}
-      </AppText>
+    <ChartCard title={title} series={series}>
       <Row
         accessible
         role="img"
@@ -61,23 +61,12 @@ export function ColumnChart(props: Props) {
           ))}
         </View>
       </Row>
-      <Row wrap>
-        {series.map(({ label, color, isFaded }) => (
-          <Row key={label} gap="xs">
-            <View
-              style={[styles.swatch, isFaded && styles.faded, { backgroundColor: colors[color] }]}
-            />
-            <AppText variant="secondary">{label}</AppText>
-          </Row>
-        ))}
-      </Row>
-    </Card>
+    </ChartCard>
   );
 }
 
 function Plot({ series, columns, sideBySide, scale }: Props & { scale: ValueScale }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const getBarHeight = (value = 0) =>
     value > 0 ? Math.max((value / scale.max) * PLOT_HEIGHT, MIN_BAR_HEIGHT) : 0;
   return (
@@ -90,14 +79,11 @@ function Plot({ series, columns, sideBySide, scale }: Props & { scale: ValueScal
       {columns.map(({ values }, columnIndex) => (
         <View key={columnIndex} style={styles.slot}>
           <View style={[styles.bars, sideBySide ? styles.sideBySide : styles.stacked]}>
-            {series.map(({ label, color, isFaded }, index) => (
-              <View
-                key={label}
-                style={[
-                  sideBySide && styles.separateBar,
-                  isFaded && styles.faded,
-                  { height: getBarHeight(values[index]), backgroundColor: colors[color] },
-                ]}
+            {series.map((item, index) => (
+              <SeriesMark
+                key={item.label}
+                series={item}
+                style={[sideBySide && styles.separateBar, { height: getBarHeight(values[index]) }]}
               />
             ))}
           </View>
@@ -152,6 +138,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'column-reverse',
     justifyContent: 'space-between',
   },
-  faded: { opacity: 0.4 },
-  swatch: { width: 8, height: 8, borderRadius: RADIUS.pill },
 }));

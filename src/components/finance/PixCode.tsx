@@ -29,16 +29,16 @@ export function PixCode({ payload, disabled }: Props) {
     <>
       <Row gap="sm" wrap>
         <Button
-          label={t('payouts.pix.copy')}
+          label={t('finance.pix.copy')}
           icon={Copy}
           variant="secondary"
           compact
           grow
           disabled={disabled}
-          onPress={() => runAction(() => setStringAsync(payload), t('payouts.pix.copied'))}
+          onPress={() => runAction(() => setStringAsync(payload), t('finance.pix.copied'))}
         />
         <Button
-          label={t('payouts.pix.qrCode')}
+          label={t('finance.pix.qrCode')}
           icon={QrCode}
           variant="secondary"
           compact
@@ -48,11 +48,11 @@ export function PixCode({ payload, disabled }: Props) {
         />
       </Row>
       <Sheet
-        title={t('payouts.pix.title')}
+        title={t('finance.pix.title')}
         isVisible={isQrCodeVisible}
         onClose={() => setIsQrCodeVisible(false)}
       >
-        <View accessible role="img" aria-label={t('payouts.pix.qrCode')} style={styles.quietZone}>
+        <View accessible role="img" aria-label={t('finance.pix.qrCode')} style={styles.quietZone}>
           <QRCode
             value={payload}
             size={QR_CODE_SIZE}
@@ -61,7 +61,7 @@ export function PixCode({ payload, disabled }: Props) {
           />
         </View>
         <AppText variant="secondary" align="center">
-          {t('payouts.pix.scanHint')}
+          {t('finance.pix.scanHint')}
         </AppText>
       </Sheet>
     </>
