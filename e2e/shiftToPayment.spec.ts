@@ -102,7 +102,8 @@ test('a shift becomes a paid payout and a paid invoice, right to the cent', asyn
   });
 
   await test.step('the margin counts the labour once', async () => {
-    await expect(findText(page, /^R\$\s52,29 · 20,0%$/)).toBeVisible();
+    await expect(findText(page, /^R\$\s52,29$/)).toBeVisible();
+    await expect(findText(page, '20,0%')).toBeVisible();
     await pressButton(page, 'Voltar');
     await pressButton(page, 'Voltar');
   });

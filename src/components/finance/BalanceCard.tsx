@@ -11,6 +11,7 @@ import {
 } from '../../utils/balanceSeries';
 import { formatDay } from '../../utils/dateFormats';
 import { formatCurrency } from '../../utils/numbers';
+import { hasTransactions } from '../../utils/transactions';
 import { LineChart } from '../charts/LineChart';
 import { AmountHeadline } from '../ui/AmountHeadline';
 import { AppText } from '../ui/AppText';
@@ -51,7 +52,7 @@ export function BalanceCard({ history }: Props) {
         onSelect={setTouchedIndex}
         {...splitChartValues(points)}
       />
-      <CashFlowFigures totals={history.totals} />
+      {hasTransactions(history.totals) && <CashFlowFigures totals={history.totals} />}
     </Card>
   );
 }

@@ -14,7 +14,7 @@ export const contracts = {
   },
   empty: {
     title: 'No open contracts',
-    message: 'Add your contracts and track how much of each budget is used.',
+    message: 'A contract gathers a customer’s work and shows how much of its budget is used.',
   },
   progress: '{{consumed}} of {{budget}}',
   noBudget: 'No budget',

@@ -8,7 +8,7 @@ export const payouts = {
   entries: 'Time entries',
   approvedWork: 'Approved work',
   nothingApproved: 'Nothing approved yet',
-  owedInTotal: '{{amount}} owed in total',
+  owedInTotal: '{{amount}} not in a payout yet',
   paidOn: 'on {{date}}',
   sharePdf: 'Share statement as PDF',
   fileName: 'payout-{{name}}-{{date}}.pdf',
@@ -17,7 +17,7 @@ export const payouts = {
   pendingCount_other: '{{count}} pending',
   kinds: { daily: 'Daily rate', piecework: 'Piecework' },
   status: { unpaid: 'To pay', receivable: 'Owed', paid: 'Paid', cancelled: 'Canceled' },
-  filters: { owed: 'No payout yet', unpaid: 'To pay', paid: 'Paid', cancelled: 'Canceled' },
+  filters: { owed: 'To create', unpaid: 'To pay', paid: 'Paid', cancelled: 'Canceled' },
   summary: {
     payable: 'Owed to the team',
     receivable: 'You are owed',
@@ -102,7 +102,7 @@ export const payouts = {
   },
   settlement: {
     title: 'Settled before Prumo',
-    subtitle: 'Mark history that was already paid or billed',
+    subtitle: 'Work already paid or billed',
     introduction:
       'Imported old hours from a spreadsheet? Enter the dates they were settled through, so nothing is paid or billed twice.',
     paidThrough: 'Team paid through',

@@ -14,7 +14,8 @@ export const contracts = {
   },
   empty: {
     title: 'Nenhum contrato aberto',
-    message: 'Cadastre os contratos e acompanhe quanto do orçamento já foi consumido.',
+    message:
+      'Cada contrato reúne o trabalho de um cliente e mostra quanto do orçamento já foi consumido.',
   },
   progress: '{{consumed}} de {{budget}}',
   noBudget: 'Sem orçamento',
