@@ -13,7 +13,10 @@ type Props = ScreenProps<'Transactions'>;
 export function TransactionsScreen({ route, navigation }: Props) {
   const { t } = useTranslation();
   const filters = route.params ?? {};
-  const { date_from, date_to } = filters;
+  const { date_from, date_to, category, contract_id } = filters;
+  // The category's and the contract's chips are scrolled out of view, so the title names them.
+  const title =
+    category ?? t(contract_id ? 'finance.contract.transactions' : 'finance.transactions');
   const toolbar = (
     <TransactionFilterChips filters={filters} onChange={navigation.replaceParams}>
       <PeriodPicker
@@ -24,7 +27,7 @@ export function TransactionsScreen({ route, navigation }: Props) {
     </TransactionFilterChips>
   );
   return (
-    <Screen title={t('finance.transactions')} toolbar={toolbar}>
+    <Screen title={title} toolbar={toolbar}>
       <TransactionList
         filters={filters}
         header={<TransactionTotalsCard filters={filters} />}
