@@ -112,7 +112,7 @@ test('a shift becomes a paid payout and a paid invoice, right to the cent', asyn
     await openTab(page, 'Financeiro');
     await chooseOption(page, 'Extrato');
     await expect(findButton(page, /^Fatura \d{4}-001/)).toContainText('+ R$ 261,46');
-    await expect(findButton(page, /^Repasse · Diego Souza/)).toContainText('− R$ 241,62');
+    await expect(findButton(page, /^Diego Souza.*Repasse/)).toContainText('− R$ 241,62');
     await expect(findText(page, /^R\$\s19,84$/)).toBeVisible();
   });
 

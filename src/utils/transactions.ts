@@ -17,7 +17,7 @@ export function describeTransaction(transaction: Transaction): { title: string; 
     return { title: t('invoices.name', { number: invoice_number }), subtitle: customer ?? '' };
   }
   if (payee_name) {
-    return { title: t('finance.payoutTo', { name: payee_name }), subtitle: category };
+    return { title: payee_name, subtitle: joinDetails(t('finance.payout'), category) };
   }
   return {
     title: description || category,

@@ -47,14 +47,16 @@ export function OwedWorkList({ query, header }: Props) {
       )}
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
       ListFooterComponent={
-        <ListCard>
-          <ListRow
-            title={t('payouts.settlement.title')}
-            subtitle={t('payouts.settlement.subtitle')}
-            leading={<IconBadge icon={History} tone="neutral" />}
-            onPress={() => navigation.navigate('Settlement')}
-          />
-        </ListCard>
+        query.data && (
+          <ListCard>
+            <ListRow
+              title={t('payouts.settlement.title')}
+              subtitle={t('payouts.settlement.subtitle')}
+              leading={<IconBadge icon={History} tone="neutral" />}
+              onPress={() => navigation.navigate('Settlement')}
+            />
+          </ListCard>
+        )
       }
       {...refreshProps}
     />

@@ -11,7 +11,6 @@ export const finance = {
   edit: 'Edit transaction',
   saved: 'Transaction saved',
   payout: 'Payout',
-  payoutTo: 'Payout · {{name}}',
   upcoming: 'Later this month',
   entryCount_zero: 'No entries',
   entryCount_one: '{{count}} entry',

@@ -11,7 +11,6 @@ export const finance = {
   edit: 'Editar lançamento',
   saved: 'Lançamento salvo',
   payout: 'Repasse',
-  payoutTo: 'Repasse · {{name}}',
   upcoming: 'Até o fim do mês',
   entryCount_zero: 'Nenhum apontamento',
   entryCount_one: '{{count}} apontamento',
