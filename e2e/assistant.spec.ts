@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { fillField, findText, pressButton } from './support/actions';
 import { callApi, getDate } from './support/api';
 import { expect, test } from './support/fixtures';
@@ -25,4 +27,24 @@ test('a reference in an answer opens its record', async ({ company, openApp }) =
   await pressButton(page, /^Torre Sul/);
 
   await expect(findText(page, 'Consumido (aprovado)')).toBeVisible();
+});
+
+test('"See all" under pending hours opens the pending entries', async ({ company, openApp }) => {
+  for (let dayOffset = -7; dayOffset < 0; dayOffset += 1) {
+    const entry = {
+      client_id: randomUUID(),
+      date: getDate(dayOffset),
+      start: '08:00',
+      end: '12:00',
+    };
+    await callApi(company.provider, 'POST', '/time-entries', entry);
+  }
+  const page = await openApp(company.provider);
+  await pressButton(page, 'Assistente');
+  await pressButton(page, 'Quais horas estão pendentes?');
+  await pressButton(page, /^Ver todos/);
+
+  await expect
+    .poll(() => page.evaluate('navigationRef.getCurrentRoute()'))
+    .toMatchObject({ name: 'TimeEntries', params: { status: 'pending' } });
 });

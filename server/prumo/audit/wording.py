@@ -25,6 +25,8 @@ ModelField = models.Field[Any, Any]
 
 CURRENCY_SUFFIXES = ("amount", "balance", "rate", "value")
 DURATION_SUFFIXES = ("minutes", "_min")
+# Coordinates are the only floats, and five places are about one meter.
+COORDINATE_DECIMAL_PLACES = 5
 # Audited without being a column.
 MEMBER_LIST_FIELD = "technician_ids"
 
@@ -75,6 +77,8 @@ def format_value(name: str, field: ModelField | None, value: Any, zone: ZoneInfo
             return format_currency(Decimal(value))
         case models.DecimalField():
             return format_quantity(Decimal(value))
+        case models.FloatField():
+            return f"{value:.{COORDINATE_DECIMAL_PLACES}f}"
         case models.IntegerField() if name.endswith(DURATION_SUFFIXES):
             return format_duration(value)
         case models.CharField() if field.choices:

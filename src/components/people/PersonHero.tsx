@@ -16,6 +16,8 @@ type Props = {
   children?: ReactNode;
 };
 
+const LONG_NAME_LENGTH = 24;
+
 export function PersonHero({ name, email, role, children }: Props) {
   const { t } = useTranslation();
   return (
@@ -23,7 +25,7 @@ export function PersonHero({ name, email, role, children }: Props) {
       <Row>
         <Avatar name={name} size={52} />
         <Column gap="none" grow>
-          <AppText variant="figure" role="heading">
+          <AppText variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'figure'} role="heading">
             {name}
           </AppText>
           {email ? (

@@ -11,7 +11,6 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { Column } from '../ui/Stack';
-import { StatusPill } from '../ui/StatusPill';
 import { RecordExports } from './RecordExports';
 
 type Props = { request: Schemas['DeletionRequest'] };
@@ -27,12 +26,6 @@ export function DeletionRequestRow({ request }: Props) {
         title={request.member_name}
         subtitle={t(`privacy.requests.${state}.subtitle`, { instant })}
         leading={<Avatar name={request.member_name} />}
-        trailing={
-          <StatusPill
-            label={t(`privacy.requests.${state}.status`)}
-            tone={state === 'open' ? 'warning' : 'success'}
-          />
-        }
       />
       {state === 'open' && (
         <Column gap="sm" style={styles.actions}>

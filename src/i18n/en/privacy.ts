@@ -56,8 +56,8 @@ export const privacy = {
     title: 'Data deletion',
     notice:
       'Deletion runs by itself, 7 days after the request. Hours and amounts stay, without the name.',
-    open: { status: 'In progress', subtitle: 'Requested {{instant}}' },
-    completed: { status: 'Done', subtitle: 'Deleted {{instant}}' },
+    open: { title: 'In progress', subtitle: 'Requested {{instant}}' },
+    completed: { title: 'Done', subtitle: 'Deleted {{instant}}' },
     exportBy:
       'By {{instant}}, export the records that the company has to keep and pay any unpaid work.',
     records: { time: 'Time entries', payment: 'Payouts' },

@@ -7,7 +7,7 @@ export const session = {
   passwordTooShort: 'Use at least 8 characters.',
   unknownCompany: 'Company not found',
   tenantEntry: {
-    title: 'From shift to payment, all in line.',
+    title: 'From shift to payment, all\u00A0in\u00A0line.',
     message: 'Hours, shifts, service orders and finance for your field team.',
     field: 'Company domain or code',
     placeholder: 'yourcompany.com',

@@ -56,8 +56,8 @@ export const privacy = {
   requests: {
     title: 'Exclusão de dados',
     notice: 'A exclusão acontece sozinha, 7 dias após o pedido. Horas e valores ficam, sem o nome.',
-    open: { status: 'Em andamento', subtitle: 'Pediu em {{instant}}' },
-    completed: { status: 'Concluída', subtitle: 'Excluído em {{instant}}' },
+    open: { title: 'Em andamento', subtitle: 'Pediu em {{instant}}' },
+    completed: { title: 'Concluídos', subtitle: 'Excluído em {{instant}}' },
     exportBy:
       'Até {{instant}}, exporte os registros que a empresa precisa guardar e pague o que estiver em aberto.',
     records: { time: 'Apontamentos', payment: 'Repasses' },

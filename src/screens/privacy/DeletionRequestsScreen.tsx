@@ -15,6 +15,12 @@ export function DeletionRequestsScreen() {
       <PagedList
         query={query}
         header={query.data?.length ? <Notice message={t('privacy.requests.notice')} /> : null}
+        grouping={{
+          getKey: (request) => request.status,
+          describe: (status) => ({
+            title: t(`privacy.requests.${status as 'open' | 'completed'}.title`),
+          }),
+        }}
         renderRow={(request) => <DeletionRequestRow request={request} />}
         empty={{
           icon: ShieldCheck,

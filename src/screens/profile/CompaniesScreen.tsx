@@ -60,9 +60,13 @@ export function CompaniesScreen({ navigation }: Props) {
     >
       <ScrollBody>
         <QueryView query={useOwnCompanies()}>
-          {(companies) => <ListCard>{companies.map(renderCompany)}</ListCard>}
+          {(companies) => (
+            <>
+              <ListCard>{companies.map(renderCompany)}</ListCard>
+              <AppText variant="secondary">{t('profile.companies.message')}</AppText>
+            </>
+          )}
         </QueryView>
-        <AppText variant="secondary">{t('profile.companies.message')}</AppText>
       </ScrollBody>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +9,8 @@ import { OfflineHint } from '../../components/feedback/OfflineHint';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { IconBadge } from '../../components/ui/IconBadge';
-import { LinkButton } from '../../components/ui/LinkButton';
+import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
-import { StatusPill } from '../../components/ui/StatusPill';
 import { useDevices, useSignOutDevice } from '../../hooks/profile/useProfile';
 import { useTimeZone } from '../../hooks/session/useMe';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -18,6 +18,7 @@ import { formatInstant } from '../../utils/dateFormats';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
+  const query = useDevices();
   const state = {
     icon: Smartphone,
     title: t('profile.devices.title'),
@@ -26,12 +27,14 @@ export function DevicesScreen() {
   return (
     <Screen title={state.title}>
       <PagedList
-        query={useDevices()}
+        query={query}
         header={
-          <>
-            <Notice message={state.message} />
-            <OfflineHint />
-          </>
+          query.data && (
+            <>
+              <Notice message={state.message} />
+              <OfflineHint />
+            </>
+          )
         }
         renderRow={(device) => <DeviceRow device={device} />}
         empty={state}
@@ -47,6 +50,9 @@ function DeviceRow({ device }: { device: Schemas['Device'] }) {
   const isOnline = useIsOnline();
   const signOutDevice = useSignOutDevice();
   const name = device.device_name || t('profile.devices.unnamed');
+  const lastUse = t('profile.devices.lastUsed', {
+    instant: formatInstant(device.last_used_at, timeZone),
+  });
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
@@ -63,14 +69,11 @@ function DeviceRow({ device }: { device: Schemas['Device'] }) {
     <ListRow
       leading={<IconBadge icon={Smartphone} tone={device.is_current ? 'brand' : 'neutral'} />}
       title={name}
-      subtitle={t('profile.devices.lastUsed', {
-        instant: formatInstant(device.last_used_at, timeZone),
-      })}
+      subtitle={device.is_current ? t('profile.devices.current') : lastUse}
       trailing={
-        device.is_current ? (
-          <StatusPill label={t('profile.devices.current')} tone="success" />
-        ) : (
-          <LinkButton
+        !device.is_current && (
+          <IconButton
+            icon={LogOut}
             label={t('profile.devices.signOut')}
             disabled={!isOnline}
             onPress={confirmSignOut}

@@ -66,6 +66,7 @@ def test_row_does_not_repeat_the_actor_as_the_owner(admin, provider):
         (Entity.SHIFT, "starts_at", "2026-03-05T00:30:00Z", "4 de março de 2026, 21:30"),
         (Entity.TIME_ENTRY, "start", "08:00:00", "08:00"),
         (Entity.TIME_ENTRY, "minutes", 270, "4h 30"),
+        (Entity.TIME_ENTRY, "checkin_lat", -23.587200000000003, "-23.58720"),
         (Entity.TIME_ENTRY, "kind", "piecework", "Empreitada"),
         (
             Entity.TIME_ENTRY,
