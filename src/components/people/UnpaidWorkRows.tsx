@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeactivationPreview } from '../../hooks/members/useMembers';
 import { usePayouts } from '../../hooks/payouts/usePayouts';
 import { formatCurrency } from '../../utils/numbers';
+import { CardFallback } from '../feedback/CardFallback';
 import { PayoutRow } from '../payouts/PayoutRow';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
@@ -17,8 +18,9 @@ type Props = { memberId: string };
 export function UnpaidWorkRows({ memberId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const preview = useDeactivationPreview(memberId).data;
-  if (!preview) return null;
+  const query = useDeactivationPreview(memberId);
+  const preview = query.data;
+  if (!preview) return <CardFallback title={t('people.unpaidWork.title')} query={query} />;
   const { pending_entries: pending, unpaid_entries: approved } = preview;
   return (
     <Column gap="none">
