@@ -25,6 +25,13 @@ class BaseViewSet(GenericViewSet[ModelT]):
     lookup_field = "id"
     lookup_value_regex = "[0-9a-fA-F-]{36}"
 
+    def finalize_response(
+        self, request: Request, response: Response, *args: Any, **kwargs: Any
+    ) -> Response:
+        # A phone's HTTP cache would otherwise keep a member's data after they sign out.
+        response.setdefault("Cache-Control", "no-store")
+        return super().finalize_response(request, response, *args, **kwargs)
+
     def validate_body(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
         return self.validate_data(serializer_class, self.request.data)
 

@@ -19,6 +19,10 @@ def test_token_is_not_stored_in_plain_text(admin):
     assert token not in str(SessionToken.objects.values().get())
 
 
+def test_response_is_not_stored_by_http_caches(admin):
+    assert create_client(admin).get("/me").headers["Cache-Control"] == "no-store"
+
+
 def test_session_expires_after_30_days_without_use(admin):
     client = create_client(admin)
 

@@ -32,5 +32,5 @@ class EventViewSet(TenantViewSet[Any]):
         return StreamingHttpResponse(
             event_hub.stream_frames(self.session),
             content_type=EVENT_STREAM_TYPE,
-            headers={"Cache-Control": "no-store", "X-Accel-Buffering": "no"},
+            headers={"X-Accel-Buffering": "no"},
         )
