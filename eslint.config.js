@@ -1,6 +1,28 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const BROWSER_GLOBALS = [
+  'close',
+  'confirm',
+  'crypto',
+  'document',
+  'event',
+  'focus',
+  'history',
+  'length',
+  'localStorage',
+  'location',
+  'name',
+  'open',
+  'origin',
+  'parent',
+  'screen',
+  'status',
+  'stop',
+  'top',
+  'window',
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'server/', 'android/', 'ios/', 'src/api/schema.d.ts'] },
   expoConfig,
@@ -19,6 +41,8 @@ module.exports = defineConfig([
     files: ['src/**', 'App.tsx', 'index.ts'],
     rules: {
       'max-lines': ['error', 300],
+      // tsc accepts these browser globals, which a phone lacks.
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
       'no-restricted-imports': [
         'error',
         { patterns: [{ group: ['**/dev/**'], message: 'The release must build without dev/.' }] },

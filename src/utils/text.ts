@@ -32,3 +32,11 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+// A final punctuation mark belongs to the sentence, not to the address.
+const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'”])/;
+
+/** Splits `text` around its http and https addresses. */
+export function splitLinks(text: string): { text: string; isLink: boolean }[] {
+  return text.split(LINK_PATTERN).map((part, index) => ({ text: part, isLink: index % 2 === 1 }));
+}

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import type { Schemas } from '../../api/types';
 import { useMarkAnnouncementRead } from '../../hooks/announcements/useAnnouncements';
 import { useTimeZone } from '../../hooks/session/useMe';
@@ -9,6 +7,7 @@ import { Avatar } from '../ui/Avatar';
 import { Divider } from '../ui/Card';
 import { HeroCard } from '../ui/HeroCard';
 import { Column, Row } from '../ui/Stack';
+import { AnnouncementBody } from './AnnouncementBody';
 
 type Props = { announcement: Schemas['Announcement'] };
 
@@ -30,11 +29,7 @@ export function AnnouncementArticle({ announcement }: Props) {
         </Column>
       </Row>
       <Divider />
-      <AppText selectable style={styles.body}>
-        {announcement.body}
-      </AppText>
+      <AnnouncementBody text={announcement.body} />
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({ body: { fontSize: 16, lineHeight: 24 } });

@@ -1,9 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useToday } from '../../hooks/session/useMe';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNativeModal } from '../../hooks/useNativeModal';
 import { useRuntime } from '../../runtime';
 import { formatFullDate } from '../../utils/dateFormats';
@@ -16,17 +16,14 @@ type Props = FieldProps & { mode: 'date' | 'time'; value: string | null } & (
   );
 
 const DEFAULT_TIME = '08:00';
-// Below this window width, half a row cannot hold both a date and its icon.
-const MIN_DATE_ICON_WINDOW_WIDTH = 360;
 
 export const DateTimeField = memo(function DateTimeField(props: Props) {
   const { mode, value, onChange, ...fieldProps } = props;
   const { DateTimePicker } = useRuntime().services;
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = props.grow && width / fontScale < MIN_DATE_ICON_WINDOW_WIDTH;
-  const dateIcon = isNarrow ? undefined : Calendar;
+  // On a narrow screen, half a row cannot hold both a date and its icon.
+  const dateIcon = useIsNarrow() && props.grow ? undefined : Calendar;
 
   const closePicker = () => setIsOpen(false);
   useNativeModal(isOpen, closePicker);

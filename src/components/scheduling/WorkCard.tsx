@@ -8,7 +8,7 @@ import { useTimer } from '../../hooks/timer/useTimer';
 import { useNow } from '../../hooks/useNow';
 import { formatDayHeading } from '../../utils/dateFormats';
 import { formatOrderNumber } from '../../utils/orders';
-import { getShiftPhase, isShiftStartable } from '../../utils/shifts';
+import { buildShiftPrefill, getShiftPhase, isShiftStartable } from '../../utils/shifts';
 import { joinDetails } from '../../utils/text';
 import { StartTimerButton } from '../timer/StartTimerButton';
 import { TimerCard } from '../timer/TimerCard';
@@ -28,11 +28,11 @@ function NextShiftCard() {
   const today = useToday();
   const now = useNow();
   const shift = useShiftsAroundToday().data?.find((row) => getShiftPhase(row, now) !== 'past');
+  const isCurrent = shift !== undefined && getShiftPhase(shift, now) === 'current';
 
   function describeTime(): string {
     if (!shift) return formatDayHeading(today, today);
-    if (getShiftPhase(shift, now) === 'current')
-      return t('calendar.home.currentShift', { end: shift.end });
+    if (isCurrent) return t('calendar.home.currentShift', { end: shift.end });
     const day = shift.date !== today && formatDayHeading(shift.date, today);
     return joinDetails(t('calendar.home.nextShift'), day, shift.start);
   }
@@ -55,10 +55,15 @@ function NextShiftCard() {
       </Column>
       <Row gap="sm" wrap>
         <Button
-          label={t('timer.logActivity')}
+          label={t('timesheets.logActivity')}
           icon={Plus}
           grow
-          onPress={() => navigation.navigate('TimeEntryEditor')}
+          onPress={() =>
+            navigation.navigate(
+              'TimeEntryEditor',
+              isCurrent ? { prefill: buildShiftPrefill(shift) } : undefined,
+            )
+          }
         />
         <StartTimerButton
           label={t('timer.start')}

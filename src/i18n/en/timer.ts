@@ -7,7 +7,6 @@ export const timer = {
   resume: 'Resume',
   stop: 'Stop',
   log: 'Log it',
-  logActivity: 'Log activity',
   logOtherActivity: 'Log another activity',
   since: 'since {{time}}',
   storageError: 'The timer could not be saved on this phone.',

@@ -7,7 +7,6 @@ export const timer = {
   resume: 'Retomar',
   stop: 'Encerrar',
   log: 'Registrar',
-  logActivity: 'Registrar atividade',
   logOtherActivity: 'Registrar outra atividade',
   since: 'desde {{time}}',
   storageError: 'Não foi possível guardar o cronômetro neste celular.',

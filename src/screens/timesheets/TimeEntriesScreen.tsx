@@ -86,6 +86,7 @@ export function TimeEntriesScreen() {
     <Screen
       title={t('timesheets.title')}
       actions={<EntryListActions {...selectionState} />}
+      onBack={hasSelection ? () => selection.setEntries([]) : undefined}
       toolbar={
         <EntryFilterChips
           filters={filters}

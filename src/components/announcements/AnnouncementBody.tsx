@@ -1,0 +1,35 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { StyleSheet } from 'react-native';
+
+import { splitLinks } from '../../utils/text';
+import { AppText } from '../ui/AppText';
+
+type Props = { text: string };
+
+/** Selectable text whose web addresses open in the in-app browser. */
+export function AnnouncementBody({ text }: Props) {
+  return (
+    <AppText selectable style={styles.body}>
+      {splitLinks(text).map((part, index) =>
+        part.isLink ? (
+          <AppText
+            key={index}
+            role="link"
+            color="brandText"
+            style={[styles.body, styles.link]}
+            onPress={() => void openBrowserAsync(part.text)}
+          >
+            {part.text}
+          </AppText>
+        ) : (
+          part.text
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { fontSize: 16, lineHeight: 24 },
+  link: { textDecorationLine: 'underline' },
+});
