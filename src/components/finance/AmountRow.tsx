@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../theme/theme';
-import { SIZES, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { RowFrame } from '../ui/RowFrame';
 import { Column } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
 
 type Props = {
   title: string;
@@ -23,8 +23,8 @@ const MIN_TITLE_WIDTH = 96;
 /** A list row whose amount and status move to their own lines instead of squeezing the text. */
 export function AmountRow(props: Props) {
   const { title, subtitle, amount, amountColor, leading, status, onPress } = props;
-  const content = (
-    <>
+  return (
+    <RowFrame onPress={onPress}>
       {leading}
       <Column gap="none" grow>
         <View style={styles.line}>
@@ -46,24 +46,11 @@ export function AmountRow(props: Props) {
           {status}
         </View>
       </Column>
-    </>
-  );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

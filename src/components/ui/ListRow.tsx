@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { RowFrame } from './RowFrame';
 
 type Props = {
   title: string;
@@ -21,8 +20,8 @@ type Props = {
 
 export function ListRow({ title, subtitle, leading, trailing, children, onPress }: Props) {
   const maxLineCount = useIsLargeText() ? 4 : 2;
-  const content = (
-    <>
+  return (
+    <RowFrame onPress={onPress}>
       {leading}
       <View style={styles.text}>
         <AppText variant="strong" numberOfLines={maxLineCount}>
@@ -40,24 +39,11 @@ export function ListRow({ title, subtitle, leading, trailing, children, onPress 
       ) : (
         <View style={styles.trailing}>{trailing}</View>
       )}
-    </>
-  );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
   text: { flex: 1, gap: 1 },
   trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
 });
