@@ -52,6 +52,8 @@ test('a shift becomes a paid payout and a paid invoice, right to the cent', asyn
   const providerPage = await openApp(company.provider);
 
   await test.step('the provider times 4h 11 of the shift', async () => {
+    // A reload during the preview's start aborts its WebAssembly download, which is a page error.
+    await expect(findButton(providerPage, /^Notificações/)).toBeVisible();
     await providerPage.clock.setFixedTime(`${date}T08:00-03:00`);
     await providerPage.reload();
     await pressButton(providerPage, /^08:00.*Torre Sul/);
@@ -61,6 +63,7 @@ test('a shift becomes a paid payout and a paid invoice, right to the cent', asyn
     await pressButtonAt(providerPage, 'Encerrar', date, '12:41');
     await expect(findText(providerPage, 'R$ 209,17')).toBeVisible();
     await pressButton(providerPage, 'Salvar');
+    await expect(findText(providerPage, /R\$\s209,17 pendente/)).toBeVisible();
   });
 
   const page = await openApp(company.admin);
@@ -97,11 +100,11 @@ test('a shift becomes a paid payout and a paid invoice, right to the cent', asyn
     await pressButton(page, 'Emitir fatura');
     await pressButton(page, 'Marcar como paga');
     await pressButton(page, 'Confirmar recebimento');
-    await expect(findButton(page, 'Marcar como paga')).toBeHidden();
+    await expect(findButton(page, 'Compartilhar PDF')).toBeVisible();
     await pressButton(page, 'Voltar');
   });
 
-  await test.step('the margin counts the labour once', async () => {
+  await test.step('the margin counts the labor once', async () => {
     await expect(findText(page, /^R\$\s52,29$/)).toBeVisible();
     await expect(findText(page, '20,0%')).toBeVisible();
     await pressButton(page, 'Voltar');

@@ -25,6 +25,9 @@ async function listEntries(member: Member) {
 
 async function openEntryForm(page: Page, start: string, end: string) {
   await openTab(page, 'Horas');
+  // An empty list replaces the floating button with its own once it has loaded.
+  await expect(findButton(page, /^(Situação|Pendentes)/)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await pressButton(page, 'Registrar atividade');
   await chooseOption(page, 'Ontem');
   await pickDateTime(page, 'Início', start);
