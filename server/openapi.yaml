@@ -4733,6 +4733,12 @@ paths:
         schema:
           type: string
           format: date
+      - in: query
+        name: invoice_id
+        schema:
+          type: string
+          format: uuid
+        description: Matches no entry unless the caller is an admin.
       - name: limit
         in: query
         schema:
@@ -5235,6 +5241,12 @@ paths:
         schema:
           type: string
           format: date
+      - in: query
+        name: invoice_id
+        schema:
+          type: string
+          format: uuid
+        description: Matches no entry unless the caller is an admin.
       - in: query
         name: member_id
         schema:
@@ -5959,6 +5971,12 @@ components:
           allOf:
           - $ref: '#/components/schemas/TransactionTotals'
           readOnly: true
+        open_invoice_amount:
+          type: string
+          format: decimal
+          readOnly: true
+          description: 'The open invoices in the forecast: those due by `date_to`,
+            overdue or not.'
         days:
           type: array
           items:
@@ -5966,6 +5984,7 @@ components:
           readOnly: true
       required:
       - days
+      - open_invoice_amount
       - starting_balance
       - today
       - totals
@@ -9278,6 +9297,12 @@ components:
         date_to:
           type: string
           format: date
+        expected_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: The work's value that the caller saw. The request fails if
+            it has changed.
       required:
       - date_from
       - date_to
@@ -9295,6 +9320,12 @@ components:
         date_to:
           type: string
           format: date
+        expected_value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: The work's value that the caller saw. The request fails if
+            it has changed.
         member_id:
           type: string
           format: uuid

@@ -10,6 +10,7 @@ export type TimeEntryFilters = {
   member_id?: string;
   contract_id?: string;
   order_id?: string;
+  invoice_id?: string;
   status?: Schemas['EntryStatus'];
   date_from?: string;
   date_to?: string;

@@ -36,6 +36,7 @@ class BalanceHistory:
     today: datetime.date
     starting_balance: Decimal
     totals: TransactionTotals
+    open_invoice_amount: Decimal
     days: list[BalanceDay]
 
 
@@ -75,4 +76,6 @@ def build_balance_history(
         days.append(BalanceDay(date, balance, balance + expected_amount if date >= today else None))
 
     totals = calculate_period_totals(actor, date_from, date_to)
-    return BalanceHistory(today, starting_balance, totals, days)
+    due_invoices = select_open_invoices(actor).filter(due_on__lte=date_to)
+    open_invoice_amount = due_invoices.aggregate(total=Sum("amount", default=ZERO))["total"]
+    return BalanceHistory(today, starting_balance, totals, open_invoice_amount, days)

@@ -20,7 +20,7 @@ from prumo.core.serializers import (
     ModelOutputSerializer,
     OutputSerializer,
 )
-from prumo.finance.serializers.shared import PeriodInputSerializer, PixKeyField
+from prumo.finance.serializers.shared import PixKeyField, WorkPeriodInputSerializer
 from prumo.payouts.models import Payout, PayoutAdjustment, PayoutStatus, Settlement
 from prumo.timesheets.models import EntryKind, TimeEntry
 
@@ -47,7 +47,7 @@ class PayoutAdjustSerializer(InputSerializer):
     adjustments = AdjustmentListField()
 
 
-class PayoutBatchCreateSerializer(CreateSerializer, PeriodInputSerializer):
+class PayoutBatchCreateSerializer(CreateSerializer, WorkPeriodInputSerializer):
     pass
 
 

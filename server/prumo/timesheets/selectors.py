@@ -9,7 +9,10 @@ from prumo.audit.models import AuditLog
 from prumo.core.models import Membership
 from prumo.timesheets.models import EntryAction, EntryStatus, TimeEntry
 
-IS_PAID = Q(status=EntryStatus.APPROVED) & (Q(paid_externally=True) | Q(payout__status="paid"))
+# An entry in a payout follows that payout, even when a settlement also marked it.
+IS_PAID = Q(status=EntryStatus.APPROVED) & (
+    Q(payout__status="paid") | Q(payout=None, paid_externally=True)
+)
 # The columns of related rows that an entry's labels and review flags read.
 JOINED_FIELDS = (
     "member__name",

@@ -11,7 +11,7 @@ import { BalanceCard } from './BalanceCard';
 import { TransactionFilterChips } from './TransactionFilterChips';
 import { TransactionList } from './TransactionList';
 import { TransactionTotalsCard } from './TransactionTotalsCard';
-import { UpcomingTransactionsCard } from './UpcomingTransactionsCard';
+import { UpcomingCard } from './UpcomingCard';
 
 type Props = { period: Period };
 
@@ -35,7 +35,12 @@ export function LedgerSection({ period }: Props) {
           )}
           <TransactionFilterChips filters={filters} onChange={setFilters} />
           {isFiltered && <TransactionTotalsCard filters={listFilters} />}
-          {upcomingPeriod && <UpcomingTransactionsCard period={upcomingPeriod} />}
+          {upcomingPeriod && (
+            <UpcomingCard
+              period={upcomingPeriod}
+              openInvoiceAmount={balanceQuery.data?.open_invoice_amount}
+            />
+          )}
         </>
       }
     />

@@ -15,7 +15,7 @@ import { Row } from '../ui/Stack';
 
 type Props = { invoice: Schemas['Invoice'] };
 
-/** The footer of an invoice that is not cancelled. */
+/** The footer of an invoice that is not canceled. */
 export function InvoiceActions({ invoice }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();

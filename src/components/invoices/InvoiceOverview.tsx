@@ -24,6 +24,7 @@ export function InvoiceOverview({ invoice }: Props) {
   const today = useToday();
   const { amount, amount_received, work_from, work_to } = invoice;
   const workPeriod = work_from && work_to && { date_from: work_from, date_to: work_to };
+  const openEntries = () => navigation.navigate('TimeEntries', { invoice_id: invoice.id });
   return (
     <>
       <HeroCard>
@@ -53,6 +54,7 @@ export function InvoiceOverview({ invoice }: Props) {
           <DetailRow
             label={t('invoices.work.title')}
             value={t('finance.entryCount', { count: invoice.entry_count })}
+            onPress={invoice.status === 'cancelled' ? undefined : openEntries}
           />
         )}
         {amount_received && (

@@ -30,7 +30,10 @@ export function BatchPayoutForm({ owedWork }: Props) {
     schema,
     initialValues: suggestPayoutPeriod(owedWork, useToday()),
     onSubmit: async (period) => {
-      const batch = await createBatch.mutateAsync(period);
+      const batch = await createBatch.mutateAsync({
+        ...period,
+        expected_value: periodQuery.data?.amount,
+      });
       showToast(t('payouts.batch.created', { count: batch.payout_count }));
       navigation.goBack();
     },

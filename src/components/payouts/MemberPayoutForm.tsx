@@ -36,7 +36,11 @@ export function MemberPayoutForm({ owedWork }: Props) {
     schema,
     initialValues: { ...suggestPayoutPeriod([owedWork], useToday()), adjustments: [] },
     onSubmit: async (values) => {
-      const { id } = await createPayout.mutateAsync({ ...values, member_id });
+      const { id } = await createPayout.mutateAsync({
+        ...values,
+        member_id,
+        expected_value: periodQuery.data?.amount,
+      });
       showToast(t('payouts.created'));
       navigation.dispatch(StackActions.replace('PayoutDetail', { id }));
     },

@@ -13,7 +13,7 @@ import { AppText } from '../ui/AppText';
 type Work = Schemas['WorkTotals'];
 type ChartProps = { title: string; rows: { label: string; work: Work }[] };
 
-function describeWork(minutes: number, value: string): string {
+function formatHoursAndValue(minutes: number, value: string): string {
   return joinDetails(formatDuration(minutes), formatCurrency(value));
 }
 
@@ -29,7 +29,7 @@ export function WorkHeadline({ work, label }: { work: Work; label?: string }) {
         { label: t('reports.work.approvedValue'), value: formatCurrency(work.approved_value) },
         {
           label: t('reports.work.pending'),
-          value: describeWork(work.pending_minutes, work.pending_value),
+          value: formatHoursAndValue(work.pending_minutes, work.pending_value),
           color: work.pending_count > 0 ? 'warning' : undefined,
         },
       ]}
@@ -69,14 +69,14 @@ export function WorkLines({ work }: { work: Work }) {
       {work.approved_count > 0 && (
         <AppText variant="secondary">
           {t('reports.work.approvedLine', {
-            work: describeWork(work.approved_minutes, work.approved_value),
+            work: formatHoursAndValue(work.approved_minutes, work.approved_value),
           })}
         </AppText>
       )}
       {work.pending_count > 0 && (
         <AppText variant="secondary" color="warning">
           {t('reports.work.pendingLine', {
-            work: describeWork(work.pending_minutes, work.pending_value),
+            work: formatHoursAndValue(work.pending_minutes, work.pending_value),
           })}
         </AppText>
       )}

@@ -5,6 +5,7 @@ import { useRole } from '../../hooks/session/useMe';
 import { useTimeEntrySummary } from '../../hooks/timesheets/useTimeEntries';
 import type { TimeEntryFilters } from '../../navigation/types';
 import { appendCount } from '../../utils/appendCount';
+import { InvoiceFilterChip } from '../invoices/InvoiceFilterChip';
 import { ContractPicker } from '../pickers/ContractPicker';
 import { MemberPicker } from '../pickers/MemberPicker';
 import { OrderPicker } from '../pickers/OrderPicker';
@@ -28,6 +29,12 @@ export function EntryFilterChips({ filters, onChange }: Props) {
   }));
   return (
     <ChipRow>
+      {filters.invoice_id && (
+        <InvoiceFilterChip
+          invoiceId={filters.invoice_id}
+          onClear={() => onChange({ invoice_id: undefined })}
+        />
+      )}
       <Picker
         variant="chip"
         label={t('timesheets.filters.status')}

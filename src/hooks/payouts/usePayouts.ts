@@ -1,5 +1,4 @@
 import type { QueryParams, Schemas } from '../../api/types';
-import type { Period } from '../../utils/dates';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/useApiQuery';
 import { useClientId } from '../api/useClientId';
@@ -37,8 +36,8 @@ export function useCreatePayout() {
 
 export function useCreatePayoutBatch() {
   const clientId = useClientId();
-  return useApiMutation(WRITTEN_ENTITIES, (api, period: Period) =>
-    api.post('/payouts/batch', { body: { ...period, client_id: clientId } }),
+  return useApiMutation(WRITTEN_ENTITIES, (api, body: Schemas['PayoutBatchCreateRequest']) =>
+    api.post('/payouts/batch', { body: { ...body, client_id: clientId } }),
   );
 }
 

@@ -11,7 +11,10 @@ export const finance = {
   edit: 'Edit transaction',
   saved: 'Transaction saved',
   payout: 'Payout',
-  upcoming: 'Later this month',
+  upcoming: {
+    transactions: 'Later this month',
+    invoices: 'Invoices due by month end',
+  },
   entryCount_zero: 'No entries',
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',

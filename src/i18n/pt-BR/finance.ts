@@ -11,7 +11,10 @@ export const finance = {
   edit: 'Editar lançamento',
   saved: 'Lançamento salvo',
   payout: 'Repasse',
-  upcoming: 'Até o fim do mês',
+  upcoming: {
+    transactions: 'Até o fim do mês',
+    invoices: 'Faturas até o fim do mês',
+  },
   entryCount_zero: 'Nenhum apontamento',
   entryCount_one: '{{count}} apontamento',
   entryCount_other: '{{count}} apontamentos',

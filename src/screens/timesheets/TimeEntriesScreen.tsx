@@ -43,8 +43,14 @@ export function TimeEntriesScreen() {
   const { selection, hasSelection } = selectionState;
   const queueItems = useQueueItems<EntryDraft>('time_entry');
 
-  const { status, date_from: dateFrom, date_to: dateTo, ...references } = filters;
-  const hasScopeFilter = [dateFrom, dateTo, ...Object.values(references)].some(Boolean);
+  const {
+    status,
+    date_from: dateFrom,
+    date_to: dateTo,
+    invoice_id: invoiceId,
+    ...references
+  } = filters;
+  const hasScopeFilter = [dateFrom, dateTo, invoiceId, ...Object.values(references)].some(Boolean);
   const isReviewList = isManager && status === 'pending';
   const isFiltered = hasScopeFilter || (status !== undefined && !isReviewList);
   const clearFilters = () => navigation.replaceParams({});

@@ -17,7 +17,7 @@ from prumo.core.serializers import (
     OutputSerializer,
 )
 from prumo.finance.models import Invoice, InvoiceStatus
-from prumo.finance.serializers.shared import PeriodInputSerializer
+from prumo.finance.serializers.shared import WorkPeriodInputSerializer
 
 
 class InvoiceUpdateSerializer(InputSerializer):
@@ -31,14 +31,9 @@ class InvoiceCreateSerializer(CreateSerializer, InvoiceUpdateSerializer):
     contract_id = ReferenceField(select_contracts, source="contract")
 
 
-class InvoiceFromWorkSerializer(InvoiceCreateSerializer, PeriodInputSerializer):
+class InvoiceFromWorkSerializer(InvoiceCreateSerializer, WorkPeriodInputSerializer):
     amount = AmountField(
         min_value=CENT, required=False, help_text="Defaults to the work's value plus the markup."
-    )
-    expected_value = AmountField(
-        required=False,
-        max_digits=14,
-        help_text="The work's value that the caller saw. The request fails if it has changed.",
     )
 
 

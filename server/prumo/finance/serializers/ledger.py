@@ -109,6 +109,9 @@ class BalanceHistorySerializer(OutputSerializer):
     today = serializers.DateField()
     starting_balance = TotalField(help_text="The balance before `date_from`.")
     totals = TransactionTotalsSerializer()
+    open_invoice_amount = TotalField(
+        help_text="The open invoices in the forecast: those due by `date_to`, overdue or not."
+    )
     days = BalanceDaySerializer(many=True)
 
 

@@ -5,7 +5,7 @@ from typing import Any
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from prumo.core.fields import DateField, NameField
+from prumo.core.fields import AmountField, DateField, NameField
 from prumo.core.pix import normalize_pix_key
 from prumo.core.serializers import InputSerializer
 from prumo.core.validation import validate_period
@@ -18,6 +18,14 @@ class PeriodInputSerializer(InputSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         validate_period(attrs["date_from"], attrs["date_to"], field="date_to")
         return attrs
+
+
+class WorkPeriodInputSerializer(PeriodInputSerializer):
+    expected_value = AmountField(
+        required=False,
+        max_digits=14,
+        help_text="The work's value that the caller saw. The request fails if it has changed.",
+    )
 
 
 class PixKeyField(NameField):

@@ -15,6 +15,7 @@ from prumo.core.models import Membership, Tenant
 from prumo.core.roles import ADMIN_ONLY, MANAGERS, Audience
 from prumo.core.validation import validate_not_future
 from prumo.finance.billing import apply_markup, select_billable_entries
+from prumo.finance.limits import validate_changed_entry_count
 from prumo.finance.models import Invoice, InvoiceStatus
 from prumo.finance.notification_templates import INVOICE_OVERDUE
 from prumo.finance.selectors import ZERO, build_overdue_filter
@@ -60,7 +61,7 @@ def assign_entries(actor: Membership, entries: list[TimeEntry], invoice: Invoice
     publish_event(
         tenant_id=actor.tenant_id,
         entity=Entity.TIME_ENTRY,
-        ids_by_audience={Audience(MANAGERS): entry_ids},
+        ids_by_audience={Audience(MANAGERS): []},
     )
 
 
@@ -88,6 +89,7 @@ def create_invoice_from_work(
 ) -> Invoice:
     """Create a draft that holds the contract's approved, unbilled entries of the period."""
     billable_entries = select_billable_entries(contract).filter(date__range=(date_from, date_to))
+    validate_changed_entry_count(billable_entries)
     entries = lock_entries(actor, billable_entries)
     if not entries:
         raise RuleError("nothing_to_bill", _("There is no approved work to bill in this period."))

@@ -66,6 +66,15 @@ def test_forecast_ignores_an_invoice_that_is_not_open(admin, status):
     assert fetch_days(admin)["2026-03-31"]["forecast"] == "0.00"
 
 
+def test_open_invoice_amount_sums_the_invoices_of_the_forecast(admin):
+    for due_on in ("2026-03-05", "2026-03-31", "2026-04-01"):
+        InvoiceFactory(tenant=admin.tenant, status="issued", due_on=due_on)
+
+    history = create_client(admin).get("/finance/balance", MARCH).json()
+
+    assert history["open_invoice_amount"] == history["days"][-1]["forecast"] == "2000.00"
+
+
 def test_overdue_amount_enters_the_forecast_from_today(admin):
     TransactionFactory(tenant=admin.tenant, date="2026-01-15", paid=False)
 
@@ -90,7 +99,7 @@ def test_balance_selector_shows_nothing_to_staff(admin, staff):
 def test_balance_uses_a_fixed_number_of_queries(admin):
     client = create_client(admin)
 
-    assert count_queries(lambda: client.get("/finance/balance", MARCH)) == 7
+    assert count_queries(lambda: client.get("/finance/balance", MARCH)) == 8
 
 
 @settings(max_examples=15)

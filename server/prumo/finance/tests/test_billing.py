@@ -4,6 +4,7 @@ import pytest
 
 from prumo.contracts.tests.factories import ContractFactory
 from prumo.core.tests.client import create_client, run_concurrently
+from prumo.finance import limits
 from prumo.finance.models import Invoice
 from prumo.finance.tests.factories import InvoiceFactory, TransactionFactory
 from prumo.payouts.tests.factories import PayoutFactory
@@ -112,13 +113,33 @@ def test_billing_rejects_work_that_changed_since_the_preview(admin, contract):
     assert response.json()["code"] == "billable_work_changed"
 
 
+def test_billing_past_the_entry_limit_is_refused(monkeypatch, admin, contract):
+    monkeypatch.setattr(limits, "CHANGED_ENTRY_MAX_COUNT", 1)
+    create_entry(contract)
+    create_entry(contract)
+
+    assert bill_march(create_client(admin), contract).json()["code"] == "too_many_entries"
+
+
+@pytest.mark.parametrize(("role", "expected_count"), [("admin", 1), ("staff", 0)])
+def test_only_an_admin_lists_the_entries_of_an_invoice(request, contract, role, expected_count):
+    invoice = InvoiceFactory(tenant=contract.tenant, contract=contract)
+    create_entry(contract, invoice=invoice)
+    create_entry(contract)
+    client = create_client(request.getfixturevalue(role))
+
+    entries = client.get("/time-entries", {"invoice_id": invoice.id}).json()["results"]
+
+    assert len(entries) == expected_count
+
+
 def test_work_without_value_needs_an_amount(admin, contract):
     create_entry(contract, value=Decimal(0))
 
     assert list(bill_march(create_client(admin), contract).json()["fields"]) == ["amount"]
 
 
-def test_cancelled_invoice_releases_its_entries(admin, contract):
+def test_canceled_invoice_releases_its_entries(admin, contract):
     create_entry(contract)
     client = create_client(admin)
     invoice_id = bill_march(client, contract).json()["id"]

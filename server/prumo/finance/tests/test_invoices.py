@@ -44,7 +44,7 @@ def test_concurrent_creates_get_consecutive_numbers(transactional_db, admin):
     assert numbers == ["2026-001", "2026-002", "2026-003"]
 
 
-def test_cancelled_draft_stays_listed_with_its_number(admin):
+def test_canceled_draft_stays_listed_with_its_number(admin):
     draft = InvoiceFactory(tenant=admin.tenant)
     client = create_client(admin)
 

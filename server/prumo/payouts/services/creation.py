@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import TypedDict
 from uuid import UUID, uuid5
 
-from django.db.models import OuterRef, Subquery
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.utils.translation import gettext as _
 
 from prumo.audit.services import Change, log_changes, take_snapshot
@@ -14,6 +14,7 @@ from prumo.core.errors import RuleError
 from prumo.core.formatting import format_currency
 from prumo.core.locks import lock_members
 from prumo.core.models import Membership
+from prumo.finance.limits import validate_changed_entry_count
 from prumo.finance.services.ledger import create_payout_transactions
 from prumo.payouts.models import Payout, PayoutAdjustment
 from prumo.payouts.selectors import select_payable_members, select_unpaid_entries
@@ -43,23 +44,33 @@ def store_adjustments(payout: Payout, adjustments: Sequence[AdjustmentValues]) -
     )
 
 
+def lock_payees(
+    *, tenant_id: UUID, member_ids: list[UUID], date_from: datetime.date, date_to: datetime.date
+) -> tuple[dict[UUID, Membership], QuerySet[TimeEntry]]:
+    """Return the locked members, and the query of their payable entries in the period."""
+    entries = select_unpaid_entries(
+        tenant_id=tenant_id, member_ids=member_ids, date_from=date_from, date_to=date_to
+    ).filter(status=EntryStatus.APPROVED)
+    validate_changed_entry_count(entries)
+    return lock_members(tenant_id=tenant_id, member_ids=member_ids), entries
+
+
 def build_payouts(
     *,
-    tenant_id: UUID,
     members: dict[UUID, Membership],
+    entries: QuerySet[TimeEntry],
     date_from: datetime.date,
     date_to: datetime.date,
 ) -> tuple[list[Payout], list[UUID]]:
-    """Lock the payable entries. Return one unsaved payout per member with work, and the entry ids.
+    """Lock `entries`. Return one unsaved payout per member with work, and the entry ids.
 
     The lock re-checks each row, so an entry that is being reopened or paid is left out.
     """
-    entries = select_unpaid_entries(
-        tenant_id=tenant_id, member_ids=list(members), date_from=date_from, date_to=date_to
-    ).filter(status=EntryStatus.APPROVED)
     rows = lock_entries(entries).values_list("id", "member_id", "minutes", "value")
     payouts = {
-        member.id: Payout(tenant_id=tenant_id, member=member, date_from=date_from, date_to=date_to)
+        member.id: Payout(
+            tenant_id=member.tenant_id, member=member, date_from=date_from, date_to=date_to
+        )
         for member in members.values()
     }
     entry_ids = []
@@ -71,6 +82,13 @@ def build_payouts(
     if not entry_ids:
         raise RuleError("nothing_to_pay", _("No approved work is left to pay in this period."))
     return [payout for payout in payouts.values() if payout.entry_count], entry_ids
+
+
+def validate_expected_value(payouts: list[Payout], expected_value: Decimal | None) -> None:
+    value = sum(payout.work_amount for payout in payouts)
+    if expected_value is not None and value != expected_value:
+        message = _("The work to pay has changed. Check the amount again.")
+        raise RuleError("payable_work_changed", message)
 
 
 def store_payouts(*, actor: Membership, payouts: list[Payout], entry_ids: list[UUID]) -> None:
@@ -96,15 +114,19 @@ def create_payout(
     date_from: datetime.date,
     date_to: datetime.date,
     adjustments: Sequence[AdjustmentValues] = (),
+    expected_value: Decimal | None = None,
     client_id: UUID | None = None,
 ) -> Payout:
-    members = lock_members(tenant_id=actor.tenant_id, member_ids=[member.id])
+    members, entries = lock_payees(
+        tenant_id=actor.tenant_id, member_ids=[member.id], date_from=date_from, date_to=date_to
+    )
     if members[member.id].paid_through_payroll:
         message = _("This person is paid through payroll.")
         raise RuleError("paid_through_payroll", message, field="member_id")
     [payout], entry_ids = build_payouts(
-        tenant_id=actor.tenant_id, members=members, date_from=date_from, date_to=date_to
+        members=members, entries=entries, date_from=date_from, date_to=date_to
     )
+    validate_expected_value([payout], expected_value)
     payout.client_id = client_id
     payout.amount = calculate_payout_amount(payout.work_amount, adjustments)
     store_payouts(actor=actor, payouts=[payout], entry_ids=entry_ids)
@@ -117,14 +139,17 @@ def create_payout_batch(
     actor: Membership,
     date_from: datetime.date,
     date_to: datetime.date,
+    expected_value: Decimal | None = None,
     client_id: UUID | None = None,
 ) -> tuple[list[Payout], bool]:
     """Create a payout for everyone who is owed. Return the payouts, and whether they are new.
 
     Each payout's `client_id` derives from the batch's, so a retry finds the first payouts.
     """
-    member_ids = select_payable_members(actor).values_list("id", flat=True)
-    members = lock_members(tenant_id=actor.tenant_id, member_ids=list(member_ids))
+    member_ids = list(select_payable_members(actor).values_list("id", flat=True))
+    members, entries = lock_payees(
+        tenant_id=actor.tenant_id, member_ids=member_ids, date_from=date_from, date_to=date_to
+    )
     client_ids = {id_: uuid5(client_id, str(id_)) for id_ in members} if client_id else {}
     stored_payouts = Payout.objects.filter(
         tenant_id=actor.tenant_id, client_id__in=client_ids.values()
@@ -133,8 +158,9 @@ def create_payout_batch(
         return list(stored_payouts), False
 
     payouts, entry_ids = build_payouts(
-        tenant_id=actor.tenant_id, members=members, date_from=date_from, date_to=date_to
+        members=members, entries=entries, date_from=date_from, date_to=date_to
     )
+    validate_expected_value(payouts, expected_value)
     for payout in payouts:
         payout.client_id = client_ids.get(payout.member_id)
         payout.amount = payout.work_amount

@@ -2,7 +2,8 @@
 
 import datetime
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
+from django.utils.translation import gettext as _
 
 from prumo.audit.services import Change, log_changes, take_snapshot
 from prumo.core.entities import Entity
@@ -11,27 +12,46 @@ from prumo.core.locks import lock_members
 from prumo.core.models import Membership
 from prumo.core.roles import ALL_ROLES, Audience
 from prumo.core.validation import validate_not_future
+from prumo.finance.limits import validate_changed_entry_count
 from prumo.payouts.models import Settlement
 from prumo.payouts.selectors import get_settlement
 from prumo.payouts.services.entries import update_entries
 from prumo.timesheets.models import TimeEntry
 
+# Stands for a null date in comparisons: no entry is dated up to it.
+NO_DATE = datetime.date.min
 
-def move_settled_date(
-    entries: QuerySet[TimeEntry],
-    *,
-    flag_name: str,
-    previous_date: datetime.date | None,
-    new_date: datetime.date | None,
+
+def build_change_filter(
+    flag_name: str, previous_date: datetime.date | None, new_date: datetime.date | None
+) -> Q:
+    """Match the unmarked entries up to `new_date`, and the marked ones after it."""
+    previous_date, new_date = previous_date or NO_DATE, new_date or NO_DATE
+    gains_mark = Q(date__lte=new_date) & Q((flag_name, False))
+    loses_mark = Q(date__gt=new_date, date__lte=previous_date) & Q((flag_name, True))
+    return gains_mark | loses_mark
+
+
+def select_changed_entries(
+    settlement: Settlement, paid_through: datetime.date | None, billed_through: datetime.date | None
+) -> QuerySet[TimeEntry]:
+    return TimeEntry.objects.filter(
+        build_change_filter("paid_externally", settlement.paid_through, paid_through)
+        | build_change_filter("billed_externally", settlement.billed_through, billed_through),
+        tenant_id=settlement.tenant_id,
+    )
+
+
+def validate_settlement_size(
+    settlement: Settlement, paid_through: datetime.date | None, billed_through: datetime.date | None
 ) -> None:
-    """Set `flag_name` on the entries up to `new_date`, and clear it on the later ones."""
-    if previous_date:
-        later_entries = entries.filter(date__gt=new_date) if new_date else entries
-        marked_entries = later_entries.filter(date__lte=previous_date, **{flag_name: True})
-        update_entries(marked_entries, **{flag_name: False})
-    if new_date:
-        unmarked_entries = entries.filter(date__lte=new_date, **{flag_name: False})
-        update_entries(unmarked_entries, **{flag_name: True})
+    dates = [(settlement.paid_through, paid_through), (settlement.billed_through, billed_through)]
+    if any((new or NO_DATE) < (previous or NO_DATE) for previous, new in dates):
+        advice = _("Move the date back in smaller steps.")
+    else:
+        advice = _("Choose an earlier date, save, and move it forward in steps.")
+    entries = select_changed_entries(settlement, paid_through, billed_through)
+    validate_changed_entry_count(entries, advice=advice)
 
 
 def settle_work(
@@ -43,21 +63,14 @@ def settle_work(
     """
     validate_not_future(paid_through, tenant=actor.tenant, field="paid_through")
     validate_not_future(billed_through, tenant=actor.tenant, field="billed_through")
+    validate_settlement_size(get_settlement(actor), paid_through, billed_through)
     member_ids = Membership.objects.filter(tenant_id=actor.tenant_id).values_list("id", flat=True)
     lock_members(tenant_id=actor.tenant_id, member_ids=list(member_ids))
     settlement = get_settlement(actor)
-    entries = TimeEntry.objects.filter(tenant_id=actor.tenant_id)
-    move_settled_date(
-        entries,
-        flag_name="paid_externally",
-        previous_date=settlement.paid_through,
-        new_date=paid_through,
-    )
-    move_settled_date(
-        entries,
-        flag_name="billed_externally",
-        previous_date=settlement.billed_through,
-        new_date=billed_through,
+    update_entries(
+        select_changed_entries(settlement, paid_through, billed_through),
+        paid_externally=Q(date__lte=paid_through or NO_DATE),
+        billed_externally=Q(date__lte=billed_through or NO_DATE),
     )
 
     before = take_snapshot(settlement)

@@ -25,3 +25,8 @@ def create_payout_path(admin, member, day=4):
 
 def get_owed(member, query=None):
     return create_client(member).get("/payouts/owed", query).json()
+
+
+def put_settlement(admin, paid_through=None, billed_through=None):
+    body = {"paid_through": paid_through, "billed_through": billed_through}
+    return create_client(admin).put("/settlement", body)

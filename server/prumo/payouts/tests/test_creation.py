@@ -127,7 +127,7 @@ def test_batch_query_count(admin, member_count):
         create_entry(member)
     client = create_client(admin)
 
-    assert count_queries(lambda: client.post("/payouts/batch", MARCH)) == 9
+    assert count_queries(lambda: client.post("/payouts/batch", MARCH)) == 10
 
 
 def test_concurrent_requests_pay_an_entry_once(transactional_db, admin, provider):
@@ -158,3 +158,29 @@ def test_concurrent_reopen_and_payout_never_both_succeed(
 
     entry.refresh_from_db()
     assert (entry.status, bool(entry.payout_id)) in [("approved", True), ("pending", False)]
+
+
+@pytest.mark.parametrize("path", ["/payouts", "/payouts/batch"])
+def test_work_that_changed_since_the_preview_is_refused(admin, provider, path):
+    create_entry(provider, day=4)
+    create_entry(provider, day=5)
+    body = {**MARCH, "member_id": provider.id, "expected_value": "200.00"}
+
+    assert create_client(admin).post(path, body).json()["code"] == "payable_work_changed"
+
+
+def test_expected_value_excludes_the_adjustments(admin, provider):
+    create_entry(provider)
+
+    response = post_payout(admin, provider, expected_value="200.00", adjustments=[ADVANCE])
+
+    assert response.json()["amount"] == "150.00"
+
+
+def test_expected_value_of_a_batch_is_the_total_of_everyone(admin, provider, staff):
+    create_entry(provider)
+    create_entry(staff)
+
+    response = create_client(admin).post("/payouts/batch", {**MARCH, "expected_value": "400.00"})
+
+    assert response.status_code == 201

@@ -2,13 +2,8 @@ import datetime
 
 from prumo.core.tests.client import create_client
 from prumo.finance.tests.factories import InvoiceFactory
-from prumo.payouts.tests.support import create_entry, create_payout_path, get_owed
+from prumo.payouts.tests.support import create_entry, create_payout_path, get_owed, put_settlement
 from prumo.timesheets.models import EntryStatus, TimeEntry
-
-
-def put_settlement(admin, paid_through=None, billed_through=None):
-    body = {"paid_through": paid_through, "billed_through": billed_through}
-    return create_client(admin).put("/settlement", body)
 
 
 def get_flags():
@@ -98,3 +93,11 @@ def test_future_date_is_refused(admin):
     assert list(put_settlement(admin, billed_through=tomorrow).json()["fields"]) == [
         "billed_through"
     ]
+
+
+def test_settled_entry_in_an_unpaid_payout_does_not_count_as_paid(admin, provider):
+    create_payout_path(admin, provider)
+
+    put_settlement(admin, paid_through="2026-03-31")
+
+    assert create_client(provider).get("/time-entries/summary").json()["paid_value"] == "0.00"
