@@ -5757,7 +5757,8 @@ components:
       - text
     AssistantReference:
       type: object
-      description: A null `id` refers to the list of `type`.
+      description: A null `id` refers to the list of `type`, and `filters` holds the
+        question's scope.
       properties:
         type:
           allOf:
@@ -5774,8 +5775,14 @@ components:
         detail:
           type: string
           readOnly: true
+        filters:
+          allOf:
+          - $ref: '#/components/schemas/ListFilters'
+          readOnly: true
+          nullable: true
       required:
       - detail
+      - filters
       - id
       - label
       - type
@@ -7543,6 +7550,51 @@ components:
       enum:
       - pt-BR
       - en
+    ListFilters:
+      type: object
+      description: A response body built from any object or mapping.
+      properties:
+        member_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        contract_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        order_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        status:
+          type: string
+          enum:
+          - pending
+          - approved
+          - rejected
+          - null
+          readOnly: true
+          nullable: true
+        date_from:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        date_to:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - contract_id
+      - date_from
+      - date_to
+      - member_id
+      - order_id
+      - status
     LiveEvent:
       type: object
       description: The `data` of one server-sent event.

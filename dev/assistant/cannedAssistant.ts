@@ -9,7 +9,9 @@ export const cannedAssistant: AssistantGateway = {
     client_id: client_id ?? null,
     question: text,
     text: 'Horas pendentes · resposta de exemplo\n14h 00 aguardam aprovação, no valor de R$ 600,00.',
-    refs: [{ type: 'time_entry', id: null, label: 'Ver apontamentos', detail: '14h 00' }],
+    refs: [
+      { type: 'time_entry', id: null, label: 'Ver apontamentos', detail: '14h 00', filters: null },
+    ],
     suggestions: [],
     intent: 'pending_hours',
     outcome: 'answered',

@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 
-import type { Entity, Role } from '../api/types';
+import type { Entity, Role, Schemas } from '../api/types';
 import type { PushMessage } from '../services/notifications';
 import { navigationRef } from './navigationRef';
 import type { RootStackParamList, TabParamList } from './types';
@@ -46,7 +46,7 @@ const OPENERS: Record<Entity, Opener> = {
   customer_request: (id) =>
     id ? openDetail('CustomerRequestDetail', id) : navigate('CustomerRequests'),
   deletion_request: (_id, role) => navigate(role === 'admin' ? 'DeletionRequests' : 'PersonalData'),
-  finance_settings: () => openTab('FinanceTab', { section: 'ledger' }),
+  finance_settings: () => navigate('FinanceSettings'),
   invoice: (id) =>
     id ? openDetail('InvoiceDetail', id) : openTab('FinanceTab', { section: 'invoices' }),
   location: (id) => (id ? openDetail('LocationDetail', id) : navigate('Locations')),
@@ -71,6 +71,19 @@ const OPENERS: Record<Entity, Opener> = {
 /** Opens the screen that shows a record, or its list, to a member with `role`. */
 export function openRecord({ entity, id }: RecordReference, role: Role): void {
   OPENERS[entity](id, role);
+}
+
+/** Opens an assistant's reference. A list opens with those of `filters` that its screen has. */
+export function openAssistantReference(
+  { type, id, filters }: Pick<Schemas['AssistantReference'], 'type' | 'id' | 'filters'>,
+  role: Role,
+): void {
+  const params = Object.fromEntries(Object.entries(filters ?? {}).filter(([, value]) => value));
+  if (filters && type === 'time_entry') navigate('TimeEntries', params);
+  else if (filters && type === 'transaction') navigate('Transactions', params);
+  else if (filters?.date_from && type === 'shift')
+    openTab('CalendarTab', { date: filters.date_from });
+  else openRecord({ entity: type, id }, role);
 }
 
 /** Opens a notification's record. Hours to approve open the pending entries, not all of them. */

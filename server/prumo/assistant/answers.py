@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -15,12 +15,13 @@ MAX_REFERENCE_COUNT = 6
 
 @dataclass(frozen=True)
 class Reference:
-    """A link to a record, or with a null `id` to the list of `type`."""
+    """A link to a record, or with a null `id` to the list of `type` under `filters`."""
 
     type: Entity
     id: UUID | None
     label: str
     detail: str = ""
+    filters: dict[str, str] | None = None
 
 
 @dataclass(frozen=True)
@@ -39,14 +40,35 @@ def describe_period(period: Period) -> str:
     return f"{format_day(period.date_from)}{first_year} – {last_day}"
 
 
+def build_list_filters(query: Query) -> dict[str, str]:
+    """Return the query's person, contract and period as the query parameters of a list."""
+    filters = {
+        "member_id": query.get_subject_id("member"),
+        "contract_id": query.get_subject_id("contract"),
+        "date_from": query.period and query.period.date_from,
+        "date_to": query.period and query.period.date_to,
+    }
+    return {name: str(value) for name, value in filters.items() if value}
+
+
 def build_answer(
-    query: Query, topic: str, sentence: str, refs: Sequence[Reference] = (), *, detail: str = ""
+    query: Query,
+    topic: str,
+    sentence: str,
+    refs: Sequence[Reference] = (),
+    *,
+    detail: str = "",
+    list_filters: Mapping[str, str] | None = None,
 ) -> Answer:
-    """The first line states what was understood, so that a misreading is visible."""
+    """The first line states what was understood, so that a misreading is visible.
+
+    "See all" carries the filters of `query` and `list_filters`.
+    """
     period = describe_period(query.period) if query.period else ""
     names = [subject.name for subject in query.subjects.values()]
     heading = " · ".join(filter(None, [topic, period, detail, *names]))
     links = list(refs[:MAX_REFERENCE_COUNT])
     if len(refs) > MAX_REFERENCE_COUNT:
-        links.append(Reference(refs[0].type, None, _("See all")))
+        filters = {**build_list_filters(query), **(list_filters or {})}
+        links.append(Reference(refs[0].type, None, _("See all"), filters=filters))
     return Answer(f"{heading}\n{sentence}", links)

@@ -67,7 +67,7 @@ export const AnswerBubble = memo(function AnswerBubble({
           {message.refs.map((reference, index) => (
             <Fragment key={index}>
               {index > 0 && <Divider />}
-              <ReferenceRow reference={reference} intent={message.intent} />
+              <ReferenceRow reference={reference} />
             </Fragment>
           ))}
         </Column>

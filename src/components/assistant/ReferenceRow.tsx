@@ -1,37 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useMe } from '../../hooks/session/useMe';
-import { openRecord } from '../../navigation/openRecord';
+import { openAssistantReference } from '../../navigation/openRecord';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { ENTITY_ICONS } from '../../utils/entityIcons';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-type Intent = Schemas['AssistantMessage']['intent'];
-type Props = { reference: Schemas['AssistantReference']; intent: Intent };
+type Props = { reference: Schemas['AssistantReference'] };
 
-/** "See all" under these answers opens the entries of that status. */
-const ENTRY_STATUSES: Partial<Record<Intent, Schemas['EntryStatus']>> = {
-  pending_hours: 'pending',
-  rejected_entries: 'rejected',
-};
-
-export function ReferenceRow({ reference: { type, id, label, detail }, intent }: Props) {
-  const navigation = useNavigation();
+export function ReferenceRow({ reference }: Props) {
   const { role } = useMe();
-
-  function openReference(): void {
-    const status = ENTRY_STATUSES[intent];
-    if (status && !id) navigation.navigate('TimeEntries', { status });
-    else openRecord({ entity: type, id }, role);
-  }
-
+  const { type, label, detail } = reference;
   return (
-    <Touchable onPress={openReference} style={styles.row}>
+    <Touchable onPress={() => openAssistantReference(reference, role)} style={styles.row}>
       <Icon icon={ENTITY_ICONS[type]} size={16} color="brandText" />
       <AppText variant="secondary" color="textPrimary" numberOfLines={3} style={styles.label}>
         {label}

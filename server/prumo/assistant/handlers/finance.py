@@ -1,6 +1,6 @@
 from django.utils.translation import gettext as _
 
-from prumo.assistant.answers import Answer, Reference, build_answer
+from prumo.assistant.answers import Answer, Reference, build_answer, build_list_filters
 from prumo.assistant.interpreter.query import Query
 from prumo.contracts.models import Contract, ContractStatus
 from prumo.contracts.selectors import select_contracts
@@ -92,6 +92,5 @@ def answer_cash_flow(actor: Membership, query: Query) -> Answer:
         "unpaid_out": format_currency(totals.unpaid_out),
         "balance": format_currency(calculate_balance(actor, today)),
     }
-    return build_answer(
-        query, _("Cash flow"), sentence, [Reference(Entity.TRANSACTION, None, _("Ledger"))]
-    )
+    ledger = Reference(Entity.TRANSACTION, None, _("Ledger"), filters=build_list_filters(query))
+    return build_answer(query, _("Cash flow"), sentence, [ledger])

@@ -11,6 +11,7 @@ from prumo.core.entities import Entity
 from prumo.core.formatting import format_currency, format_day, format_duration
 from prumo.core.models import Membership
 from prumo.core.periods import get_month_period
+from prumo.orders.selectors import select_orders
 from prumo.payouts.selectors import summarize_owed_work
 from prumo.timesheets.models import EntryStatus, TimeEntry
 from prumo.timesheets.selectors import EntryTotals, select_time_entries, summarize_entries
@@ -25,6 +26,13 @@ def select_entries(actor: Membership, query: Query) -> QuerySet[TimeEntry]:
     if query.period:
         return entries.filter(date__range=(query.period.date_from, query.period.date_to))
     return entries
+
+
+def build_order_filter(actor: Membership, query: Query) -> dict[str, str]:
+    """A question names an order by its number, and the list of entries takes its id."""
+    number = query.get_subject_id("order")
+    order = select_orders(actor).filter(number=number).first() if number else None
+    return {"order_id": str(order.id)} if order else {}
 
 
 def default_to_current_month(actor: Membership, query: Query) -> None:
@@ -92,7 +100,9 @@ def answer_pending_hours(actor: Membership, query: Query) -> Answer:
     ) % format_totals(totals)
     if not totals.count:
         sentence = _("Nothing awaits approval.")
-    return build_answer(query, _("Pending hours"), sentence, list_entry_references(query, entries))
+    references = list_entry_references(query, entries)
+    filters = {**build_order_filter(actor, query), "status": EntryStatus.PENDING}
+    return build_answer(query, _("Pending hours"), sentence, references, list_filters=filters)
 
 
 def answer_rejected_entries(actor: Membership, query: Query) -> Answer:
@@ -105,9 +115,9 @@ def answer_rejected_entries(actor: Membership, query: Query) -> Answer:
     ) % format_totals(totals)
     if not totals.count:
         sentence = _("No entry is rejected.")
-    return build_answer(
-        query, _("Rejected entries"), sentence, list_entry_references(query, entries)
-    )
+    references = list_entry_references(query, entries)
+    filters = {**build_order_filter(actor, query), "status": EntryStatus.REJECTED}
+    return build_answer(query, _("Rejected entries"), sentence, references, list_filters=filters)
 
 
 def answer_worked_hours(actor: Membership, query: Query) -> Answer:
@@ -122,7 +132,8 @@ def answer_worked_hours(actor: Membership, query: Query) -> Answer:
     if not summary.approved.count and not summary.pending.count:
         sentence = _("No hours were logged.")
     references = list_references(actor, query, entries, field="minutes")
-    return build_answer(query, _("Hours worked"), sentence, references)
+    filters = build_order_filter(actor, query)
+    return build_answer(query, _("Hours worked"), sentence, references, list_filters=filters)
 
 
 def describe_owed_work(actor: Membership, member_id: str | None) -> str:
@@ -153,4 +164,7 @@ def answer_earnings(actor: Membership, query: Query) -> Answer:
         if is_unfiltered:
             sentence += "\n" + describe_owed_work(actor, query.get_subject_id("member"))
     references = list_references(actor, query, entries, field="value")
-    return build_answer(query, _("Value of the work"), sentence.strip(), references)
+    filters = build_order_filter(actor, query)
+    return build_answer(
+        query, _("Value of the work"), sentence.strip(), references, list_filters=filters
+    )
