@@ -8,6 +8,8 @@ from django.conf import settings
 from django.utils import translation
 
 CENT = Decimal("0.01")
+# The app writes a no-break space after the symbol in both languages; Babel's English has none.
+CURRENCY_PATTERN = "¤\N{NO-BREAK SPACE}#,##0.00"
 
 
 def round_amount(value: Decimal) -> Decimal:
@@ -23,7 +25,7 @@ def get_locale() -> str:
 
 
 def format_currency(value: Decimal) -> str:
-    return numbers.format_currency(value, "BRL", locale=get_locale())
+    return numbers.format_currency(value, "BRL", CURRENCY_PATTERN, locale=get_locale())
 
 
 def format_quantity(value: Decimal) -> str:
