@@ -16,6 +16,8 @@ type Props = {
   title: string;
   form: FormState;
   submitLabel?: string;
+  /** Shows the submit button in the danger color. */
+  destructive?: boolean;
   /** The outcome of saving, shown beside the button. */
   summary?: ReactNode;
   actions?: ReactNode;
@@ -31,6 +33,7 @@ export function FormScreen({
   title,
   form,
   submitLabel,
+  destructive,
   summary,
   actions,
   worksOffline,
@@ -70,6 +73,7 @@ export function FormScreen({
         <Column grow>
           <Button
             label={submitLabel ?? t('common.save')}
+            variant={destructive ? 'danger' : 'primary'}
             loading={form.isSubmitting}
             disabled={!canSubmit}
             onPress={form.submit}

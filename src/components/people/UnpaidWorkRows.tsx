@@ -22,6 +22,7 @@ export function UnpaidWorkRows({ memberId }: Props) {
   const preview = query.data;
   if (!preview) return <CardFallback title={t('people.unpaidWork.title')} query={query} />;
   const { pending_entries: pending, unpaid_entries: approved } = preview;
+  if (pending.count + approved.count + preview.unpaid_payout_count === 0) return null;
   return (
     <Column gap="none">
       {pending.count > 0 && (

@@ -40,6 +40,7 @@ export function AnonymizationForm({ member }: Props) {
       title={t('privacy.anonymization.title')}
       form={form}
       submitLabel={t('privacy.anonymization.submit')}
+      destructive
     >
       <PersonOverview member={member} />
       <AppText color="textSecondary">{t('privacy.anonymization.message')}</AppText>

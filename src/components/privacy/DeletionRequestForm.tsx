@@ -40,6 +40,7 @@ export function DeletionRequestForm({ onlyAdminOf }: Props) {
       title={t('privacy.request.title')}
       form={form}
       submitLabel={t('privacy.request.submit')}
+      destructive
     >
       {onlyAdminOf.length > 0 && (
         <>
