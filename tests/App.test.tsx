@@ -9,7 +9,7 @@ import { Appearance } from 'react-native';
 import { App } from '../App';
 import type { Me, Role } from '../src/api/types';
 import { navigationRef } from '../src/navigation/navigationRef';
-import { createRuntime } from '../src/runtime';
+import { createRuntime, type Runtime } from '../src/runtime';
 import { createDeviceServices } from '../src/services/device';
 import { updatePreferences } from '../src/state/preferencesSlice';
 import { endSession } from '../src/state/sessionSlice';
@@ -58,6 +58,12 @@ async function launchApp(role: Role = 'admin') {
   render(<App runtimePromise={runtimePromise} />);
   await act(() => jest.advanceTimersByTimeAsync(100));
   return runtimePromise;
+}
+
+async function recreateActivity(runtime: Runtime) {
+  screen.unmount();
+  render(<App runtimePromise={Promise.resolve(runtime)} />);
+  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 beforeEach(async () => {
@@ -120,6 +126,24 @@ test('a recreated Android activity keeps the state of the process', async () => 
   await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+test('a recreated Android activity does not reopen the launch link', async () => {
+  jest.mocked(getInitialURL).mockResolvedValue('prumo://open?company=alfa&invitation=DEF456');
+  const runtime = await launchApp();
+
+  await recreateActivity(runtime);
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('HomeTab');
+});
+
+test('a new Android activity opens another launch link', async () => {
+  const runtime = await launchApp();
+  jest.mocked(getInitialURL).mockResolvedValue('prumo://open?company=alfa&invitation=GHI789');
+
+  await recreateActivity(runtime);
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('AcceptInvitation');
 });
 
 test("the theme preference reaches the phone's own controls", async () => {

@@ -5,6 +5,9 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { useRuntime } from '../../runtime';
 import { parseCompanyLink } from '../../utils/companyLinks';
 
+// Android mounts the app again with the same launch link each time it recreates the activity.
+let openedLaunchUrl: string | null = null;
+
 /** Opens the link that launched the app and every later one. Returns the navigator's `onReady`. */
 export function useAppLinks(): () => void {
   const { store } = useRuntime();
@@ -19,7 +22,10 @@ export function useAppLinks(): () => void {
       else if (link.company !== store.getState().tenant?.code)
         navigationRef.navigate('OpenCompany', { company: link.company });
     }
-    void getInitialURL().then(openLink);
+    void getInitialURL().then((url) => {
+      if (url !== openedLaunchUrl) openLink(url);
+      openedLaunchUrl = url;
+    });
     const subscription = addEventListener('url', ({ url }) => openLink(url));
     return () => subscription.remove();
   }, [isNavigatorReady, store]);
