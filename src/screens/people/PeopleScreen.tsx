@@ -1,18 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Role, Schemas } from '../../api/types';
 import { StateView } from '../../components/feedback/StateView';
-import { SearchField } from '../../components/form/SearchField';
+import { ListToolbar } from '../../components/layout/ListToolbar';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { PersonRow } from '../../components/people/PersonRow';
-import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Fab } from '../../components/ui/Fab';
 import { useMemberOptions } from '../../hooks/members/useMemberOptions';
 import { useRole } from '../../hooks/session/useMe';
+import { useListFilters } from '../../hooks/useListFilters';
 import type { ScreenProps } from '../../navigation/types';
 import { getOpenInvitationStatus, ROLES } from '../../utils/members';
 import { joinDetails, matchesSearch } from '../../utils/text';
@@ -30,10 +29,12 @@ const FILTERS = {
 export function PeopleScreen({ navigation }: Props) {
   const { t } = useTranslation();
   const { isAdmin } = useRole();
-  const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<Filter>('active');
+  const filters = useListFilters<Filter>({ defaultFilter: 'active' });
+  const { search, filter } = filters;
   const query = useMemberOptions();
-  const filters: Filter[] = isAdmin ? ['active', 'invited', 'inactive'] : ['active', 'inactive'];
+  const filterNames: Filter[] = isAdmin
+    ? ['active', 'invited', 'inactive']
+    : ['active', 'inactive'];
   const matches =
     query.data?.filter((member) => matchesSearch(joinDetails(member.name, member.email), search)) ??
     [];
@@ -52,28 +53,16 @@ export function PeopleScreen({ navigation }: Props) {
   };
   const isOnlyMember = query.data?.length === 1;
 
-  function clearFilters(): void {
-    setSearch('');
-    setFilter('active');
-  }
-
   const toolbar = (
-    <>
-      <SearchField label={t('people.search')} value={search} onChange={setSearch} />
-      <ChipRow>
-        {filters.map((name) => (
-          <Chip
-            key={name}
-            label={joinDetails(
-              t(`people.filters.${name}`),
-              query.data && String(matches.filter(FILTERS[name]).length),
-            )}
-            selected={name === filter}
-            onPress={() => setFilter(name)}
-          />
-        ))}
-      </ChipRow>
-    </>
+    <ListToolbar
+      searchLabel={t('people.search')}
+      options={filterNames.map((value) => ({
+        value,
+        label: t(`people.filters.${value}`),
+        count: query.data?.filter(FILTERS[value]).length,
+      }))}
+      filters={filters}
+    />
   );
   return (
     <Screen title={t('people.title')} toolbar={!isOnlyMember && toolbar}>
@@ -89,7 +78,7 @@ export function PeopleScreen({ navigation }: Props) {
         }}
         renderRow={(member) => <PersonRow member={member} />}
         empty={emptyState}
-        onClearFilters={clearFilters}
+        onClearFilters={filters.onClearFilters}
       />
       {isAdmin && !isOnlyMember && query.data && <Fab {...inviteAction} />}
     </Screen>
