@@ -34,9 +34,17 @@ export function getInitials(name: string): string {
 }
 
 // A final punctuation mark belongs to the sentence, not to the address.
-const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'”])/;
+const LINK_PATTERN = /\b((?:https?:\/\/|www\.)\S*[^\s.,;:!?)"'”])/i;
 
-/** Splits `text` around its http and https addresses. */
-export function splitLinks(text: string): { text: string; isLink: boolean }[] {
-  return text.split(LINK_PATTERN).map((part, index) => ({ text: part, isLink: index % 2 === 1 }));
+/** The browser needs a lowercase scheme, and a phone's keyboard capitalizes a line's first word. */
+function normalizeUrl(address: string): string {
+  const url = /^www\./i.test(address) ? `https://${address}` : address;
+  return url.replace(/^https?/i, (scheme) => scheme.toLowerCase());
+}
+
+/** Splits `text` around its web addresses. `url` is null for the text between them. */
+export function splitLinks(text: string): { text: string; url: string | null }[] {
+  return text
+    .split(LINK_PATTERN)
+    .map((part, index) => ({ text: part, url: index % 2 === 1 ? normalizeUrl(part) : null }));
 }

@@ -1,15 +1,20 @@
 import { splitLinks } from '../../src/utils/text';
 
 function listLinks(text: string) {
-  return splitLinks(text)
-    .filter((part) => part.isLink)
-    .map((part) => part.text);
+  return splitLinks(text).flatMap((part) => part.url ?? []);
 }
 
 test('a link ends before the punctuation of its sentence', () => {
   expect(listLinks('Inscrição (https://example.com/nr-10?turma=2).')).toEqual([
     'https://example.com/nr-10?turma=2',
   ]);
+});
+
+test.each([
+  ['www.example.com/EPI', 'https://www.example.com/EPI'],
+  ['Https://example.com/EPI', 'https://example.com/EPI'],
+])('%s opens %s', (text, expectedUrl) => {
+  expect(listLinks(text)).toEqual([expectedUrl]);
 });
 
 test('only web addresses become links', () => {

@@ -10,19 +10,19 @@ type Props = { text: string };
 export function AnnouncementBody({ text }: Props) {
   return (
     <AppText selectable style={styles.body}>
-      {splitLinks(text).map((part, index) =>
-        part.isLink ? (
+      {splitLinks(text).map(({ text: part, url }, index) =>
+        url ? (
           <AppText
             key={index}
             role="link"
             color="brandText"
             style={[styles.body, styles.link]}
-            onPress={() => void openBrowserAsync(part.text)}
+            onPress={() => void openBrowserAsync(url)}
           >
-            {part.text}
+            {part}
           </AppText>
         ) : (
-          part.text
+          part
         ),
       )}
     </AppText>
