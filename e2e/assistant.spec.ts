@@ -26,7 +26,7 @@ test('a reference in an answer opens its record', async ({ company, openApp }) =
   await pressButton(page, 'Como estão os contratos?');
   await pressButton(page, /^Torre Sul/);
 
-  await expect(findText(page, 'Consumido (aprovado)')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Torre Sul' })).toBeVisible();
 });
 
 test('"See all" under pending hours opens the pending entries', async ({ company, openApp }) => {

@@ -47,6 +47,12 @@ async function blockEventStream(page: Page) {
   await page.reload();
 }
 
+/** The stream replays nothing, so a push that precedes its opening is never shown. */
+async function reopenEventStream(page: Page) {
+  await expect(findText(page, /, Diego$/)).toBeVisible();
+  await Promise.all([page.waitForResponse(EVENTS_URL), page.reload()]);
+}
+
 test('an entry and its approval cross between two phones live', async ({ company, openApp }) => {
   const pages = await Promise.all([openApp(company.provider), openApp(company.admin)]);
 
@@ -91,6 +97,7 @@ test('an announcement is pushed, and opening it sends the receipt', async ({
     openApp(company.provider),
     openApp(company.admin),
   ]);
+  await reopenEventStream(providerPage);
   await pressButton(providerPage, 'Notificações');
   await pressButton(providerPage, 'Ativar alertas');
   await pressButton(providerPage, 'Voltar');
