@@ -6,6 +6,8 @@ test('a request becomes an order, a shift, a stock request, an entry and a done 
   company,
   openApp,
 }) => {
+  // Three apps run at once, which can take most of the default timeout on a busy machine.
+  test.slow();
   const { admin, staff, provider } = company;
   await callApi(admin, 'POST', '/locations', { name: 'Sala 2', address: 'Rua do Sol, 18' });
   const contract = await callApi(admin, 'POST', '/contracts', {

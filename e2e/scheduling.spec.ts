@@ -31,8 +31,14 @@ async function getCenter(locator: Locator) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** The grid renders from midnight, then scrolls to the morning, which moves every element in it. */
+async function waitForGridScroll(page: Page) {
+  await expect(findText(page, /^15:00$/)).toBeInViewport();
+}
+
 /** Long-presses the shift at `locationName`, and returns the point that is held. */
 async function liftShift(page: Page, locationName: string) {
+  await waitForGridScroll(page);
   const center = await getCenter(findButton(page, new RegExp(locationName)));
   await page.mouse.move(center.x, center.y);
   await page.mouse.down();
@@ -101,6 +107,7 @@ test('dragging a shift away from the location of its order asks first', async ({
 test('tapping a free slot books a shift at a new location', async ({ company, openApp }) => {
   const page = await openApp(company.staff);
   await openTab(page, 'Agenda');
+  await waitForGridScroll(page);
 
   const { x } = await getCenter(findText(page, 'Ana Lima'));
   const { y } = await getCenter(findText(page, '10:00'));
@@ -133,7 +140,8 @@ test("a provider's month view lists and counts their shifts offline", async ({
 });
 
 test('a past shift is logged in two taps', async ({ company, openApp }) => {
-  await bookShift(company, { name: 'Torre Sul', start: '08:00', end: '12:00', date: getDate(-1) });
+  const date = getDate(-1);
+  await bookShift(company, { name: 'Torre Sul', start: '08:00', end: '12:00', date });
   const page = await openApp(company.provider);
 
   await pressButton(page, 'Registrar turno');
@@ -141,8 +149,10 @@ test('a past shift is logged in two taps', async ({ company, openApp }) => {
 
   await expect(findText(page, 'Turnos de hoje')).toBeVisible();
   await expect(findText(page, 'Turnos sem apontamento')).toBeHidden();
-  const { results } = await callApi(company.provider, 'GET', '/time-entries');
-  expect(results).toMatchObject([{ date: getDate(-1), value: '200.00' }]);
+  // The form closes once the entry is queued, which can be before the server has stored it.
+  await expect
+    .poll(() => callApi(company.provider, 'GET', '/time-entries'))
+    .toMatchObject({ results: [{ date, value: '200.00' }] });
 });
 
 test('a stopped timer is kept across a restart until its entry is saved', async ({
@@ -164,6 +174,8 @@ test('a stopped timer is kept across a restart until its entry is saved', async 
 test('a timer left running past 16 hours asks for the real end', async ({ company, openApp }) => {
   const page = await openApp(company.provider);
   await page.clock.setFixedTime(`${getDate(-1)}T08:00-03:00`);
+  // A clock installed in a running page cannot clear the timers that the page already set.
+  await page.reload();
   await pressButton(page, 'Iniciar');
   await findText(page, 'Em andamento').waitFor();
 
