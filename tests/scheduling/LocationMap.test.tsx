@@ -32,3 +32,9 @@ test('a map whose tiles never load is replaced by a notice', () => {
 
   expect(screen.getByText(/The map did not load/)).toBeOnTheScreen();
 });
+
+test('the map is one labeled image for a screen reader', () => {
+  renderMap(() => null);
+
+  expect(screen.getByRole('img', { name: 'Map of the location' })).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import type { useLocationForm } from '../../hooks/locations/useLocationForm';
 import { useLocationOptions } from '../../hooks/locations/useLocations';
@@ -9,6 +11,7 @@ import { useRuntime } from '../../runtime';
 import type { Coordinates } from '../../services/location';
 import { formatCoordinates, getPin, parseCoordinates } from '../../utils/coordinates';
 import { useFeedback } from '../feedback/FeedbackContext';
+import { Notice } from '../feedback/Notice';
 import { TextField } from '../form/TextField';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -24,6 +27,7 @@ export function LocationFields({ form }: Props) {
   const { showToast } = useFeedback();
   const { location, MapView } = useRuntime().services;
   const [isLocating, setIsLocating] = useState(false);
+  const [isBlocked, setIsBlocked] = useState(false);
   const initialPin = useLocationOptions().data?.map(getPin).find(Boolean) ?? SAO_PAULO_CENTER;
   const pin = parseCoordinates(form.values.pin);
   const setPin = (newPin: Coordinates) => form.setValues({ pin: formatCoordinates(newPin) });
@@ -31,8 +35,10 @@ export function LocationFields({ form }: Props) {
   async function pinCurrentPosition(): Promise<void> {
     setIsLocating(true);
     const result = await location.getPosition().finally(() => setIsLocating(false));
+    setIsBlocked(result.status === 'blocked');
     if (result.status === 'granted') setPin(result.coordinates);
-    else showToast(t(`locations.position.${result.status}`), 'danger');
+    else if (result.status !== 'blocked')
+      showToast(t(`locations.position.${result.status}`), 'danger');
   }
 
   return (
@@ -79,6 +85,18 @@ export function LocationFields({ form }: Props) {
           />
         )}
       </Row>
+      {isBlocked && (
+        <>
+          <Notice tone="warning" message={t('locations.position.blocked')} />
+          <Button
+            label={t('locations.position.settings')}
+            icon={Settings}
+            variant="secondary"
+            compact
+            onPress={() => Linking.openSettings()}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -32,6 +32,7 @@ export function PinMap({ pin, onPinChange }: Props) {
   if (isTimedOut) return <Notice icon={MapPinOff} message={t('locations.map.unavailable')} />;
   return (
     <View
+      accessible
       role="img"
       aria-label={t('locations.map.label')}
       style={[styles.frame, onPinChange ? styles.editable : styles.readOnly]}

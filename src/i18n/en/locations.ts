@@ -31,6 +31,7 @@ export const locations = {
     use: 'My position',
     denied: 'Allow location access to use your position.',
     blocked: 'Allow location access in the phone’s settings.',
+    settings: 'Open phone settings',
     unavailable: 'Your position is not available right now.',
   },
   map: {

@@ -34,6 +34,7 @@ export const locations = {
     use: 'Minha posição',
     denied: 'Permita o acesso à localização para usar sua posição.',
     blocked: 'Libere a localização nos ajustes do celular.',
+    settings: 'Abrir ajustes do celular',
     unavailable: 'Não foi possível obter sua posição agora.',
   },
   map: {
