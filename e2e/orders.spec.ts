@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, findText, openScreen, openTab, pressButton } from './support/actions';
+import {
+  fillField,
+  findButton,
+  findText,
+  openScreen,
+  openTab,
+  pickOption,
+  pressButton,
+} from './support/actions';
 import { callApi, getDate } from './support/api';
 import { expect, test, type Company } from './support/fixtures';
 
@@ -19,11 +27,13 @@ async function createScheduledOrder({ staff, provider }: Company) {
     starts_at: `${getDate(2)}T08:00:00-03:00`,
     ends_at: `${getDate(2)}T12:00:00-03:00`,
   });
-  return `/service-orders/${order.id}`;
+  return { id: order.id, orderPath: `/service-orders/${order.id}` };
 }
 
 async function openOrderOffline(page: Page) {
-  await expect(findText(page, 'Suas ordens')).toBeVisible();
+  // Home prefetches the order and its activity after it has shown the list.
+  for (const path of ['/service-orders/{id}', '/service-orders/{id}/activity'])
+    await page.waitForFunction(`localStorage['@prumo/cache:v1']?.includes('"${path}"')`);
   await page.context().setOffline(true);
   await openTab(page, 'Ordens');
   await pressButton(page, /^Condomínio Aurora/);
@@ -33,7 +43,7 @@ test('a start, a comment and a completion made offline arrive on reconnect', asy
   company,
   openApp,
 }) => {
-  const orderPath = await createScheduledOrder(company);
+  const { orderPath } = await createScheduledOrder(company);
   const page = await openApp(company.provider);
   await openOrderOffline(page);
   await pressButton(page, 'Iniciar ordem');
@@ -54,7 +64,7 @@ test('a start, a comment and a completion made offline arrive on reconnect', asy
 });
 
 test('a refused start stays on the order until it is discarded', async ({ company, openApp }) => {
-  const orderPath = await createScheduledOrder(company);
+  const { orderPath } = await createScheduledOrder(company);
   const page = await openApp(company.provider);
   await openOrderOffline(page);
   await pressButton(page, 'Iniciar ordem');
@@ -72,11 +82,11 @@ test('the future shifts of a completed order are removed from its menu', async (
   company,
   openApp,
 }) => {
-  const orderPath = await createScheduledOrder(company);
+  const { id, orderPath } = await createScheduledOrder(company);
   await callApi(company.staff, 'POST', `${orderPath}/start`);
-  const { order_id } = await callApi(company.staff, 'POST', `${orderPath}/complete`);
+  await callApi(company.staff, 'POST', `${orderPath}/complete`);
   const page = await openApp(company.staff);
-  await openScreen(page, 'OrderDetail', { id: order_id });
+  await openScreen(page, 'OrderDetail', { id });
 
   await findText(page, '0h 00').waitFor();
   await pressButton(page, 'Mais ações');
@@ -85,4 +95,59 @@ test('the future shifts of a completed order are removed from its menu', async (
 
   await expect(findText(page, 'Turnos futuros removidos')).toBeVisible();
   expect((await callApi(company.staff, 'GET', '/shifts')).results).toEqual([]);
+});
+
+test('staff undo a mistaken start', async ({ company, openApp }) => {
+  const { id, orderPath } = await createScheduledOrder(company);
+  await callApi(company.provider, 'POST', `${orderPath}/start`);
+  const page = await openApp(company.staff);
+  await openScreen(page, 'OrderDetail', { id });
+
+  await pressButton(page, 'Mais ações');
+  await pressButton(page, 'Desfazer início');
+
+  await expect(findButton(page, 'Iniciar ordem')).toBeVisible();
+});
+
+test('a new location moves the future shifts of the order', async ({ company, openApp }) => {
+  const { id } = await createScheduledOrder(company);
+  await callApi(company.staff, 'POST', '/locations', { name: 'Torre Sul', address: 'Rua 2' });
+  const page = await openApp(company.staff);
+  await openScreen(page, 'OrderEditor', { id });
+
+  await pickOption(page, 'Local', /Torre Sul/);
+  await findText(page, 'Levar o turno futuro para o novo local').waitFor();
+  await pressButton(page, 'Salvar');
+
+  await expect(findText(page, 'OS 1 salva')).toBeVisible();
+  const { results } = await callApi(company.staff, 'GET', '/shifts');
+  expect(results).toMatchObject([{ location: { name: 'Torre Sul' } }]);
+});
+
+test.describe('a sent comment', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ company, openApp }) => {
+    const { id, orderPath } = await createScheduledOrder(company);
+    await callApi(company.provider, 'POST', `${orderPath}/comments`, { text: 'Quadro desligado.' });
+    page = await openApp(company.provider);
+    await openScreen(page, 'OrderDetail', { id });
+    await pressButton(page, 'Ações do comentário');
+  });
+
+  test('is corrected by its author', async () => {
+    await pressButton(page, 'Editar comentário');
+    await fillField(page, 'Comentário', 'Quadro religado.');
+    await pressButton(page, 'Salvar');
+
+    await expect(findText(page, /· editado$/)).toBeVisible();
+    await expect(findText(page, 'Quadro religado.')).toBeVisible();
+  });
+
+  test('is removed by its author', async () => {
+    await pressButton(page, 'Remover comentário');
+    await pressButton(page, 'Remover');
+
+    await expect(findText(page, 'Quadro desligado.')).toBeHidden();
+  });
 });

@@ -2807,6 +2807,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /order-comments/{id}:
+    patch:
+      operationId: order_comments_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - order-comments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrderCommentUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderComment'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: order_comments_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - order-comments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /payouts:
     get:
       operationId: payouts_list
@@ -3733,6 +3787,38 @@ paths:
   /service-orders/{id}/start:
     post:
       operationId: service_orders_start_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9a-fA-F-]{36}$
+        required: true
+      tags:
+      - service-orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusCreateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderStatusChange'
+          description: ''
+        4XX:
+          description: A refusal with a stable code.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /service-orders/{id}/undo-start:
+    post:
+      operationId: service_orders_undo_start_create
       parameters:
       - in: path
         name: id
@@ -8116,7 +8202,7 @@ components:
           default: false
     OrderComment:
       type: object
-      description: A response body built from any object or mapping.
+      description: '`text` is blank after the author removed the comment.'
       properties:
         id:
           type: string
@@ -8145,9 +8231,15 @@ components:
         text:
           type: string
           readOnly: true
+        edited_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
       required:
       - client_id
       - created_at
+      - edited_at
       - id
       - member_id
       - member_name
@@ -9019,10 +9111,19 @@ components:
           type: boolean
         announcement:
           type: boolean
-    PatchedOrderUpdateRequest:
+    PatchedOrderCommentUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's
         keyword arguments.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 5000
+    PatchedOrderUpdateRequest:
+      type: object
+      description: '`move_future_shifts` takes the future shifts at the previous location
+        to `location_id`.'
       properties:
         customer:
           type: string
@@ -9048,6 +9149,8 @@ components:
             type: string
             format: uuid
           maxItems: 50
+        move_future_shifts:
+          type: boolean
     PatchedProfileUpdateRequest:
       type: object
       description: A request body or query string. `validated_data` holds a service's

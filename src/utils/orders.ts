@@ -47,6 +47,16 @@ export function formatTechnicians(technicians: Order['technicians']): string {
     : t('orders.technicians.group', { name, otherCount: technicians.length - 1 });
 }
 
+export function formatStatusChange({
+  previous_status,
+  status,
+}: Pick<Schemas['OrderStatusChange'], 'previous_status' | 'status'>): string {
+  if (!isOpenStatus(previous_status)) return t('orders.timeline.reopened');
+  if (previous_status === 'in_progress' && status === 'scheduled')
+    return t('orders.undoStart.done');
+  return t(`orders.status.${status}`);
+}
+
 export function buildOrderPath(orderId: string, action: OrderVerb | 'comments'): string {
   return `/service-orders/${orderId}/${action}`;
 }

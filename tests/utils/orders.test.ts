@@ -1,6 +1,7 @@
 import type { QueueItem } from '../../src/offline/queueItem';
 import {
   buildOrderPath,
+  formatStatusChange,
   formatTechnicians,
   getEffectiveStatus,
   type OrderVerb,
@@ -53,4 +54,12 @@ test.each([
   [['Ana Lima', 'Diego Souza', 'Rafael Costa'], 'Ana e mais 2'],
 ])('the technicians %j read "%s"', (names, expected) => {
   expect(formatTechnicians(names.map((name) => ({ id: name, name })))).toBe(expected);
+});
+
+test.each([
+  ['new', 'scheduled', 'Agendada'],
+  ['in_progress', 'scheduled', 'Início desfeito'],
+  ['cancelled', 'scheduled', 'Reaberta'],
+] as const)('a change from %s to %s is titled "%s"', (previous_status, status, expected) => {
+  expect(formatStatusChange({ previous_status, status })).toBe(expected);
 });

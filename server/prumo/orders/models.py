@@ -85,12 +85,15 @@ class OrderStatusChange(ClientRecord):
 
 
 class OrderComment(ClientRecord):
+    """A removed comment stays with a blank `text`, so that a replay does not create it again."""
+
     entity = Entity.ORDER_COMMENT
     audit_excluded_fields = ("text",)
 
     order = models.ForeignKey(ServiceOrder, models.CASCADE, related_name="comments")
     member = models.ForeignKey(Membership, models.PROTECT, related_name="+")
     text = models.TextField()
+    edited_at = models.DateTimeField(null=True)
 
     def __str__(self) -> str:
         return str(self.order)

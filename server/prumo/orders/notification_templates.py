@@ -37,6 +37,10 @@ def render_order_reopened(notification: Notification) -> NotificationText:
     return build_order_text(_("Order %(number)s was reopened"), notification)
 
 
+def render_order_start_undone(notification: Notification) -> NotificationText:
+    return build_order_text(_("Order %(number)s is back to scheduled"), notification)
+
+
 def render_request_received(notification: Notification) -> NotificationText:
     return NotificationText(_("New customer request"), notification.params["customer"])
 
@@ -47,6 +51,9 @@ ORDER_ASSIGNED = register_template("order_assigned", *ORDER_UPDATE, render_order
 ORDER_UNASSIGNED = register_template("order_unassigned", *ORDER_UPDATE, render_order_unassigned)
 ORDER_COMMENTED = register_template("order_commented", *ORDER_UPDATE, render_order_commented)
 ORDER_REOPENED = register_template("order_reopened", *ORDER_UPDATE, render_order_reopened)
+ORDER_START_UNDONE = register_template(
+    "order_start_undone", *ORDER_UPDATE, render_order_start_undone
+)
 ORDER_STATUS_CHANGED = register_template(
     "order_status_changed", *ORDER_UPDATE, render_order_status_changed
 )

@@ -50,6 +50,14 @@ def select_comments(order: ServiceOrder) -> QuerySet[OrderComment]:
     return order.comments.select_related("member").order_by("created_at", "id")
 
 
+def select_editable_comments(actor: Membership) -> QuerySet[OrderComment]:
+    """The comments that `actor` wrote and has not removed, on the orders that they may see."""
+    comments = OrderComment.objects.filter(
+        tenant_id=actor.tenant_id, member=actor, order__in=select_orders(actor)
+    )
+    return comments.exclude(text="").select_related("member", "order")
+
+
 def select_customer_requests(actor: Membership) -> QuerySet[CustomerRequest]:
     requests = CustomerRequest.objects.filter(tenant_id=actor.tenant_id).select_related("order")
     return (requests if actor.is_manager else requests.none()).order_by("-created_at", "-id")

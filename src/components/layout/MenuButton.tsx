@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback, type MenuAction } from '../feedback/FeedbackContext';
 import { IconButton } from '../ui/IconButton';
 
-type Props = { title: string; actions: (MenuAction | false | null | undefined)[] };
+type Props = {
+  title: string;
+  /** Tells the button apart from the header's, for a screen reader. */
+  label?: string;
+  actions: (MenuAction | false | null | undefined)[];
+};
 
 /** The header's overflow menu. Falsy actions are skipped; with none left, so is the button. */
-export function MenuButton({ title, actions }: Props) {
+export function MenuButton({ title, label, actions }: Props) {
   const { t } = useTranslation();
   const { showMenu } = useFeedback();
   const availableActions = actions.filter((action) => !!action);
@@ -15,7 +20,7 @@ export function MenuButton({ title, actions }: Props) {
   return (
     <IconButton
       icon={Ellipsis}
-      label={t('common.moreActions')}
+      label={label ?? t('common.moreActions')}
       onPress={() => showMenu(title, availableActions)}
     />
   );

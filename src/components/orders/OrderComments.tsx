@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../api/types';
 import { useOrderQueue, useUnsentComments } from '../../hooks/orders/useOrderQueue';
@@ -15,6 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Stack';
+import { CommentMenu } from './CommentMenu';
 import { UnsentItemState } from './UnsentItemState';
 
 type Props = { order: Order; comments: Schemas['OrderComment'][] | undefined };
@@ -26,17 +27,26 @@ export function OrderComments({ order, comments = [] }: Props) {
   return (
     <>
       {comments.map((comment) => (
-        <CommentBubble
-          key={comment.id}
-          author={comment.member_name}
-          instant={comment.created_at}
-          text={comment.text}
-        />
+        <StoredComment key={comment.id} comment={comment} />
       ))}
       {unsentItems.map((item) => (
         <UnsentComment key={item.clientId} order={order} item={item} />
       ))}
     </>
+  );
+}
+
+function StoredComment({ comment }: { comment: Schemas['OrderComment'] }) {
+  const { member_id: memberId } = useMe();
+  const isRemoved = comment.text === '';
+  return (
+    <CommentBubble
+      author={comment.member_name}
+      instant={comment.created_at}
+      text={comment.text}
+      isEdited={!isRemoved && Boolean(comment.edited_at)}
+      menu={!isRemoved && comment.member_id === memberId && <CommentMenu comment={comment} />}
+    />
   );
 }
 
@@ -61,20 +71,34 @@ function UnsentComment({ order, item }: { order: Order; item: QueueItem<CommentB
   );
 }
 
-type BubbleProps = { author: string; instant: string; text: string; children?: ReactNode };
+type BubbleProps = {
+  author: string;
+  instant: string;
+  text: string;
+  isEdited?: boolean;
+  menu?: ReactNode;
+  children?: ReactNode;
+};
 
-function CommentBubble({ author, instant, text, children }: BubbleProps) {
+function CommentBubble({ author, instant, text, isEdited, menu, children }: BubbleProps) {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
   return (
     <Row align="flex-start" gap="sm">
       <Avatar name={author} />
       <Card style={styles.bubble}>
-        <AppText variant="secondary">
-          {joinDetails(author, formatInstant(instant, timeZone))}
-        </AppText>
+        <Row gap="xs">
+          <AppText variant="secondary" style={styles.byline}>
+            {joinDetails(
+              author,
+              formatInstant(instant, timeZone),
+              isEdited && t('orders.comments.edited'),
+            )}
+          </AppText>
+          {menu && <View style={styles.menu}>{menu}</View>}
+        </Row>
         <AppText selectable color={text ? 'textPrimary' : 'textSecondary'}>
-          {text || t('orders.comments.erased')}
+          {text || t('orders.comments.removed')}
         </AppText>
         {children}
       </Card>
@@ -84,4 +108,6 @@ function CommentBubble({ author, instant, text, children }: BubbleProps) {
 
 const styles = StyleSheet.create({
   bubble: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
+  byline: { flex: 1 },
+  menu: { margin: -SPACING.md, marginLeft: 0 },
 });

@@ -16,6 +16,7 @@ import { TextField } from '../form/TextField';
 import { LocationChoiceField } from '../locations/LocationChoiceField';
 import { ContractPicker } from '../pickers/ContractPicker';
 import { ContactField } from './ContactField';
+import { MoveShiftsField } from './MoveShiftsField';
 import { TechniciansField } from './TechniciansField';
 
 /** Edits `order`, converts `request`, or creates an order. */
@@ -27,6 +28,7 @@ const schema = z.object({
   description: optionalText,
   location_id: optionalChoice,
   has_location_draft: noLocationDraft,
+  move_future_shifts: z.boolean(),
   contract_id: optionalChoice,
   technician_ids: z.array(z.string()),
 });
@@ -42,6 +44,7 @@ export function OrderForm({ order, request }: Props) {
     description: (order ?? request)?.description ?? '',
     location_id: order?.location_id ?? null,
     has_location_draft: false,
+    move_future_shifts: true,
     contract_id: order?.contract_id ?? null,
     technician_ids: order?.technicians.map(({ id }) => id) ?? [],
   });
@@ -59,6 +62,7 @@ export function OrderForm({ order, request }: Props) {
       else navigation.dispatch(StackActions.replace('OrderDetail', { id }));
     },
   });
+  const locationId = form.values.location_id;
 
   return (
     <FormScreen
@@ -85,6 +89,9 @@ export function OrderForm({ order, request }: Props) {
         valueLabel={order?.location?.name}
         {...form.bind('location_id')}
       />
+      {order && locationId && locationId !== order.location_id && (
+        <MoveShiftsField order={order} {...form.bind('move_future_shifts')} />
+      )}
       <ContractPicker optional valueLabel={order?.contract_name} {...form.bind('contract_id')} />
       <TechniciansField {...form.bind('technician_ids')} />
     </FormScreen>

@@ -4,10 +4,11 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReopenOrder } from '../../hooks/orders/useOrders';
+import { useReopenOrder, useUndoOrderStart } from '../../hooks/orders/useOrders';
 import { useCancelFutureShifts } from '../../hooks/scheduling/useShifts';
 import { formatOrderTitle, isOpenStatus, type Order } from '../../utils/orders';
 import { useFeedback } from '../feedback/FeedbackContext';
@@ -21,6 +22,7 @@ export function OrderMenu({ order, futureShiftCount = 0 }: Props) {
   const navigation = useNavigation();
   const { confirm, runAction } = useFeedback();
   const reopenOrder = useReopenOrder(order.id);
+  const undoStart = useUndoOrderStart(order.id);
   const { mutateAsync: cancelFutureShifts } = useCancelFutureShifts();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const isOpen = isOpenStatus(order.status);
@@ -51,6 +53,11 @@ export function OrderMenu({ order, futureShiftCount = 0 }: Props) {
             label: t('orders.shifts.schedule'),
             icon: CalendarPlus,
             onPress: () => navigation.navigate('ShiftEditor', { order_id: order.id }),
+          },
+          order.status === 'in_progress' && {
+            label: t('orders.undoStart.action'),
+            icon: Undo2,
+            onPress: () => runAction(() => undoStart.mutateAsync(), t('orders.undoStart.done')),
           },
           isOpen && {
             label: t('orders.cancel.action'),

@@ -8,7 +8,7 @@ import type { QueueItem } from '../../offline/queueItem';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { formatInstant } from '../../utils/dateFormats';
-import { getRequestedStatus, isOpenStatus, type Order } from '../../utils/orders';
+import { formatStatusChange, getRequestedStatus, type Order } from '../../utils/orders';
 import { getFirstName, joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -29,9 +29,7 @@ export function OrderTimeline({ order, changes = [] }: Props) {
     { key: order.id, title: t('orders.timeline.opened'), instant: order.created_at },
     ...changes.map((change) => ({
       key: change.id,
-      title: isOpenStatus(change.previous_status)
-        ? t(`orders.status.${change.status}`)
-        : t('orders.timeline.reopened'),
+      title: formatStatusChange(change),
       instant: change.created_at,
       author: getFirstName(change.member_name),
     })),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOrderOptions } from '../../hooks/orders/useOrderOptions';
 import { useOrder } from '../../hooks/orders/useOrders';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatOrderTitle } from '../../utils/orders';
 import { joinDetails } from '../../utils/text';
 import { Picker, type RecordPickerProps } from './Picker';
@@ -11,6 +12,8 @@ import { Picker, type RecordPickerProps } from './Picker';
 /** Lists the open orders. A selected order that is closed is fetched for its label. */
 export const OrderPicker = memo(function OrderPicker({ label, ...pickerProps }: RecordPickerProps) {
   const { t } = useTranslation();
+  // A row's label and value share one line.
+  const needsShortLabel = useIsNarrow() && pickerProps.variant === 'row';
   const query = useOrderOptions();
   const options = (query.data ?? []).map((order) => ({
     id: order.id,
@@ -23,7 +26,7 @@ export const OrderPicker = memo(function OrderPicker({ label, ...pickerProps }: 
   ).data;
   return (
     <Picker
-      label={label ?? t('orders.order')}
+      label={label ?? t(needsShortLabel ? 'orders.orderShort' : 'orders.order')}
       icon={ClipboardList}
       options={options}
       noneLabel={t('orders.none')}

@@ -5,6 +5,8 @@ import { useClientId } from '../api/useClientId';
 import { usePagedQuery } from '../api/usePagedQuery';
 import { useRole } from '../session/useMe';
 
+type OrderValues = Schemas['OrderCreateRequest'] & { move_future_shifts: boolean };
+
 const ENTITIES = ['service_order', 'location'] as const;
 
 export function useOrders(query: QueryParams<'get', '/service-orders'>) {
@@ -49,9 +51,10 @@ export function useOrderActivity(id: string) {
 export function useSaveOrder({ id, requestId }: { id?: string; requestId?: string }) {
   const clientId = useClientId();
   return useApiMutation(
-    ['service_order', 'customer_request'],
-    (api, values: Schemas['OrderCreateRequest']) => {
-      if (id) return api.patch('/service-orders/{id}', { id, body: values });
+    ['service_order', 'customer_request', 'shift'],
+    (api, { move_future_shifts, ...values }: OrderValues) => {
+      if (id)
+        return api.patch('/service-orders/{id}', { id, body: { ...values, move_future_shifts } });
       const body = { ...values, client_id: clientId };
       return requestId
         ? api.post('/customer-requests/{id}/convert', { id: requestId, body })
@@ -73,4 +76,20 @@ export function useReopenOrder(id: string) {
   return useApiMutation(['service_order'], (api) =>
     api.post('/service-orders/{id}/reopen', { id }),
   );
+}
+
+export function useUndoOrderStart(id: string) {
+  return useApiMutation(['service_order'], (api) =>
+    api.post('/service-orders/{id}/undo-start', { id }),
+  );
+}
+
+export function useUpdateComment(id: string) {
+  return useApiMutation(['order_comment'], (api, text: string) =>
+    api.patch('/order-comments/{id}', { id, body: { text } }),
+  );
+}
+
+export function useRemoveComment(id: string) {
+  return useApiMutation(['order_comment'], (api) => api.delete('/order-comments/{id}', { id }));
 }

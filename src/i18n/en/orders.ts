@@ -1,5 +1,6 @@
 export const orders = {
   order: 'Service order',
+  orderShort: 'Order',
   none: 'None',
   title: 'Service orders',
   create: 'New order',
@@ -72,6 +73,9 @@ export const orders = {
     own: 'Your shifts',
     add: 'Schedule',
     removed: 'Future shifts removed',
+    move_one: 'Move the future shift to the new location',
+    move_other: 'Move the {{count}} future shifts to the new location',
+    moveHint: 'Now at {{location}}. The technicians will be notified.',
     schedule: 'Schedule technician',
   },
   timeline: {
@@ -84,7 +88,16 @@ export const orders = {
     label: 'Comment',
     send: 'Send',
     sent: 'Comment sent',
-    erased: 'Comment removed',
+    own: 'Your comment',
+    actions: 'Comment actions',
+    edited: 'edited',
+    removed: 'Comment removed',
+    remove: {
+      action: 'Remove comment',
+      title: 'Remove this comment?',
+      message: 'The text is erased for everyone. The order shows that you removed a comment.',
+      confirm: 'Remove',
+    },
   },
   unsent: {
     queued: 'Waiting to send',
@@ -97,6 +110,10 @@ export const orders = {
   start: {
     action: 'Start order',
     done: 'Order started',
+  },
+  undoStart: {
+    action: 'Undo start',
+    done: 'Start undone',
   },
   complete: {
     action: 'Complete order',

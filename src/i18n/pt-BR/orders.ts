@@ -1,5 +1,6 @@
 export const orders = {
   order: 'Ordem de serviço',
+  orderShort: 'Ordem',
   none: 'Nenhuma',
   title: 'Ordens de serviço',
   create: 'Nova ordem',
@@ -72,6 +73,9 @@ export const orders = {
     empty: 'Nenhum turno marcado para esta ordem.',
     add: 'Agendar',
     removed: 'Turnos futuros removidos',
+    move_one: 'Levar o turno futuro para o novo local',
+    move_other: 'Levar os {{count}} turnos futuros para o novo local',
+    moveHint: 'Local atual: {{location}}. Os técnicos serão avisados.',
     schedule: 'Agendar técnico',
   },
   timeline: {
@@ -84,7 +88,16 @@ export const orders = {
     label: 'Comentário',
     send: 'Enviar',
     sent: 'Comentário enviado',
-    erased: 'Comentário removido',
+    own: 'Seu comentário',
+    actions: 'Ações do comentário',
+    edited: 'editado',
+    removed: 'Comentário removido',
+    remove: {
+      action: 'Remover comentário',
+      title: 'Remover este comentário?',
+      message: 'O texto é apagado para todos. A ordem mostra que você removeu um comentário.',
+      confirm: 'Remover',
+    },
   },
   unsent: {
     queued: 'Na fila de envio',
@@ -97,6 +110,10 @@ export const orders = {
   start: {
     action: 'Iniciar ordem',
     done: 'Ordem iniciada',
+  },
+  undoStart: {
+    action: 'Desfazer início',
+    done: 'Início desfeito',
   },
   complete: {
     action: 'Concluir ordem',

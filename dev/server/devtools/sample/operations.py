@@ -3,7 +3,8 @@ from decimal import Decimal
 from devtools.sample.company import SampleCompany
 from prumo.announcements.services import create_announcement
 from prumo.orders.models import ServiceOrder
-from prumo.orders.services.orders import add_comment, create_order
+from prumo.orders.services.comments import add_comment
+from prumo.orders.services.orders import create_order
 from prumo.orders.services.requests import close_request, create_request
 from prumo.orders.services.statuses import complete_order, start_order
 from prumo.scheduling.services.booking import create_shift

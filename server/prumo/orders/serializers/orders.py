@@ -23,7 +23,7 @@ from prumo.orders.models import OrderStatus, ServiceOrder
 MAX_TECHNICIAN_COUNT = 50
 
 
-class OrderUpdateSerializer(InputSerializer):
+class OrderValuesSerializer(InputSerializer):
     customer = NameField()
     contact = NameField(required=False, allow_blank=True)
     description = TextField(required=False, allow_blank=True)
@@ -41,8 +41,14 @@ class OrderUpdateSerializer(InputSerializer):
     )
 
 
-class OrderCreateSerializer(CreateSerializer, OrderUpdateSerializer):
+class OrderCreateSerializer(CreateSerializer, OrderValuesSerializer):
     pass
+
+
+class OrderUpdateSerializer(OrderValuesSerializer):
+    """`move_future_shifts` takes the future shifts at the previous location to `location_id`."""
+
+    move_future_shifts = serializers.BooleanField(required=False)
 
 
 class OrderStatusCreateSerializer(CreateSerializer):
@@ -55,8 +61,12 @@ class OrderCancelSerializer(CreateSerializer):
     remove_future_shifts = serializers.BooleanField(default=False)
 
 
-class OrderCommentCreateSerializer(OrderStatusCreateSerializer):
+class OrderCommentUpdateSerializer(InputSerializer):
     text = TextField()
+
+
+class OrderCommentCreateSerializer(OrderStatusCreateSerializer, OrderCommentUpdateSerializer):
+    pass
 
 
 class OrderLocationSerializer(ModelOutputSerializer[Location]):
@@ -122,7 +132,10 @@ class OrderStatusChangeSerializer(OrderEventSerializer):
 
 
 class OrderCommentSerializer(OrderEventSerializer):
+    """`text` is blank after the author removed the comment."""
+
     text = serializers.CharField()
+    edited_at = serializers.DateTimeField(allow_null=True)
 
 
 class OrderMaterialSerializer(OutputSerializer):

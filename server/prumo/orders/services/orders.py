@@ -1,16 +1,13 @@
 import datetime
 from collections.abc import Sequence
 from typing import Any
-from uuid import UUID
 
 from django.utils import timezone
 
 from prumo.audit.services import create_record, update_record
 from prumo.core.locks import allocate_number
 from prumo.core.models import Membership
-from prumo.orders.models import OrderComment, ServiceOrder
-from prumo.orders.notification_templates import ORDER_COMMENTED
-from prumo.orders.services.notifications import get_participant_ids, notify_members
+from prumo.orders.models import ServiceOrder
 from prumo.orders.services.technicians import set_technicians
 
 
@@ -48,25 +45,3 @@ def update_order(
     if technicians is not None:
         set_technicians(actor=actor, order=order, technicians=technicians)
     return order
-
-
-def add_comment(
-    *,
-    actor: Membership,
-    order: ServiceOrder,
-    text: str,
-    client_id: UUID | None = None,
-    occurred_at: datetime.datetime | None = None,
-) -> OrderComment:
-    comment = OrderComment(
-        tenant_id=order.tenant_id,
-        client_id=client_id,
-        order=order,
-        member=actor,
-        text=text,
-        created_at=clamp_instant(occurred_at, order.created_at),
-    )
-    create_record(actor=actor, record=comment)
-    member_ids = get_participant_ids(order)
-    notify_members(actor=actor, order=order, template=ORDER_COMMENTED, member_ids=member_ids)
-    return comment

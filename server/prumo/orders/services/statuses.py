@@ -10,8 +10,13 @@ from django.utils.translation import gettext as _
 from prumo.audit.services import update_record
 from prumo.core.errors import RuleError
 from prumo.core.models import Membership
+from prumo.notifications.registry import NotificationTemplate
 from prumo.orders.models import OrderStatus, OrderStatusChange, ServiceOrder
-from prumo.orders.notification_templates import ORDER_REOPENED, ORDER_STATUS_CHANGED
+from prumo.orders.notification_templates import (
+    ORDER_REOPENED,
+    ORDER_START_UNDONE,
+    ORDER_STATUS_CHANGED,
+)
 from prumo.orders.selectors import select_timeline
 from prumo.orders.services.notifications import get_participant_ids, notify_members
 from prumo.orders.services.orders import clamp_instant, lock_order
@@ -40,6 +45,7 @@ def save_status(
     order: ServiceOrder,
     status: OrderStatus,
     action: str,
+    template: NotificationTemplate = ORDER_STATUS_CHANGED,
     client_id: UUID | None = None,
     occurred_at: datetime.datetime | None = None,
 ) -> OrderStatusChange:
@@ -55,7 +61,6 @@ def save_status(
         created_at=clamp_instant(occurred_at, (last_change or order).created_at),
     )
     if order.status != status:
-        template = ORDER_STATUS_CHANGED if order.is_open else ORDER_REOPENED
         values = {"status": status, "updated_at": timezone.now()}
         update_record(actor=actor, record=order, values=values, action=action)
         member_ids = get_participant_ids(order)
@@ -89,6 +94,19 @@ def start_order(*, actor: Membership, order: ServiceOrder, **origin: Any) -> Ord
     )
 
 
+def undo_order_start(*, actor: Membership, order: ServiceOrder, **origin: Any) -> OrderStatusChange:
+    lock_order(order)
+    validate_status(order, OrderStatus.IN_PROGRESS)
+    return save_status(
+        actor=actor,
+        order=order,
+        status=OrderStatus.SCHEDULED,
+        action="start_undone",
+        template=ORDER_START_UNDONE,
+        **origin,
+    )
+
+
 def complete_order(*, actor: Membership, order: ServiceOrder, **origin: Any) -> OrderStatusChange:
     lock_order(order)
     validate_status(order, OrderStatus.IN_PROGRESS, OrderStatus.DONE)
@@ -116,5 +134,10 @@ def reopen_order(*, actor: Membership, order: ServiceOrder, **origin: Any) -> Or
     if order.is_open:
         raise RuleError("illegal_status_change", _("This order is already open."))
     return save_status(
-        actor=actor, order=order, status=get_reopened_status(order), action="reopened", **origin
+        actor=actor,
+        order=order,
+        status=get_reopened_status(order),
+        action="reopened",
+        template=ORDER_REOPENED,
+        **origin,
     )

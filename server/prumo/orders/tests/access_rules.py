@@ -1,6 +1,10 @@
 from prumo.core.roles import ALL_ROLES, MANAGERS
 from prumo.core.tests.access import AccessRule
-from prumo.orders.tests.factories import CustomerRequestFactory, create_assigned_order
+from prumo.orders.tests.factories import (
+    CustomerRequestFactory,
+    create_assigned_order,
+    create_comment,
+)
 
 
 def create_request(member):
@@ -19,6 +23,9 @@ ACCESS_RULES = [
     AccessRule("POST", "/service-orders/{id}/complete", ALL_ROLES, create_assigned_order),
     AccessRule("POST", "/service-orders/{id}/cancel", MANAGERS, create_assigned_order),
     AccessRule("POST", "/service-orders/{id}/reopen", MANAGERS, create_assigned_order),
+    AccessRule("POST", "/service-orders/{id}/undo-start", MANAGERS, create_assigned_order),
+    AccessRule("PATCH", "/order-comments/{id}", ALL_ROLES, create_comment),
+    AccessRule("DELETE", "/order-comments/{id}", ALL_ROLES, create_comment),
     AccessRule("GET", "/customer-requests", MANAGERS, create_request),
     AccessRule("POST", "/customer-requests", MANAGERS),
     AccessRule("GET", "/customer-requests/summary", MANAGERS),

@@ -2,7 +2,7 @@ import factory
 
 from prumo.core.roles import Role
 from prumo.core.tests.factories import MemberFactory, TenantRecordFactory, build_subfactory
-from prumo.orders.models import CustomerRequest, OrderAssignment, ServiceOrder
+from prumo.orders.models import CustomerRequest, OrderAssignment, OrderComment, ServiceOrder
 
 
 class OrderFactory(TenantRecordFactory):
@@ -34,3 +34,10 @@ def create_assigned_order(member, **values):
     order = OrderFactory(tenant=member.tenant, **values)
     AssignmentFactory(tenant=member.tenant, order=order, member=member)
     return order
+
+
+def create_comment(member):
+    order = create_assigned_order(member)
+    return OrderComment.objects.create(
+        tenant=member.tenant, order=order, member=member, text="Quadro religado."
+    )

@@ -20,6 +20,7 @@ LEGAL_TRANSITIONS = {
     ("scheduled", "start"): "in_progress",
     ("scheduled", "cancel"): "cancelled",
     ("in_progress", "start"): "in_progress",
+    ("in_progress", "undo-start"): "scheduled",
     ("in_progress", "complete"): "done",
     ("in_progress", "cancel"): "cancelled",
     ("done", "complete"): "done",
@@ -30,7 +31,7 @@ LEGAL_TRANSITIONS = {
 ILLEGAL_TRANSITIONS = [
     (status, verb)
     for status in OrderStatus.values
-    for verb in ("start", "complete", "cancel", "reopen")
+    for verb in ("start", "undo-start", "complete", "cancel", "reopen")
     if (status, verb) not in LEGAL_TRANSITIONS
 ]
 
@@ -87,7 +88,25 @@ def test_status_notification_names_the_order_and_the_actor(provider):
 
     text = render_notification(Notification.objects.get())
 
-    assert ("128" in text.title, text.body) == (True, "Condomínio Aurora · Diego Souza")
+    assert "128" in text.title
+    assert text.body == "Condomínio Aurora · Diego Souza"
+
+
+def test_undone_start_notifies_the_technician(staff, provider):
+    order = create_assigned_order(provider, status=OrderStatus.IN_PROGRESS, created_by=staff)
+
+    post_verb(staff, order, "undo-start")
+
+    notification = Notification.objects.get()
+    assert (notification.member, notification.template) == (provider, "order_start_undone")
+
+
+def test_undone_start_is_audited(staff):
+    order = OrderFactory(tenant=staff.tenant, status=OrderStatus.IN_PROGRESS)
+
+    post_verb(staff, order, "undo-start")
+
+    assert AuditLog.objects.get().action == "start_undone"
 
 
 def test_second_start_adds_no_timeline_step_or_audit_row(provider):

@@ -36,13 +36,30 @@ from prumo.orders.serializers.orders import (
     OrderUpdateSerializer,
     ServiceOrderSerializer,
 )
-from prumo.orders.services.orders import add_comment, create_order, update_order
-from prumo.orders.services.statuses import cancel_order, complete_order, reopen_order, start_order
+from prumo.orders.services.comments import add_comment
+from prumo.orders.services.orders import create_order, update_order
+from prumo.orders.services.statuses import (
+    cancel_order,
+    complete_order,
+    reopen_order,
+    start_order,
+    undo_order_start,
+)
 from prumo.scheduling.selectors import select_shifts
-from prumo.scheduling.services.changes import cancel_future_shifts
+from prumo.scheduling.services.changes import cancel_future_shifts, relocate_future_shifts
 from prumo.timesheets.models import EntryStatus
 from prumo.timesheets.selectors import select_time_entries
 from prumo.warehouse.selectors import get_order_materials
+
+
+def update_order_with_shifts(
+    *, actor: Membership, order: ServiceOrder, move_future_shifts: bool = False, **values: Any
+) -> None:
+    location = values.get("location")
+    # Shifts are locked before their order, as when a shift is edited.
+    if move_future_shifts and location and location != order.location:
+        relocate_future_shifts(actor=actor, order=order, location=location)
+    update_order(actor=actor, order=order, **values)
 
 
 def cancel_order_with_shifts(
@@ -71,6 +88,7 @@ class OrderViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewS
         "partial_update": MANAGERS,
         "cancel": MANAGERS,
         "reopen": MANAGERS,
+        "undo_start": MANAGERS,
     }
 
     def find_replayed_record(
@@ -108,7 +126,8 @@ class OrderViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewS
     def partial_update(self, request: Request, id: str) -> Response:
         order = self.get_object()
         values = self.validate_body(OrderUpdateSerializer)
-        return self.build_response(update_order(actor=self.actor, order=order, **values))
+        update_order_with_shifts(actor=self.actor, order=order, **values)
+        return self.build_response(order)
 
     @extend_schema(responses=OrderSummarySerializer)
     @action(detail=False)
@@ -148,6 +167,11 @@ class OrderViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, TenantViewS
     @action(detail=True, methods=["post"])
     def start(self, request: Request, id: str) -> Response:
         return self.change_status_once(OrderStatusCreateSerializer, start_order)
+
+    @extend_schema(request=OrderStatusCreateSerializer, responses=OrderStatusChangeSerializer)
+    @action(detail=True, methods=["post"], url_path="undo-start")
+    def undo_start(self, request: Request, id: str) -> Response:
+        return self.change_status_once(OrderStatusCreateSerializer, undo_order_start)
 
     @extend_schema(request=OrderStatusCreateSerializer, responses=OrderStatusChangeSerializer)
     @action(detail=True, methods=["post"])

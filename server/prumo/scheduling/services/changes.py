@@ -14,6 +14,7 @@ from prumo.core.events import publish_event
 from prumo.core.locks import lock_members
 from prumo.core.models import Membership
 from prumo.core.roles import Audience
+from prumo.locations.models import Location
 from prumo.orders.models import ServiceOrder
 from prumo.scheduling.intervals import Interval
 from prumo.scheduling.models import Shift, ShiftScope
@@ -136,6 +137,21 @@ def update_shift(
         update_technicians(actor, before=previous_shifts, after=edited_shifts)
         notify_edit(actor, edited_shifts, originals)
     return shifts_by_id[shift.id]
+
+
+def relocate_future_shifts(*, actor: Membership, order: ServiceOrder, location: Location) -> None:
+    """Move to `location` the shifts of `order` that are at its location and have not started."""
+    validate_location(location)
+    shifts = select_shifts(actor).filter(
+        order=order, location=order.location, starts_at__gt=timezone.now()
+    )
+    member_ids = set(shifts.values_list("member_id", flat=True))
+    lock_members(tenant_id=actor.tenant_id, member_ids=member_ids)
+    locked_shifts = list(shifts.select_for_update(of=["self"]))
+    changes = [apply_values(shift, {"location": location}) for shift in locked_shifts]
+    Shift.objects.bulk_update(locked_shifts, ["location"])
+    log_changes(actor=actor, action="updated", changes=changes)
+    notify_technicians(actor, SHIFTS_CHANGED, locked_shifts)
 
 
 def delete_shifts(actor: Membership, shifts: QuerySet[Shift]) -> list[Shift]:

@@ -3,7 +3,7 @@ import pytest
 from prumo.core.tests.client import create_client
 from prumo.core.tests.factories import MemberFactory
 from prumo.locations.tests.factories import LocationFactory
-from prumo.orders.services.orders import add_comment
+from prumo.orders.services.comments import add_comment
 from prumo.orders.services.statuses import cancel_order
 from prumo.orders.tests.factories import AssignmentFactory, OrderFactory
 from prumo.scheduling.services.booking import create_shift
