@@ -53,7 +53,8 @@ def flatten_messages(detail: Any) -> Iterator[str]:
         for item in detail.values() if isinstance(detail, dict) else detail:
             yield from flatten_messages(item)
     else:
-        yield str(detail)
+        # A message can quote the input, and a lone surrogate in it has no UTF-8 form.
+        yield str(detail).encode(errors="replace").decode()
 
 
 def convert_validation_error(error: exceptions.ValidationError) -> ApiError:

@@ -5,6 +5,7 @@ from typing import Any, ClassVar, TypeAlias, TypeVar
 from uuid import UUID
 
 from django.db.models import Model
+from django.utils.translation import get_language
 from rest_framework import serializers
 
 ModelT = TypeVar("ModelT", bound=Model)
@@ -24,15 +25,17 @@ ENCODABLE_TYPES: dict[type, type] = {
 class BaseSerializer(serializers.Serializer[Any]):
     """Builds the fields of each subclass once, where DRF builds them for every request."""
 
-    fields_by_class: ClassVar[dict[type, dict[str, Field]]] = {}
+    field_cache: ClassVar[dict[tuple[type, str | None], dict[str, Field]]] = {}
 
     def get_fields(self) -> dict[str, Field]:
-        if type(self) not in self.fields_by_class:
-            self.fields_by_class[type(self)] = super().get_fields()
+        # A validator keeps its message in the language in which it was first shown.
+        key = (type(self), get_language())
+        if key not in self.field_cache:
+            self.field_cache[key] = super().get_fields()
         # A nested field reads its context through its parent, so it cannot be shared.
         return {
             name: deepcopy(field) if isinstance(field, CONTAINER_FIELDS) else copy(field)
-            for name, field in self.fields_by_class[type(self)].items()
+            for name, field in self.field_cache[key].items()
         }
 
 

@@ -30,7 +30,14 @@ def tenant_transaction(tenant_id: UUID) -> Iterator[None]:
 
 
 def run_for_each_tenant(function: Callable[[Tenant], None]) -> None:
-    """Call `function` in one transaction per tenant, for a periodic job."""
+    """Call `function` in one transaction per tenant. A failure does not stop the later tenants."""
+    errors = []
     for tenant in Tenant.objects.all():
-        with tenant_transaction(tenant.id):
-            function(tenant)
+        try:
+            with tenant_transaction(tenant.id):
+                function(tenant)
+        except Exception as error:
+            error.add_note(f"tenant_id={tenant.id}")
+            errors.append(error)
+    if errors:
+        raise ExceptionGroup(f"The job failed for {len(errors)} tenants", errors)

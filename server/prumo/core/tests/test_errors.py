@@ -48,3 +48,20 @@ def test_message_follows_the_accept_language_header(db):
     response = create_client(language="pt-BR").get("/me")
 
     assert response.json()["message"] == "Sua sessão terminou. Entre de novo."
+
+
+def test_validation_message_follows_the_language_of_each_request(admin):
+    body = {"name": "x" * 201}
+    create_client(admin, "en").patch("/me", body)
+
+    response = create_client(admin, "pt-BR").patch("/me", body)
+
+    assert "caracteres" in response.json()["fields"]["name"][0]
+
+
+def test_lone_surrogate_in_a_choice_is_refused(admin):
+    body = '{"language": "\\ud83d"}'
+
+    response = create_client(admin).patch("/me", body, content_type="application/json")
+
+    assert response.status_code == 422
