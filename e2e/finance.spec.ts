@@ -153,6 +153,16 @@ test('an invoice opens only the entries that it billed', async ({ company, openA
   await expect(page.getByRole('button', { name: /Diego Souza/ })).toHaveText([/08:00–12:00/]);
 });
 
+test('invoice totals that failed to load offer a retry', async ({ company, openApp }) => {
+  const page = await openApp(company.admin);
+  await page.route('**/invoices/totals', (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await openScreen(page, 'Tabs', { screen: 'FinanceTab', params: { section: 'invoices' } });
+
+  await expect(findButton(page, 'Tentar de novo')).toBeVisible();
+});
+
 test('a payout whose work changed is refused, and shows the new amount', async ({
   company,
   openApp,

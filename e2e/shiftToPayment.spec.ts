@@ -52,7 +52,6 @@ test('a shift becomes a paid payout and a paid invoice, right to the cent', asyn
   const providerPage = await openApp(company.provider);
 
   await test.step('the provider times 4h 11 of the shift', async () => {
-    // A reload during the preview's start aborts its WebAssembly download, which is a page error.
     await expect(findButton(providerPage, /^Notificações/)).toBeVisible();
     await providerPage.clock.setFixedTime(`${date}T08:00-03:00`);
     await providerPage.reload();

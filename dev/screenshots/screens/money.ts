@@ -62,6 +62,11 @@ const invoiceScreens: ScreenSpec[] = [
   ),
   ...listRecordRoutes('/invoices?status=overdue', 'InvoiceDetail', 'InvoicePayment'),
   addStep(
+    { route: 'InvoiceDetail', listPath: '/invoices?status=overdue' },
+    'entries',
+    ({ page, texts }) => pressButton(page, new RegExp(`^${texts.invoices.work.title}:`)),
+  ),
+  addStep(
     { route: 'InvoiceDetail', listPath: '/invoices?status=draft' },
     'draft',
     ({ page, texts }) => findButton(page, texts.invoices.issue.action).waitFor(),

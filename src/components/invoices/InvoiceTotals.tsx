@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useInvoiceTotals } from '../../hooks/invoices/useInvoices';
 import { formatCurrency } from '../../utils/numbers';
+import { CardFallback } from '../feedback/CardFallback';
 import { SummaryCard } from '../finance/SummaryCard';
 
 export function InvoiceTotals() {
   const { t } = useTranslation();
-  const totals = useInvoiceTotals().data;
-  if (!totals) return null;
+  const query = useInvoiceTotals();
+  const totals = query.data;
+  if (!totals) return <CardFallback title={t('invoices.totals.receivable')} query={query} />;
   return (
     <SummaryCard
       headline={{

@@ -2,6 +2,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
+import { CardFallback } from '../../components/feedback/CardFallback';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { OwedSummaryCard } from '../../components/payouts/OwedSummaryCard';
@@ -21,12 +22,16 @@ export function PayoutsScreen({ navigation }: Props) {
   const { t } = useTranslation();
   const { member_id } = useMe();
   const payoutsQuery = usePayouts({ member_id });
-  const { data: summary } = useOwedWork({ member_id });
+  const owedQuery = useOwedWork({ member_id });
   const { data: pixKey } = usePixKey();
 
   const header = (
     <>
-      {summary && <OwedSummaryCard summary={summary} />}
+      {owedQuery.data ? (
+        <OwedSummaryCard summary={owedQuery.data} />
+      ) : (
+        <CardFallback title={t('payouts.summary.receivable')} query={owedQuery} />
+      )}
       {pixKey && (
         <ListCard>
           <ListRow
