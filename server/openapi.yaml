@@ -10131,6 +10131,9 @@ components:
           type: string
           pattern: ^([01]\d|2[0-3]):[0-5]\d$
           readOnly: true
+        ends_next_day:
+          type: boolean
+          readOnly: true
         minutes:
           type: integer
           maximum: 32767
@@ -10140,6 +10143,12 @@ components:
           allOf:
           - $ref: '#/components/schemas/EntryKind'
           readOnly: true
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
         value:
           type: string
           format: decimal
@@ -10153,9 +10162,11 @@ components:
       - contract_name
       - date
       - end
+      - ends_next_day
       - id
       - kind
       - minutes
+      - quantity
       - start
       - value
     StockItem:

@@ -110,7 +110,18 @@ class StatementEntrySerializer(ModelOutputSerializer[TimeEntry]):
 
     class Meta:
         model = TimeEntry
-        fields = ["id", "date", "start", "end", "minutes", "kind", "value", "contract_name"]
+        fields = [
+            "id",
+            "date",
+            "start",
+            "end",
+            "ends_next_day",
+            "minutes",
+            "kind",
+            "quantity",
+            "value",
+            "contract_name",
+        ]
 
 
 class OwedWorkSerializer(OutputSerializer):

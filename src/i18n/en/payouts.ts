@@ -15,7 +15,6 @@ export const payouts = {
   reviewPending: 'See pending hours',
   pendingCount_one: '{{count}} pending',
   pendingCount_other: '{{count}} pending',
-  kinds: { daily: 'Daily rate', piecework: 'Piecework' },
   status: { unpaid: 'To pay', receivable: 'Owed', paid: 'Paid', cancelled: 'Canceled' },
   filters: { owed: 'To create', unpaid: 'To pay', paid: 'Paid', cancelled: 'Canceled' },
   summary: {

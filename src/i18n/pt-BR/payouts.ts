@@ -15,7 +15,6 @@ export const payouts = {
   reviewPending: 'Ver horas pendentes',
   pendingCount_one: '{{count}} pendente',
   pendingCount_other: '{{count}} pendentes',
-  kinds: { daily: 'Diária', piecework: 'Empreitada' },
   status: { unpaid: 'A pagar', receivable: 'A receber', paid: 'Pago', cancelled: 'Cancelado' },
   filters: { owed: 'Sem repasse', unpaid: 'A pagar', paid: 'Pagos', cancelled: 'Cancelados' },
   summary: {

@@ -11,7 +11,7 @@ from prumo.notifications.registry import render_notification
 from prumo.payouts.models import Payout
 from prumo.payouts.payout_document import build_payout_document
 from prumo.payouts.tests.factories import PayoutFactory
-from prumo.payouts.tests.support import create_payout_path, get_owed
+from prumo.payouts.tests.support import create_entry, create_payout_path, get_owed, post_payout
 
 ADJUSTMENTS = {"adjustments": [{"description": "Adiantamento", "amount": "-50.00"}]}
 
@@ -102,6 +102,15 @@ def test_payee_sees_the_entries_of_their_statement(path, provider):
     entries = create_client(provider).get(f"{path}/entries").json()["results"]
 
     assert [(entry["date"], entry["value"]) for entry in entries] == [("2026-03-04", "200.00")]
+
+
+def test_statement_gives_the_quantity_of_piecework(admin, provider):
+    create_entry(provider, kind="piecework", quantity="18.00")
+    payout_id = post_payout(admin, provider).json()["id"]
+
+    [entry] = create_client(provider).get(f"/payouts/{payout_id}/entries").json()["results"]
+
+    assert entry["quantity"] == "18.00"
 
 
 @pytest.mark.parametrize("suffix", ["", "/entries", "/pdf"])
