@@ -21,7 +21,8 @@ const PREVIEW_COUNT = 3;
 export function NewRequestsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const newCount = useCustomerRequestSummary().data?.new_count;
+  const summaryQuery = useCustomerRequestSummary();
+  const newCount = summaryQuery.data?.new_count;
   const requests = useCustomerRequests({ status: 'new', limit: PREVIEW_COUNT }).data ?? [];
   return (
     <HeroCard>
@@ -32,6 +33,11 @@ export function NewRequestsCard() {
           </AppText>
           <AppText variant="headline">{newCount ?? '–'}</AppText>
           {newCount === 0 && <AppText variant="secondary">{t('requests.home.empty')}</AppText>}
+          {newCount === undefined && summaryQuery.isError && (
+            <AppText variant="secondary" color="danger">
+              {t('common.states.failed.title')}
+            </AppText>
+          )}
         </Column>
         <LinkButton
           label={t('common.seeAll')}
