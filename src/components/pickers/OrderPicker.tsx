@@ -18,7 +18,10 @@ export const OrderPicker = memo(function OrderPicker({ label, ...pickerProps }: 
   const options = (query.data ?? []).map((order) => ({
     id: order.id,
     title: formatOrderTitle(order),
-    subtitle: joinDetails(order.location?.name, order.description),
+    subtitle: joinDetails(
+      order.location?.name !== order.customer && order.location?.name,
+      order.description,
+    ),
   }));
   const isUnlisted = query.data?.every(({ id }) => id !== pickerProps.value);
   const closedOrder = useOrder(
