@@ -5680,8 +5680,6 @@ components:
   schemas:
     AdjustmentInputRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         description:
           type: string
@@ -5738,8 +5736,6 @@ components:
       - title
     AnnouncementCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -5778,8 +5774,6 @@ components:
       - read_at
     ApprovalRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         entries:
           type: array
@@ -5874,7 +5868,6 @@ components:
       - type
     AuditFieldChange:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         label:
           type: string
@@ -6015,7 +6008,6 @@ components:
       - sentence
     Availability:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         conflicts:
           type: array
@@ -6026,7 +6018,6 @@ components:
       - conflicts
     BalanceDay:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date:
           type: string
@@ -6049,7 +6040,6 @@ components:
       - forecast
     BalanceHistory:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         today:
           type: string
@@ -6083,7 +6073,6 @@ components:
       - totals
     BillableWork:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         entry_count:
           type: integer
@@ -6117,7 +6106,6 @@ components:
       - value
     BucketCash:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date_from:
           type: string
@@ -6142,7 +6130,6 @@ components:
       - paid_out
     BucketWork:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date_from:
           type: string
@@ -6162,7 +6149,6 @@ components:
       - work
     CancelledShifts:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         cancelled_count:
           type: integer
@@ -6171,7 +6157,6 @@ components:
       - cancelled_count
     CashFlowReport:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date_from:
           type: string
@@ -6213,7 +6198,6 @@ components:
       - totals
     CategoryCash:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         type:
           allOf:
@@ -6241,8 +6225,6 @@ components:
       - unpaid_amount
     CodeRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         code:
           type: string
@@ -6356,8 +6338,6 @@ components:
       - value_percent
     ContractCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -6401,7 +6381,6 @@ components:
       - start_date
     ContractFinance:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         invoiced:
           type: string
@@ -6459,7 +6438,6 @@ components:
       - unbilled_value
     ContractProgressReport:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date_from:
           type: string
@@ -6506,7 +6484,6 @@ components:
       - work
     CountAndValue:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         count:
           type: integer
@@ -6520,7 +6497,6 @@ components:
       - value
     CustomerRequest:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -6569,8 +6545,6 @@ components:
       - status
     CustomerRequestCloseRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         reason:
           type: string
@@ -6580,8 +6554,6 @@ components:
       - reason
     CustomerRequestConvertRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -6612,8 +6584,6 @@ components:
           maxItems: 50
     CustomerRequestCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -6634,7 +6604,6 @@ components:
       - description
     CustomerRequestSummary:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         new_count:
           type: integer
@@ -6648,7 +6617,6 @@ components:
       - month_first
     DeactivationPreview:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         future_shift_count:
           type: integer
@@ -6742,7 +6710,6 @@ components:
       - completed
     Device:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -6776,8 +6743,6 @@ components:
       - ios
     DeviceTokenRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         token:
           type: string
@@ -6790,7 +6755,6 @@ components:
       - token
     DownloadGrant:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         grant:
           type: string
@@ -6834,7 +6798,6 @@ components:
       - reopened
     EntryFieldChange:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         field:
           allOf:
@@ -6868,7 +6831,6 @@ components:
       - checkin_lat
     EntryHistoryItem:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         id:
           type: string
@@ -6920,7 +6882,6 @@ components:
       - rejected
     EntrySummary:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         pending:
           allOf:
@@ -6946,7 +6907,6 @@ components:
       - rejected
     EntryTotals:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         count:
           type: integer
@@ -6964,8 +6924,6 @@ components:
       - value
     EntryVersionRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         id:
           type: string
@@ -6978,7 +6936,6 @@ components:
       - version
     Error:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         code:
           type: string
@@ -6999,7 +6956,6 @@ components:
       - message
     FinanceSettings:
       type: object
-      description: A response body built from a model instance.
       properties:
         opening_balance:
           type: string
@@ -7033,8 +6989,6 @@ components:
       - missing_break
     FutureShiftsRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         member_id:
           type: string
@@ -7044,7 +6998,6 @@ components:
           format: uuid
     Health:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         status:
           type: string
@@ -7053,7 +7006,6 @@ components:
       - status
     HoursByPersonReport:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date_from:
           type: string
@@ -7180,7 +7132,6 @@ components:
       - value
     ImportPreview:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         valid_count:
           type: integer
@@ -7242,7 +7193,6 @@ components:
       - valid_value
     ImportRow:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         row_number:
           type: integer
@@ -7267,7 +7217,6 @@ components:
       - status
     ImportRowError:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         code:
           type: string
@@ -7298,8 +7247,6 @@ components:
       - failed
     ImportUploadRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -7362,8 +7309,6 @@ components:
       - tenant
     InvitationAcceptRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         code:
           type: string
@@ -7381,7 +7326,6 @@ components:
       - password
     Invoice:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -7460,8 +7404,6 @@ components:
       - work_to
     InvoiceCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -7489,8 +7431,6 @@ components:
       - issued_on
     InvoiceFromWorkRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -7532,8 +7472,6 @@ components:
       - issued_on
     InvoicePaymentRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         paid_on:
           type: string
@@ -7546,7 +7484,6 @@ components:
           description: Defaults to the invoice's amount.
     InvoicePix:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         payload:
           type: string
@@ -7566,7 +7503,6 @@ components:
       - cancelled
     InvoiceTotals:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         receivable_amount:
           type: string
@@ -7638,7 +7574,6 @@ components:
       - en
     ListFilters:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         member_id:
           type: string
@@ -7700,7 +7635,6 @@ components:
       - type
     Location:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -7735,8 +7669,6 @@ components:
       - name
     LocationCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -7766,8 +7698,6 @@ components:
       - name
     LogoRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         file:
           type: string
@@ -7776,7 +7706,6 @@ components:
       - file
     Me:
       type: object
-      description: A response body built from a model instance.
       properties:
         member_id:
           type: string
@@ -7888,8 +7817,6 @@ components:
       - role
     MemberCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -7923,7 +7850,6 @@ components:
       - role
     MemberHistory:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         months:
           type: array
@@ -7939,7 +7865,6 @@ components:
       - external
     MemberMonth:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         month:
           type: string
@@ -7968,7 +7893,6 @@ components:
       - pending_value
     MemberRate:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -7995,7 +7919,6 @@ components:
       - id
     MovementCounts:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date_from:
           type: string
@@ -8104,7 +8027,6 @@ components:
       - order_update
     NotificationSummary:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         unread_count:
           type: integer
@@ -8114,7 +8036,6 @@ components:
       - unread_count
     Occurrence:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date:
           type: string
@@ -8130,7 +8051,6 @@ components:
       - date
     OccurrenceList:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         occurrences:
           type: array
@@ -8141,7 +8061,6 @@ components:
       - occurrences
     OpenOrder:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         id:
           type: string
@@ -8191,8 +8110,6 @@ components:
       - timeline
     OrderCancelRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -8264,8 +8181,6 @@ components:
       - text
     OrderCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -8298,7 +8213,6 @@ components:
       - customer
     OrderLocation:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -8329,7 +8243,6 @@ components:
       - name
     OrderMaterial:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         item_id:
           type: string
@@ -8360,7 +8273,6 @@ components:
       - cancelled
     OrderStatusChange:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         id:
           type: string
@@ -8416,7 +8328,6 @@ components:
           format: date-time
     OrderSummary:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         open_count:
           type: integer
@@ -8441,7 +8352,6 @@ components:
       - unassigned_count
     OrderTechnician:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         id:
           type: string
@@ -8462,7 +8372,6 @@ components:
       - unsupported
     OwedSummary:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         amount:
           type: string
@@ -8487,7 +8396,6 @@ components:
       - unpaid_payout_count
     OwedWork:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         member_id:
           type: string
@@ -8530,7 +8438,6 @@ components:
       - pending_count
     OwnDeletionState:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         request:
           allOf:
@@ -8876,8 +8783,6 @@ components:
           nullable: true
     PasswordChangeRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         current_password:
           type: string
@@ -8892,8 +8797,6 @@ components:
       - new_password
     PasswordConfirmationRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         password:
           type: string
@@ -8903,8 +8806,6 @@ components:
       - password
     PasswordResetConfirmRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         email:
           type: string
@@ -8925,8 +8826,6 @@ components:
       - password
     PasswordResetRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         email:
           type: string
@@ -8937,8 +8836,6 @@ components:
       - email
     PatchedAnnouncementUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         title:
           type: string
@@ -8950,8 +8847,6 @@ components:
           maxLength: 5000
     PatchedContractUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         customer:
           type: string
@@ -8989,8 +8884,6 @@ components:
           nullable: true
     PatchedCustomerRequestUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         customer:
           type: string
@@ -9005,8 +8898,6 @@ components:
           maxLength: 5000
     PatchedFinanceSettingsUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         opening_balance:
           type: string
@@ -9020,8 +8911,6 @@ components:
           maxLength: 200
     PatchedInvoiceUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         amount:
           type: string
@@ -9038,8 +8927,6 @@ components:
           maxLength: 5000
     PatchedLocationUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         name:
           type: string
@@ -9063,8 +8950,6 @@ components:
           nullable: true
     PatchedMemberUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         hourly_rate:
           type: string
@@ -9100,8 +8985,6 @@ components:
           type: boolean
     PatchedNotificationSettingsUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         event:
           type: boolean
@@ -9113,8 +8996,6 @@ components:
           type: boolean
     PatchedOrderCommentUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         text:
           type: string
@@ -9153,8 +9034,6 @@ components:
           type: boolean
     PatchedProfileUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         name:
           type: string
@@ -9166,8 +9045,6 @@ components:
           description: The language of the mail that the person receives.
     PatchedShiftUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         starts_at:
           type: string
@@ -9189,8 +9066,6 @@ components:
           $ref: '#/components/schemas/ShiftScope'
     PatchedStockItemUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         sku:
           type: string
@@ -9210,8 +9085,6 @@ components:
           pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
     PatchedTenantUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         name:
           type: string
@@ -9234,8 +9107,6 @@ components:
           minLength: 1
     PatchedTimeEntryUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         date:
           type: string
@@ -9291,8 +9162,6 @@ components:
           nullable: true
     PatchedTransactionUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         type:
           $ref: '#/components/schemas/TransactionType'
@@ -9318,7 +9187,6 @@ components:
           nullable: true
     Payout:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -9393,8 +9261,6 @@ components:
       - work_amount
     PayoutAdjustRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         adjustments:
           type: array
@@ -9405,7 +9271,6 @@ components:
       - adjustments
     PayoutAdjustment:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -9426,7 +9291,6 @@ components:
       - id
     PayoutBatch:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         payout_count:
           type: integer
@@ -9440,8 +9304,6 @@ components:
       - payout_count
     PayoutBatchCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -9463,8 +9325,6 @@ components:
       - date_to
     PayoutCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -9495,8 +9355,6 @@ components:
       - member_id
     PayoutPayRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         paid_on:
           type: string
@@ -9509,7 +9367,6 @@ components:
       - cancelled
     PersonWork:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         member_id:
           type: string
@@ -9528,7 +9385,6 @@ components:
       - work
     PieceRatePreview:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         entry_count:
           type: integer
@@ -9537,7 +9393,6 @@ components:
       - entry_count
     PixKey:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         key:
           type: string
@@ -9589,8 +9444,6 @@ components:
       - payload
     QuestionRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -9603,7 +9456,6 @@ components:
       - text
     RatePreview:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         entry_count:
           type: integer
@@ -9612,7 +9464,6 @@ components:
       - entry_count
     RecordLink:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         entity:
           allOf:
@@ -9627,7 +9478,6 @@ components:
       - id
     RejectedRow:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         row_number:
           type: integer
@@ -9646,8 +9496,6 @@ components:
       - row_number
     RejectionRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         entries:
           type: array
@@ -9675,7 +9523,6 @@ components:
       - closed
     ReviewFailure:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         id:
           type: string
@@ -9693,7 +9540,6 @@ components:
       - message
     ReviewFlag:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         code:
           allOf:
@@ -9708,7 +9554,6 @@ components:
       - distance_m
     ReviewResult:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         updated_ids:
           type: array
@@ -9732,7 +9577,6 @@ components:
       - provider
     ServiceOrder:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -9811,7 +9655,6 @@ components:
       - updated_at
     Settlement:
       type: object
-      description: A response body built from a model instance.
       properties:
         paid_through:
           type: string
@@ -9828,8 +9671,6 @@ components:
       - paid_through
     SettlementUpdateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         paid_through:
           type: string
@@ -9844,7 +9685,6 @@ components:
       - paid_through
     SetupProgress:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         has_branding:
           type: boolean
@@ -9940,7 +9780,6 @@ components:
       - starts_at
     ShiftConflict:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         member_id:
           type: string
@@ -10011,7 +9850,6 @@ components:
       - location
     ShiftOrder:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -10053,7 +9891,6 @@ components:
       - following
     ShiftTotal:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date:
           type: string
@@ -10077,7 +9914,6 @@ components:
       - shift_count
     ShiftTotalList:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         totals:
           type: array
@@ -10088,8 +9924,6 @@ components:
       - totals
     SignInRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         tenant:
           type: string
@@ -10113,7 +9947,6 @@ components:
       - tenant
     StatementEntry:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -10171,7 +10004,6 @@ components:
       - value
     StockItem:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -10216,8 +10048,6 @@ components:
       - unit
     StockItemCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -10244,7 +10074,6 @@ components:
       - unit
     StockMovement:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         id:
           type: string
@@ -10343,7 +10172,6 @@ components:
       - type
     StockMovementsReport:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date_from:
           type: string
@@ -10375,7 +10203,6 @@ components:
       - totals
     StockRequest:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         id:
           type: string
@@ -10446,8 +10273,6 @@ components:
       - unit
     StockRequestCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -10471,8 +10296,6 @@ components:
       - qty
     StockRequestDeclineRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         reason:
           type: string
@@ -10486,7 +10309,6 @@ components:
       - cancelled
     StockSummary:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         item_count:
           type: integer
@@ -10503,7 +10325,6 @@ components:
       - pending_request_count
     Suggestions:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         suggestions:
           type: array
@@ -10519,7 +10340,6 @@ components:
       - xlsx
     Tenant:
       type: object
-      description: A response body built from a model instance.
       properties:
         name:
           type: string
@@ -10749,8 +10569,6 @@ components:
       - version
     TimeEntryCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -10817,7 +10635,6 @@ components:
       - start
     TimeEntryImport:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -10900,7 +10717,6 @@ components:
       - undone_at
     TimeEntryImportDetail:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -11154,7 +10970,6 @@ components:
       - version
     Token:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         token:
           type: string
@@ -11163,7 +10978,6 @@ components:
       - token
     Transaction:
       type: object
-      description: A response body built from a model instance.
       properties:
         id:
           type: string
@@ -11234,7 +11048,6 @@ components:
       - type
     TransactionCategories:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         categories:
           type: array
@@ -11245,7 +11058,6 @@ components:
       - categories
     TransactionCategory:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         type:
           allOf:
@@ -11259,8 +11071,6 @@ components:
       - type
     TransactionCreateRequest:
       type: object
-      description: A request body or query string. `validated_data` holds a service's
-        keyword arguments.
       properties:
         client_id:
           type: string
@@ -11294,7 +11104,6 @@ components:
       - type
     TransactionTotals:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         paid_in:
           type: string
@@ -11329,7 +11138,6 @@ components:
       - out
     WeekSheet:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         dates:
           type: array
@@ -11347,7 +11155,6 @@ components:
       - rows
     WeekSheetCell:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         date:
           type: string
@@ -11375,7 +11182,6 @@ components:
       - status
     WeekSheetRow:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         member_id:
           type: string
@@ -11399,7 +11205,6 @@ components:
       - minutes
     WorkTotals:
       type: object
-      description: A response body built from any object or mapping.
       properties:
         approved_count:
           type: integer

@@ -99,6 +99,7 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "GET_LIB_DOC_EXCLUDES": "prumo.core.openapi.list_base_classes",
     # prumo.core.fields.EnumField names each enum component after its Python class.
     "POSTPROCESSING_HOOKS": [],
 }

@@ -2,10 +2,21 @@ from typing import Any
 
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.plumbing import ResolvedComponent
+from drf_spectacular.plumbing import ResolvedComponent, get_lib_doc_excludes
 from drf_spectacular.utils import Direction
 
-from prumo.core.serializers import ErrorSerializer
+from prumo.core import serializers
+
+
+def list_base_classes() -> list[type]:
+    """The classes whose docstrings do not describe the schemas of their subclasses."""
+    return [
+        *get_lib_doc_excludes(),  # type: ignore[no-untyped-call]
+        serializers.BaseSerializer,
+        serializers.InputSerializer,
+        serializers.OutputSerializer,
+        serializers.ModelOutputSerializer,
+    ]
 
 
 class PrumoAutoSchema(AutoSchema):
@@ -14,7 +25,7 @@ class PrumoAutoSchema(AutoSchema):
     def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
         operation = super().get_operation(*args, **kwargs)
         if operation is not None:
-            error_schema = self.resolve_serializer(ErrorSerializer, "response").ref
+            error_schema = self.resolve_serializer(serializers.ErrorSerializer, "response").ref
             operation["responses"]["4XX"] = {
                 "description": "A refusal with a stable code.",
                 "content": {"application/json": {"schema": error_schema}},
