@@ -40,6 +40,8 @@ export function convertToApiError(error: unknown): ApiError {
   if (response?.data?.code) return new ApiError(response.status, response.data);
   if (response?.status === 413)
     return createLocalError('payload_too_large', t('common.errors.tooLarge'), 413);
+  if (response?.status === 500)
+    return createLocalError('server_error', t('common.errors.unexpected'), 500);
 
   // Any other answer without the API's error body comes from a proxy or a captive portal.
   const code = error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
