@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { API_URL } from '../../e2e/support/api';
 import type { Variant } from './variants';
 
-const AMOUNT_PATTERN = /("\w*(?:amount|value|balance|forecast|_in|_out|net)":"-?[1-9]\d*)\./g;
+const AMOUNT_PATTERN =
+  /("\w*(?:amount|amount_received|margin|value|balance|forecast|_in|_out|net)":"-?[1-9]\d*)\./g;
 const LATENCY_MS = 400;
 
 function isApiUrl(url: URL): boolean {

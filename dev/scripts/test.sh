@@ -10,7 +10,7 @@ concurrently --group --timings --max-processes 2 \
   --names e2e,pytest,jest,bundles,mypy,tsc,eslint,prettier,knip,madge,ruff,layers,migrations,openapi \
   "dev/scripts/e2e.sh" \
   "cd server && pytest --quiet --numprocesses 2 --ds config.settings.test" \
-  "jest --ci --maxWorkers 2" \
+  "jest --ci --maxWorkers 2 --reporters summary" \
   "node dev/scripts/check-bundles.js" \
   "cd server && mypy" \
   "tsc --noEmit" \
