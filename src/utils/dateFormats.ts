@@ -32,7 +32,9 @@ export function formatMonth(date: string): string {
 
 export function formatPeriod({ date_from, date_to }: Period, today: string): string {
   if (date_from === date_to) return formatDay(date_from, today);
-  return `${formatDay(date_from, today)} – ${formatDay(date_to, today)}`;
+  // Within one year, only the end names it.
+  const isOneYear = date_from.slice(0, 4) === date_to.slice(0, 4);
+  return `${formatDay(date_from, isOneYear ? date_to : today)} – ${formatDay(date_to, today)}`;
 }
 
 /** `11 jan, 09:12` in `timeZone`. */
