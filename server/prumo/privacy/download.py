@@ -1,24 +1,23 @@
 """A person's own copy of their account and of their data in each tenant, as JSON."""
 
-import json
 from collections.abc import Iterator
 from itertools import islice
 from typing import Any
 
-from django.core.serializers.json import DjangoJSONEncoder
 from django.http import StreamingHttpResponse
 from django.utils import timezone
 from django.utils.http import content_disposition_header
 
 from prumo.core.csv_export import BATCH_SIZE, iterate_in_batches
+from prumo.core.encoding import encode_json
 from prumo.core.models import Membership, User
 from prumo.privacy.tables import PERSONAL_TABLES, PersonalTable
 
 ORDERING = ("created_at", "id")
 
 
-def encode_json(value: Any) -> str:
-    return json.dumps(value, cls=DjangoJSONEncoder, ensure_ascii=False)
+def format_json(value: Any) -> str:
+    return encode_json(value).decode()
 
 
 def iterate_rows(table: PersonalTable, member: Membership) -> Iterator[dict[str, Any]]:
@@ -31,19 +30,19 @@ def iterate_rows(table: PersonalTable, member: Membership) -> Iterator[dict[str,
 
 def iterate_company_fragments(member: Membership) -> Iterator[str]:
     """Yield one JSON object, with a key per table and a line per row."""
-    yield f'{{\n"name": {encode_json(member.tenant.name)}'
+    yield f'{{\n"name": {format_json(member.tenant.name)}'
     for table in PERSONAL_TABLES:
         yield f',\n"{table.name}": ['
         for index, row in enumerate(iterate_rows(table, member)):
-            yield f"{',' if index else ''}\n  {encode_json(row)}"
+            yield f"{',' if index else ''}\n  {format_json(row)}"
         yield "]"
     yield "\n}"
 
 
 def iterate_json_fragments(user: User, members: list[Membership]) -> Iterator[str]:
     account = {"name": user.name, "email": user.email, "language": user.language}
-    yield f'{{\n"generated_at": {encode_json(timezone.now())},\n'
-    yield f'"account": {encode_json(account)},\n"companies": ['
+    yield f'{{\n"generated_at": {format_json(timezone.now())},\n'
+    yield f'"account": {format_json(account)},\n"companies": ['
     for index, member in enumerate(members):
         yield ", " if index else ""
         yield from iterate_company_fragments(member)
