@@ -41,8 +41,7 @@ def reserve_client_id(*, member: Membership, client_id: UUID) -> TimeEntry | Non
     """Lock `member`, so that concurrent resends store one entry, and return a stored one."""
     lock_member(member)
     entries = TimeEntry.objects.filter(tenant_id=member.tenant_id, member=member)
-    submitted_entries = entries.filter(client_id=client_id)
-    return submitted_entries.get() if submitted_entries.exists() else None
+    return entries.filter(client_id=client_id).first()
 
 
 def create_time_entry(
